@@ -1,0 +1,59 @@
+"""The development entry: the API and the jobs in one process, with fakes for the external services."""
+
+import asyncio
+import contextlib
+import os
+
+import uvicorn
+
+from dev import checkout, routes
+from dev.clock import OffsetClock
+from dev.databases import get_database_url, prepare_database
+from dev.messages import FakeSmsSender, MessageLog, start_smtp_receiver
+from dev.seed import seed_database
+from dev.settings import build_development_settings
+from kasauti.accounts.senders import SmtpEmailSender
+from kasauti.app import create_app
+from kasauti.jobs import create_scheduler
+from kasauti.services import Services
+
+
+async def serve_development_api(database_url: str) -> None:
+    host = os.environ.get("HOST", "127.0.0.1")
+    port = int(os.environ.get("PORT", "8000"))
+    api_url = os.environ.get("API_URL", f"http://localhost:{port}")
+
+    message_log = MessageLog()
+    smtp_receiver = await start_smtp_receiver(message_log)
+    settings = build_development_settings(database_url, smtp_receiver.sockets[0].getsockname()[1])
+    clock = OffsetClock()
+    services = Services(
+        clock=clock,
+        email_sender=SmtpEmailSender(settings),
+        sms_sender=FakeSmsSender(message_log),
+        payment_gateway=checkout.FakeCheckoutGateway(settings, api_url),
+    )
+    app = create_app(settings, services)
+    app.state.message_log = message_log
+    app.include_router(routes.router)
+    app.include_router(checkout.router)
+
+    if os.environ.get("SEED_DATA") != "0":
+        await seed_database(app.state.runtime)
+    create_scheduler(app.state.runtime, services).start()
+    print(f"API ready at {api_url}", flush=True)
+    config = uvicorn.Config(
+        app, host, port, ws="websockets-sansio", log_level="warning", timeout_keep_alive=75
+    )
+    await uvicorn.Server(config).serve()
+
+
+def main() -> None:
+    database_url = get_database_url()
+    prepare_database(database_url)
+    with contextlib.suppress(KeyboardInterrupt):
+        asyncio.run(serve_development_api(database_url))
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,58 @@
+"""Creates and drops databases on the PostgreSQL server that DATABASE_URL names."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from kasauti.migrations import upgrade_database
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/kasauti_dev"
+UNREACHABLE_MESSAGE = "Cannot reach PostgreSQL at {url}: start it, or set DATABASE_URL=postgresql://USER:PASSWORD@HOST:5432/NAME"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def replace_database_name(database_url: str, name: str) -> str:
+    return make_url(database_url).set(drivername="postgresql", database=name).render_as_string(False)
+
+
+def connect_to_server(database_url: str) -> psycopg.Connection:
+    try:
+        return psycopg.connect(
+            replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5
+        )
+    except psycopg.OperationalError:
+        raise SystemExit(UNREACHABLE_MESSAGE.format(url=make_url(database_url))) from None
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, and migrate it."""
+    name = str(make_url(database_url).database)
+    with connect_to_server(database_url) as connection:
+        if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
+            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+    upgrade_database(database_url)
+
+
+def drop_database(database_url: str) -> None:
+    name = sql.Identifier(str(make_url(database_url).database))
+    with connect_to_server(database_url) as connection:
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+@contextmanager
+def create_scratch_database() -> Iterator[str]:
+    """Yield the URL of a new migrated database, and drop it afterwards."""
+    database_url = replace_database_name(get_database_url(), f"kasauti_scratch_{uuid4().hex[:12]}")
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

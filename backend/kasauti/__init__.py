@@ -1,0 +1,1 @@
+"""The Kasauti API server and job worker."""

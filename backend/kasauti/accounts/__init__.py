@@ -1,0 +1,1 @@
+"""Users, sign-in, auth sessions, staff roles and the audit log."""

@@ -1,0 +1,48 @@
+"""The application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from kasauti.core.error_handlers import ErrorResponse, register_error_handlers
+from kasauti.core.runtime import create_runtime
+from kasauti.core.settings import Settings
+from kasauti.routers import include_routers
+from kasauti.services import Services
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Return the routes and error handlers alone, which is all that the OpenAPI file needs."""
+    app = FastAPI(
+        title="Kasauti API",
+        version="1.0.0",
+        lifespan=lifespan,
+        openapi_url=None,
+        responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(app)
+    include_routers(app)
+    return app
+
+
+def create_app(settings: Settings, services: Services) -> FastAPI:
+    app = create_api()
+    app.state.runtime = create_runtime(settings, services.clock)
+    app.state.services = services
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Retry-After"],
+    )
+    return app

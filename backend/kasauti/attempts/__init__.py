@@ -1,0 +1,1 @@
+"""Sitting a live test: start, answer sync and submit."""

@@ -1,0 +1,1 @@
+"""Connections and blocks between users."""

@@ -1,0 +1,66 @@
+"""Converts exceptions to the `{code, message, details}` response body."""
+
+from http import HTTPStatus
+from typing import Any
+
+import psycopg
+import sqlalchemy.exc
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.encoders import jsonable_encoder
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from kasauti.core.errors import ApiError, InvalidRequestError, ServiceUnavailableError
+from kasauti.core.schemas import ApiModel
+
+DATABASE_RETRY_AFTER_SEC = 2
+
+logger = structlog.get_logger()
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    details: dict[str, Any]
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    body = {"code": error.code, "message": error.message, "details": jsonable_encoder(error.details)}
+    retry_after_sec = error.details.get("retryAfterSec")
+    headers = {"Retry-After": str(retry_after_sec)} if retry_after_sec else None
+    return JSONResponse(body, error.status_code, headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+        fields = {".".join(map(str, issue["loc"][1:])) or "body": issue["msg"] for issue in error.errors()}
+        message = "; ".join(f"{name}: {reason}" for name, reason in fields.items())
+        return build_error_response(InvalidRequestError(message, fields=fields))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail, "details": {}}
+        return JSONResponse(body, error.status_code, error.headers)
+
+    @app.exception_handler(sqlalchemy.exc.DataError)
+    @app.exception_handler(UnicodeEncodeError)
+    async def handle_unstorable_value(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("unstorable_value", error_type=type(error).__name__)
+        message = "a value is out of range, or contains a NUL character or an unpaired surrogate"
+        return build_error_response(InvalidRequestError(message))
+
+    @app.exception_handler(sqlalchemy.exc.OperationalError)
+    @app.exception_handler(sqlalchemy.exc.TimeoutError)
+    @app.exception_handler(psycopg.OperationalError)
+    async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("database_unavailable", error=str(error))
+        return build_error_response(
+            ServiceUnavailableError("database is unavailable", retry_after_sec=DATABASE_RETRY_AFTER_SEC)
+        )

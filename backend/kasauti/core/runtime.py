@@ -1,0 +1,22 @@
+"""The per-process resources that routes and jobs share."""
+
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from kasauti.core.clock import Clock
+from kasauti.core.database import SessionFactory, create_database_engine, create_session_factory
+from kasauti.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class Runtime:
+    settings: Settings
+    clock: Clock
+    engine: AsyncEngine
+    session_factory: SessionFactory
+
+
+def create_runtime(settings: Settings, clock: Clock) -> Runtime:
+    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    return Runtime(settings, clock, engine, create_session_factory(engine))

@@ -1,0 +1,51 @@
+"""Server configuration, read from environment variables."""
+
+import hmac
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, SecretStr, field_validator
+from pydantic_settings import BaseSettings
+
+MIN_SECRET_LENGTH = 32
+MIN_SECRET_DISTINCT_CHARACTER_COUNT = 12
+
+
+class Settings(BaseSettings):
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=2)
+    secret_key: SecretStr
+    data_encryption_key: SecretStr
+    upload_directory: Path
+    support_email: str
+    cors_origins: list[str] = []
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    smtp_sender: str
+
+    kannel_url: str | None = None
+    kannel_username: str = ""
+    kannel_password: SecretStr = SecretStr("")
+    kannel_sender: str = "KSAUTI"
+
+    payment_gateway: str | None = None
+    insight_server_url: str | None = None
+    insight_server_model: str = "default"
+    insight_server_api_key: SecretStr | None = None
+
+    @field_validator("secret_key", "data_encryption_key")
+    @classmethod
+    def reject_weak_secret(cls, secret: SecretStr) -> SecretStr:
+        value = secret.get_secret_value()
+        if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTER_COUNT:
+            raise ValueError("secret is too weak; generate one with `openssl rand -base64 32`")
+        return secret
+
+
+def derive_key(secret: SecretStr, purpose: str) -> bytes:
+    """Return a 32-byte key that is independent of the key for any other `purpose`."""
+    return hmac.digest(secret.get_secret_value().encode(), purpose.encode(), "sha256")

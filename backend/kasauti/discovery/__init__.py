@@ -1,0 +1,1 @@
+"""User suggestions and search."""

@@ -1,0 +1,1 @@
+"""Tests: their questions, marking, prizes and schedule."""

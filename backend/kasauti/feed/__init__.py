@@ -1,0 +1,1 @@
+"""Community posts, comments and likes."""

@@ -1,0 +1,1 @@
+"""Q&A questions, answers and votes."""

@@ -1,0 +1,1 @@
+"""Result prediction and the performance report."""

@@ -1,0 +1,1 @@
+"""The question bank: authoring, review, import and export."""

@@ -1,0 +1,1 @@
+"""Paying for a test, and refunds when it is cancelled."""

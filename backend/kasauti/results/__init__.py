@@ -1,0 +1,1 @@
+"""Evaluation, key challenges, publishing and solutions."""

@@ -1,0 +1,3 @@
+from kasauti.core.jobs import Job
+
+JOBS: list[Job] = []

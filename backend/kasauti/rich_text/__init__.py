@@ -1,0 +1,1 @@
+"""Markdown and LaTeX, converted to a node tree that clients draw natively."""

@@ -1,0 +1,1 @@
+"""Scholarship offers, applications and awards."""

@@ -1,0 +1,1 @@
+"""The subjects and units of each exam."""

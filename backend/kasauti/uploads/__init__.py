@@ -1,0 +1,1 @@
+"""Validated, re-encoded image files."""

@@ -1,0 +1,1 @@
+"""The append-only rupee ledger and its balances."""

@@ -1,0 +1,1 @@
+"""Withdrawal requests, their review and payout batches."""
