@@ -4,11 +4,14 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, SmallInteger
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, SmallInteger
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from kasauti.accounts.models import TargetExam
+from kasauti.accounts.models import Language, TargetExam, User
 from kasauti.core.database import Base, UuidPrimaryKey
+
+OPTION_LETTERS = "ABCD"
+EXCERPT_LENGTH = 200
 
 
 class QuestionType(StrEnum):
@@ -30,8 +33,25 @@ class ReviewStatus(StrEnum):
 
 class Question(Base):
     __tablename__ = "questions"
+    __table_args__ = (
+        CheckConstraint(
+            "CASE type WHEN 'single' THEN coalesce(correct_index BETWEEN 0 AND 3, false) "
+            "ELSE coalesce(numeric_min <= numeric_max, false) END",
+            name="has_key",
+        ),
+        Index(None, "exam", "subject", "topic"),
+        Index(None, "status", "number"),
+        Index(
+            "ix_questions_search_text_trigram",
+            "search_text",
+            postgresql_using="gin",
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
+    # The serial number by which staff refer to a question, and the sort key of the bank.
+    number: Mapped[int] = mapped_column(Identity(), unique=True)
     exam: Mapped[TargetExam]
     subject: Mapped[str]
     # The syllabus unit.
@@ -51,3 +71,56 @@ class Question(Base):
     status: Mapped[ReviewStatus]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime]
+    # Starts at 1. An edit or a review names the revision that it read, and is refused if that is stale.
+    revision: Mapped[int] = mapped_column(default=1)
+    last_editor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    updated_at: Mapped[datetime]
+    # The normalised text and options of every language.
+    search_text: Mapped[str] = mapped_column(default="")
+    # Equal for questions whose normalised text and options are equal, in any option order.
+    fingerprint: Mapped[str] = mapped_column(default="", index=True)
+
+    author: Mapped[User] = relationship(foreign_keys=[author_id], lazy="raise")
+    last_editor: Mapped[User] = relationship(foreign_keys=[last_editor_id], lazy="raise")
+
+    @property
+    def languages(self) -> list[Language]:
+        return [language for language in Language if language in self.source]
+
+    @property
+    def excerpt(self) -> str:
+        """The start of the question's source text, in English where it exists."""
+        return " ".join(self.source[self.languages[0]]["text"].split())[:EXCERPT_LENGTH]
+
+    def is_written_by(self, user_id: UUID) -> bool:
+        return user_id in (self.author_id, self.last_editor_id)
+
+
+class QuestionRevision(Base):
+    __tablename__ = "question_revisions"
+
+    question_id: Mapped[UUID] = mapped_column(
+        ForeignKey("questions.id", ondelete="CASCADE"), primary_key=True
+    )
+    revision: Mapped[int] = mapped_column(primary_key=True)
+    # A serialised `QuestionDraft`.
+    draft: Mapped[dict[str, Any]]
+    editor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[datetime]
+
+    editor: Mapped[User] = relationship(lazy="raise")
+
+
+class QuestionReview(Base):
+    __tablename__ = "question_reviews"
+
+    id: Mapped[int] = mapped_column(Identity(), primary_key=True)
+    question_id: Mapped[UUID] = mapped_column(ForeignKey("questions.id", ondelete="CASCADE"), index=True)
+    revision: Mapped[int]
+    # APPROVED or CHANGES_REQUESTED.
+    decision: Mapped[ReviewStatus]
+    comment: Mapped[str | None]
+    reviewer_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[datetime]
+
+    reviewer: Mapped[User] = relationship(lazy="raise")
