@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, SmallInteger, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -14,6 +14,7 @@ from kasauti.questions.models import QuestionType
 
 WAITING_ROOM_DURATION = timedelta(minutes=10)
 GRACE_PERIOD = timedelta(minutes=2)
+MAX_QUESTION_COUNT = 500
 
 
 class ExamPaperState(StrEnum):
@@ -26,14 +27,30 @@ class ExamPaperState(StrEnum):
     CANCELLED = "cancelled"
 
 
+class PresetName(StrEnum):
+    JEE_MAIN = "jee_main"
+    NEET = "neet"
+    UPSC_GS = "upsc_gs"
+    UPSC_CSAT = "upsc_csat"
+
+
 class ExamPaper(Base):
     __tablename__ = "exam_papers"
-    __table_args__ = (Index(None, "exam", "end_at"),)
+    __table_args__ = (
+        Index(None, "exam", "end_at"),
+        Index(None, "start_at", "id"),
+        CheckConstraint("start_at < end_at AND end_at <= results_at", name="times_in_order"),
+        CheckConstraint("fee_inr >= 0", name="fee_not_negative"),
+        CheckConstraint(
+            "correct_numerator > 0 AND wrong_numerator <= 0 AND marks_denominator > 0", name="marks_signs"
+        ),
+    )
 
     id: Mapped[UuidPrimaryKey]
     title: Mapped[str]
     title_hi: Mapped[str | None]
     exam: Mapped[TargetExam]
+    preset: Mapped[PresetName | None]
     # LIVE and CLOSED follow from the clock and are never stored: see `get_state`.
     stored_state: Mapped[ExamPaperState] = mapped_column(default=ExamPaperState.DRAFT, index=True)
     start_at: Mapped[datetime]
@@ -51,6 +68,8 @@ class ExamPaper(Base):
     is_results_held: Mapped[bool] = mapped_column(default=False)
     created_by_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[datetime]
+    # Set by the first registration, after which fee, marking and prize bands cannot change.
+    terms_frozen_at: Mapped[datetime | None]
     published_at: Mapped[datetime | None]
     cancellation_reason: Mapped[str | None]
 
@@ -62,6 +81,14 @@ class ExamPaper(Base):
     @property
     def duration_min(self) -> int:
         return (self.end_at - self.start_at) // timedelta(minutes=1)
+
+    @property
+    def waiting_room_opens_at(self) -> datetime:
+        return self.start_at - WAITING_ROOM_DURATION
+
+    @property
+    def grace_period_ends_at(self) -> datetime:
+        return self.end_at + GRACE_PERIOD
 
     def get_state(self, now: datetime) -> ExamPaperState:
         if self.stored_state != ExamPaperState.SCHEDULED or now < self.start_at:
