@@ -5,7 +5,7 @@ from alembic import op
 revision = "0003"
 down_revision = "0002"
 
-APPEND_ONLY_TABLES: list[str] = []
+APPEND_ONLY_TABLES = ["wallet_transactions"]
 
 
 def upgrade() -> None:
