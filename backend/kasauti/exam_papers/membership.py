@@ -40,7 +40,9 @@ async def append_questions(session: AsyncSession, paper: ExamPaper, question_ids
     return len(new_ids)
 
 
-def build_rows(paper: ExamPaper, question_ids: Sequence[UUID], first_position: int) -> list[dict[str, object]]:
+def build_rows(
+    paper: ExamPaper, question_ids: Sequence[UUID], first_position: int
+) -> list[dict[str, object]]:
     return [
         {"exam_paper_id": paper.id, "question_id": question_id, "position": position}
         for position, question_id in enumerate(question_ids, first_position)

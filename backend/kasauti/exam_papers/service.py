@@ -15,9 +15,7 @@ from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 IS_VISIBLE_TO_STUDENTS = ExamPaper.question_count > 0
 
 
-async def fetch_one_paper(
-    session: AsyncSession, statement: Select[ExamPaper], paper_id: UUID
-) -> ExamPaper:
+async def fetch_one_paper(session: AsyncSession, statement: Select[ExamPaper], paper_id: UUID) -> ExamPaper:
     paper = await session.scalar(
         statement.where(ExamPaper.id == paper_id).execution_options(populate_existing=True)
     )
