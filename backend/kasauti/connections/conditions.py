@@ -30,6 +30,11 @@ def is_unblocked(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
     )
 
 
+def is_party(user_id: UserId) -> ColumnElement[bool]:
+    """Match every `UserConnection` that the user sent or received."""
+    return or_(UserConnection.from_id == user_id, UserConnection.to_id == user_id)
+
+
 def is_between(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
     """Match the `UserConnection` of two users, in either direction and with any status."""
     return or_(

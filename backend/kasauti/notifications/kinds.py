@@ -43,6 +43,7 @@ class NotificationParameters(ApiModel):
 
     test_id: UUID | None = None
     test_title: str | None = None
+    test_title_hi: str | None = None
     start_at: datetime | None = None
     attempt_id: UUID | None = None
     percentile: float | None = None
@@ -65,6 +66,7 @@ class KindDefinition:
     parameter_names: tuple[str, ...] = ()
 
 
+OPTIONAL_PARAMETER_NAMES = {"test_title_hi"}
 KIND_DEFINITIONS = {
     NotificationKind.TEST_CANCELLED: KindDefinition(NotificationCategory.TESTS, ("test_id", "test_title")),
     NotificationKind.TEST_RESCHEDULED: KindDefinition(
@@ -97,7 +99,7 @@ KIND_DEFINITIONS = {
 
 
 def check_parameter_names(kind: NotificationKind, names: Iterable[str]) -> None:
-    actual_names = sorted(names)
+    actual_names = sorted(set(names) - OPTIONAL_PARAMETER_NAMES)
     expected_names = sorted(KIND_DEFINITIONS[kind].parameter_names)
     if actual_names != expected_names:
         raise ValueError(f"kind={kind} requires parameters={expected_names}, not {actual_names}")
