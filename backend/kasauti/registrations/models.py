@@ -37,6 +37,11 @@ class Registration(Base):
 
     payment: Mapped[Payment | None] = relationship(lazy="raise")
 
+    @property
+    def checkout_url(self) -> str | None:
+        is_payable = self.status == RegistrationStatus.PENDING_PAYMENT
+        return self.payment.checkout_url if is_payable and self.payment else None
+
 
 class RegistrationCounter(Base):
     """The number of REGISTERED rows of a paper. A column of the paper would need an exclusive lock on it."""

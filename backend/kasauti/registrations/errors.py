@@ -1,0 +1,14 @@
+from kasauti.core.errors import ApiError
+
+
+class RegistrationClosedError(ApiError):
+    code = "registration_closed"
+
+
+class PaymentMethodRequiredError(ApiError):
+    code = "payment_method_required"
+    status_code = 422
+
+
+class FeeChangedError(ApiError):
+    code = "fee_changed"
