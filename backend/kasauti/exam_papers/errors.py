@@ -18,8 +18,18 @@ class StartTimeInPastError(ApiError):
     status_code = 422
 
 
-class PaperAlreadyReleasedError(ApiError):
-    code = "paper_already_released"
+class ResultsTooEarlyError(ApiError):
+    code = "results_too_early"
+    status_code = 422
+
+
+class WaitingRoomOpenError(ApiError):
+    code = "waiting_room_open"
+
+
+class NoticeTooShortError(ApiError):
+    code = "notice_too_short"
+    status_code = 422
 
 
 class TooManyQuestionsError(ApiError):

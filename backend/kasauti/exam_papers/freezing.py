@@ -25,6 +25,7 @@ def freeze_questions(session: AsyncSession, paper: ExamPaper, questions: Sequenc
             subject=question.subject,
             topic=question.topic,
             type=question.type,
+            excerpt=question.excerpt,
             content=question.content,
             solution=question.solution,
             accepted_choices=[] if question.correct_index is None else [question.correct_index],

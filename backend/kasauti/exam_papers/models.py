@@ -118,6 +118,7 @@ class FrozenQuestion(Base):
     subject: Mapped[str]
     topic: Mapped[str | None]
     type: Mapped[QuestionType]
+    excerpt: Mapped[str] = mapped_column(default="")
     content: Mapped[dict[str, Any]]
     solution: Mapped[dict[str, Any]]
     accepted_choices: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger), default=list)

@@ -71,3 +71,17 @@ async def fetch_frozen_questions(backend, paper):
 async def fetch_question_ids(backend, paper):
     """Return the ids of a scheduled paper's questions as strings, in paper order."""
     return [str(question.question_id) for question in await fetch_frozen_questions(backend, paper)]
+
+
+def build_paper_request(now, **fields):
+    """Return a body for POST /staff/tests."""
+    return {
+        "title": "Mock Test 1",
+        "exam": "JEE",
+        "startAt": (now + timedelta(hours=1)).isoformat(),
+        "durationMin": 60,
+        "resultsAt": (now + timedelta(hours=3)).isoformat(),
+        "feeInr": 49,
+        "prizeBands": [],
+        "marking": {"correct": 4, "wrong": -1},
+    } | fields
