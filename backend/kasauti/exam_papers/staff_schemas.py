@@ -35,7 +35,7 @@ class CreatePaperRequest(ApiModel):
     results_at: ScheduleTime
     fee_inr: FeeInr
     marking: MarkingRequest
-    prize_bands: PrizeTable = []
+    prize_bands: PrizeTable = Field(default=[])
     is_full_syllabus: bool = False
     is_shuffled: bool = False
 

@@ -5,7 +5,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, and_, func, literal, select
+from sqlalchemy import ColumnElement, Text, and_, func, literal, select
 
 from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import Editor, Expert
@@ -108,6 +108,7 @@ async def reschedule_test(
             Registration.user_id,
             Registration.exam_paper_id.label("test_id"),
             literal(paper.title).label("test_title"),
+            literal(paper.title_hi, Text).label("test_title_hi"),
             literal(paper.start_at).label("start_at"),
         ).where(
             Registration.exam_paper_id == paper.id,
