@@ -1,0 +1,11 @@
+from kasauti.core.errors import ApiError
+
+
+class InvalidImageError(ApiError):
+    code = "invalid_image"
+    status_code = 422
+
+
+class ImageTooLargeError(ApiError):
+    code = "image_too_large"
+    status_code = 413
