@@ -38,6 +38,7 @@ async def notify_refunded_students(
         Payment.user_id,
         Payment.exam_paper_id.label("test_id"),
         Payment.title.label("test_title"),
+        Payment.title_hi.label("test_title_hi"),
         Payment.amount_inr,
         Payment.method,
     ).where(is_refunded)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, insert, literal, select, update
+from sqlalchemy import ColumnElement, Text, delete, func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
@@ -58,6 +58,7 @@ async def cancel_paper(session: AsyncSession, paper_id: UUID, reason: str, now: 
         Registration.user_id,
         Registration.exam_paper_id.label("test_id"),
         literal(paper.title).label("test_title"),
+        literal(paper.title_hi, Text).label("test_title_hi"),
     ).where(is_registered)
     await notify_users(session, recipients, NotificationKind.TEST_CANCELLED, now)
     await refund_payments(
