@@ -93,6 +93,8 @@ class SubjectStatistics(Base):
 
 
 class QuestionStatistics(Base):
+    """A question that no participant opened has no row."""
+
     __tablename__ = "question_statistics"
 
     exam_paper_id: Mapped[UUID] = mapped_column(
@@ -105,10 +107,10 @@ class QuestionStatistics(Base):
     # How many chose each option: of all participants, and of the 27% with the best ranks.
     choice_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     upper_choice_counts: Mapped[list[int]] = mapped_column(ARRAY(Integer))
-    # The share correct among the upper 27% minus that among the lower 27%; null if either is empty.
-    discrimination: Mapped[float | None]
+    # The share correct among the upper 27% minus that among the lower 27%.
+    discrimination: Mapped[float]
     # Over the participants who opened the question.
-    median_time_sec: Mapped[int | None]
+    median_time_sec: Mapped[int]
 
 
 class ChallengeStatus(StrEnum):

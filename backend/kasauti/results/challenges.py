@@ -1,0 +1,88 @@
+"""Participants' challenges to the provisional key."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import func, literal, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasauti.attempts.models import Attempt
+from kasauti.exam_papers.models import ExamPaper, ExamPaperState
+from kasauti.exam_papers.service import lock_paper_shared
+from kasauti.notifications.kinds import NotificationKind
+from kasauti.notifications.service import notify_users
+from kasauti.results.errors import ChallengesClosedError, DuplicateChallengeError
+from kasauti.results.lookups import get_frozen_question, require_released_key
+from kasauti.results.models import ChallengeStatus, KeyChallenge
+
+IS_OPEN = KeyChallenge.status == ChallengeStatus.OPEN
+
+
+async def count_open_challenges(session: AsyncSession, exam_paper_id: UUID) -> int:
+    statement = select(func.count()).where(KeyChallenge.exam_paper_id == exam_paper_id, IS_OPEN)
+    return (await session.scalars(statement)).one()
+
+
+async def open_challenge(
+    session: AsyncSession, attempt: Attempt, question_id: UUID, reason: str, now: datetime
+) -> KeyChallenge:
+    """The shared lock makes a concurrent publication either see this challenge or precede and refuse it."""
+    paper = await lock_paper_shared(session, attempt.exam_paper_id)
+    require_released_key(paper)
+    if paper.stored_state == ExamPaperState.PUBLISHED:
+        raise ChallengesClosedError(f"test id={paper.id} was published at {paper.published_at}")
+    await get_frozen_question(session, paper.id, question_id)
+
+    challenge = await session.scalar(
+        insert(KeyChallenge)
+        .values(
+            exam_paper_id=paper.id,
+            question_id=question_id,
+            attempt_id=attempt.id,
+            user_id=attempt.user_id,
+            reason=reason,
+            status=ChallengeStatus.OPEN,
+            created_at=now,
+        )
+        .on_conflict_do_nothing()
+        .returning(KeyChallenge)
+    )
+    if challenge is None:
+        raise DuplicateChallengeError(f"attempt id={attempt.id} has challenged question id={question_id}")
+    return challenge
+
+
+async def resolve_challenges(
+    session: AsyncSession,
+    paper: ExamPaper,
+    question_id: UUID | None,
+    status: ChallengeStatus,
+    resolution: str,
+    now: datetime,
+) -> int:
+    """Resolve the open challenges to one question, or to all if `question_id` is None, and return how many.
+
+    The caller holds the lock of `paper`, so no challenge is opened between the two statements.
+    """
+    conditions = [KeyChallenge.exam_paper_id == paper.id, IS_OPEN]
+    if question_id:
+        conditions.append(KeyChallenge.question_id == question_id)
+
+    recipients = select(
+        KeyChallenge.user_id,
+        KeyChallenge.attempt_id,
+        literal(paper.title).label("test_title"),
+        literal(status == ChallengeStatus.ACCEPTED).label("is_accepted"),
+    )
+    await notify_users(
+        session, recipients.where(*conditions).distinct(), NotificationKind.CHALLENGE_RESOLVED, now
+    )
+    resolved = (
+        update(KeyChallenge)
+        .where(*conditions)
+        .values(status=status, resolution=resolution, resolved_at=now)
+        .returning(KeyChallenge.id)
+        .cte()
+    )
+    return (await session.scalars(select(func.count()).select_from(resolved))).one()

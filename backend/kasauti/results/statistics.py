@@ -1,0 +1,170 @@
+"""Per-subject and per-question statistics. They follow evaluation and never delay publishing."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, func, literal, select, true
+from sqlalchemy.dialects.postgresql import aggregate_order_by, array
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasauti.attempts.models import AttemptAnswer
+from kasauti.exam_papers.models import ExamPaper, FrozenQuestion
+from kasauti.results.bulk_queries import insert_selected_rows, materialize_query, raise_work_memory
+from kasauti.results.models import (
+    AttemptResult,
+    PaperEvaluation,
+    QuestionStatistics,
+    SubjectResult,
+    SubjectStatistics,
+)
+from kasauti.results.score_distribution import calculate_median
+from kasauti.results.scoring import (
+    ANSWER_JOIN_CONDITION,
+    MATCHES_KEY,
+    build_percentile,
+    build_score_numerator,
+    build_scored_counts,
+    select_answer_counts,
+)
+
+OPTION_COUNT = 4
+TOP_GROUP_PERCENT = 1
+# The conventional size of the upper and lower groups of the discrimination index.
+DISCRIMINATION_GROUP_PERCENT = 27
+
+
+def build_top_group_condition(percent: int, participant_count: int) -> ColumnElement[bool]:
+    """Fewer than `percent`% scored higher. A tie at the boundary is included whole."""
+    return (AttemptResult.rank - 1) * 100 < percent * participant_count
+
+
+async def store_subject_results(session: AsyncSession, paper: ExamPaper) -> None:
+    subjects = (
+        select(FrozenQuestion.subject, func.count().filter(FrozenQuestion.is_voided).label("voided_count"))
+        .where(FrozenQuestion.exam_paper_id == paper.id)
+        .group_by(FrozenQuestion.subject)
+        .subquery()
+    )
+    async with materialize_query(session, select_answer_counts(paper.id, FrozenQuestion.subject)) as counts:
+        score = build_score_numerator(paper, *build_scored_counts(counts, subjects.c.voided_count))
+        scores = (
+            select(
+                AttemptResult.attempt_id,
+                AttemptResult.exam_paper_id,
+                subjects.c.subject,
+                score.label("score_numerator"),
+            )
+            .select_from(AttemptResult)
+            .join(subjects, true())
+            .outerjoin(
+                counts,
+                and_(counts.c.attempt_id == AttemptResult.attempt_id, counts.c.subject == subjects.c.subject),
+            )
+            .where(AttemptResult.exam_paper_id == paper.id)
+            .subquery()
+        )
+        percentile = build_percentile(scores.c.score_numerator, partition_by=scores.c.subject)
+        await insert_selected_rows(session, SubjectResult, select(scores, percentile.label("percentile")))
+
+
+async def store_subject_statistics(session: AsyncSession, paper: ExamPaper, participant_count: int) -> None:
+    mean_numerator = func.avg(SubjectResult.score_numerator)
+    is_top = build_top_group_condition(TOP_GROUP_PERCENT, participant_count)
+    statement = (
+        select(
+            literal(paper.id).label("exam_paper_id"),
+            SubjectResult.subject,
+            (mean_numerator / paper.marks_denominator).label("mean_score"),
+            (mean_numerator.filter(is_top) / paper.marks_denominator).label("top_mean_score"),
+        )
+        .join(AttemptResult, AttemptResult.attempt_id == SubjectResult.attempt_id)
+        .where(SubjectResult.exam_paper_id == paper.id, AttemptResult.exam_paper_id == paper.id)
+        .group_by(SubjectResult.subject)
+    )
+    await insert_selected_rows(session, SubjectStatistics, statement)
+
+
+async def fetch_median_times(session: AsyncSession, exam_paper_id: UUID) -> dict[UUID, int]:
+    """Counting each distinct time runs in parallel and avoids the sort that `percentile_cont` needs."""
+    frequencies = (
+        select(AttemptAnswer.question_id, AttemptAnswer.time_spent_sec, func.count().label("answer_count"))
+        .where(AttemptAnswer.exam_paper_id == exam_paper_id)
+        .group_by(AttemptAnswer.question_id, AttemptAnswer.time_spent_sec)
+        .subquery()
+    )
+    pair = array([frequencies.c.time_spent_sec, frequencies.c.answer_count])
+    rows = await session.execute(
+        select(
+            frequencies.c.question_id, func.json_agg(aggregate_order_by(pair, frequencies.c.time_spent_sec))
+        ).group_by(frequencies.c.question_id)
+    )
+    return {question_id: round(calculate_median(pairs)) for question_id, pairs in rows}
+
+
+def build_choice_counts(*conditions: ColumnElement[bool]) -> ColumnElement[Any]:
+    return array(
+        func.count().filter(AttemptAnswer.choice == choice, *conditions) for choice in range(OPTION_COUNT)
+    )
+
+
+async def store_question_statistics(session: AsyncSession, paper: ExamPaper, participant_count: int) -> None:
+    is_upper = build_top_group_condition(DISCRIMINATION_GROUP_PERCENT, participant_count)
+    is_lower = AttemptResult.percentile < DISCRIMINATION_GROUP_PERCENT
+    is_of_paper = AttemptResult.exam_paper_id == paper.id
+    group_sizes = select(func.count().filter(is_upper), func.count().filter(is_lower)).where(is_of_paper)
+    upper_size, lower_size = (await session.execute(group_sizes)).one()
+
+    groups = (
+        select(AttemptResult.attempt_id, is_upper.label("is_upper"), is_lower.label("is_lower"))
+        .where(is_of_paper)
+        .subquery()
+    )
+    rows = await session.execute(
+        select(
+            FrozenQuestion.question_id,
+            func.count().filter(MATCHES_KEY).label("correct_count"),
+            func.count(MATCHES_KEY).label("answered_count"),
+            func.count().filter(groups.c.is_upper, MATCHES_KEY).label("upper_correct_count"),
+            func.count().filter(groups.c.is_lower, MATCHES_KEY).label("lower_correct_count"),
+            build_choice_counts().label("choice_counts"),
+            build_choice_counts(groups.c.is_upper).label("upper_choice_counts"),
+        )
+        .join(AttemptAnswer, ANSWER_JOIN_CONDITION)
+        .join(groups, groups.c.attempt_id == AttemptAnswer.attempt_id)
+        .where(FrozenQuestion.exam_paper_id == paper.id)
+        .group_by(FrozenQuestion.question_id)
+    )
+    median_times = await fetch_median_times(session, paper.id)
+    session.add_all(
+        QuestionStatistics(
+            exam_paper_id=paper.id,
+            question_id=row.question_id,
+            correct_count=row.correct_count,
+            wrong_count=row.answered_count - row.correct_count,
+            choice_counts=row.choice_counts,
+            upper_choice_counts=row.upper_choice_counts,
+            discrimination=row.upper_correct_count / upper_size - row.lower_correct_count / lower_size,
+            median_time_sec=median_times[row.question_id],
+        )
+        for row in rows
+    )
+
+
+async def delete_statistics(session: AsyncSession, exam_paper_id: UUID) -> None:
+    for model in (SubjectResult, SubjectStatistics, QuestionStatistics):
+        await session.execute(delete(model).where(model.exam_paper_id == exam_paper_id))
+
+
+async def compute_statistics(session: AsyncSession, paper: ExamPaper) -> None:
+    """Store the statistics of the latest evaluation of `paper`, unless they exist. `paper` is not locked."""
+    evaluation = await session.get_one(
+        PaperEvaluation, paper.id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    if evaluation.has_statistics:
+        return
+    await raise_work_memory(session)
+    await store_subject_results(session, paper)
+    await store_subject_statistics(session, paper, evaluation.participant_count)
+    await store_question_statistics(session, paper, evaluation.participant_count)
+    evaluation.has_statistics = True
+    await session.flush()
