@@ -1,3 +1,81 @@
-from fastapi import APIRouter
+"""The routes of a live test. The batched ones declare no dependency but the token: each costs CPU."""
 
-router = APIRouter(tags=["attempts"])
+from uuid import UUID
+
+from fastapi import APIRouter, Request, Response
+
+from kasauti.accounts.auth_sessions import read_auth_session_id
+from kasauti.accounts.dependencies import BearerCredentials, CurrentUser
+from kasauti.accounts.errors import UnauthenticatedError
+from kasauti.attempts.answer_sync import save_answers
+from kasauti.attempts.entry import get_downloadable_paper, start_or_resume_attempt
+from kasauti.attempts.resources import get_resources, open_resources
+from kasauti.attempts.schemas import (
+    AnswerSyncRequest,
+    AnswerSyncResponse,
+    AttemptStartRequest,
+    StartedAttempt,
+)
+from kasauti.core.dependencies import DatabaseSession, Now
+
+router = APIRouter(tags=["attempts"], lifespan=open_resources)
+
+
+class EncryptedPaperResponse(Response):
+    media_type = "application/octet-stream"
+
+
+def require_token(credentials: BearerCredentials) -> str:
+    if credentials is None:
+        raise UnauthenticatedError("Authorization header has no bearer token")
+    return credentials.credentials
+
+
+async def handle_answers(
+    request: Request, token: str, attempt_id: UUID, body: AnswerSyncRequest, *, is_submit: bool
+) -> AnswerSyncResponse:
+    resources = get_resources(request)
+    auth_session_id = read_auth_session_id(resources.runtime.settings.secret_key, token)
+    now = resources.runtime.clock.now()
+    return await save_answers(
+        resources.sync_batcher, auth_session_id, attempt_id, body, now, is_submit=is_submit
+    )
+
+
+@router.put("/attempts/{attempt_id}/answers")
+async def sync_answers(
+    attempt_id: UUID, body: AnswerSyncRequest, request: Request, credentials: BearerCredentials
+) -> AnswerSyncResponse:
+    """For each question the highest `sequenceNumber` wins, whatever the order of arrival."""
+    return await handle_answers(request, require_token(credentials), attempt_id, body, is_submit=False)
+
+
+@router.post("/attempts/{attempt_id}/submit")
+async def submit_attempt(
+    attempt_id: UUID, request: Request, credentials: BearerCredentials, body: AnswerSyncRequest | None = None
+) -> AnswerSyncResponse:
+    """Save the last answers and end the attempt. Repeating it changes nothing."""
+    token = require_token(credentials)
+    return await handle_answers(request, token, attempt_id, body or AnswerSyncRequest(), is_submit=True)
+
+
+@router.post("/attempts")
+async def start_attempt(
+    body: AttemptStartRequest, request: Request, credentials: BearerCredentials
+) -> StartedAttempt:
+    """Repeating it resumes the attempt. A different `deviceId` moves the attempt to that device."""
+    resources = get_resources(request)
+    token = require_token(credentials)
+    return await start_or_resume_attempt(resources.runtime, resources.start_batcher, token, body)
+
+
+@router.get("/tests/{test_id}/paper", response_class=EncryptedPaperResponse)
+async def download_paper(
+    test_id: UUID, request: Request, user: CurrentUser, session: DatabaseSession, now: Now
+) -> EncryptedPaperResponse:
+    """A 12-byte nonce, the gzipped JSON paper encrypted with AES-256-GCM, and a 16-byte tag."""
+    paper = await get_downloadable_paper(session, user.id, test_id, now)
+    # The build needs a connection, so the requests that wait for it must not hold the whole pool.
+    await session.commit()
+    content = await get_resources(request).get_encrypted_paper(paper.id)
+    return EncryptedPaperResponse(content, headers={"Cache-Control": "no-store"})

@@ -1,6 +1,11 @@
 """Builders for attempts and their answers."""
 
+import base64
+import gzip
+import json
 from uuid import uuid4
+
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
 from kasauti.attempts.models import Attempt, AttemptAnswer, AttemptState
 from tests.support.backend import read_json
@@ -55,3 +60,9 @@ async def insert_attempt(backend, student, paper, values=None, *, time_spent_sec
     async with backend.begin_transaction() as session:
         session.add_all([attempt, *answers])
     return attempt
+
+
+def decrypt_paper(encrypted_paper, decryption_key):
+    nonce, ciphertext = encrypted_paper[:12], encrypted_paper[12:]
+    compressed = AESGCM(base64.b64decode(decryption_key)).decrypt(nonce, ciphertext, None)
+    return json.loads(gzip.decompress(compressed))

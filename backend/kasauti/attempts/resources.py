@@ -1,0 +1,38 @@
+"""The per-process batchers and paper cache of live tests."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import partial
+
+from async_lru import alru_cache
+from fastapi import FastAPI, Request
+
+from kasauti.attempts.answer_sync import SYNC_STATEMENT
+from kasauti.attempts.batching import StatementBatcher
+from kasauti.attempts.encrypted_papers import build_encrypted_paper
+from kasauti.attempts.entry import START_STATEMENT
+from kasauti.core.runtime import Runtime
+
+PAPER_CACHE_SIZE = 16
+
+
+class LiveTestResources:
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self.start_batcher = StatementBatcher(runtime.settings.database_url, START_STATEMENT)
+        self.sync_batcher = StatementBatcher(runtime.settings.database_url, SYNC_STATEMENT)
+        # Concurrent requests for one paper share one build.
+        self.get_encrypted_paper = alru_cache(PAPER_CACHE_SIZE)(partial(build_encrypted_paper, runtime))
+
+
+@asynccontextmanager
+async def open_resources(app: FastAPI) -> AsyncIterator[None]:
+    resources = app.state.live_test_resources = LiveTestResources(app.state.runtime)
+    yield
+    await resources.start_batcher.close()
+    await resources.sync_batcher.close()
+
+
+def get_resources(request: Request) -> LiveTestResources:
+    resources: LiveTestResources = request.app.state.live_test_resources
+    return resources
