@@ -5,10 +5,12 @@ from fastapi import APIRouter
 from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import Editor
 from kasauti.core.dependencies import DatabaseSession, Now
+from kasauti.registrations import paper_staff_routes
 from kasauti.registrations.cancellation import cancel_paper, sum_cancellation_refunds
 from kasauti.registrations.schemas import CancellationRequest, CancellationResponse
 
 router = APIRouter(tags=["staff: registrations"])
+router.include_router(paper_staff_routes.router)
 
 
 @router.post("/tests/{test_id}/cancel")
