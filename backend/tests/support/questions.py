@@ -26,7 +26,9 @@ def build_question(author_id, now, *, text="Which is the unit of force?", langua
         "subject": "Physics",
         "type": QuestionType.SINGLE,
         "difficulty": Difficulty.MEDIUM,
-        "source": dict.fromkeys(languages, {"text": text, "options": options, "solution": solution}),
+        "source": {
+            language: {"text": text, "options": options, "solution": solution} for language in languages
+        },
         "content": dict.fromkeys(languages, content),
         "solution": dict.fromkeys(languages, build_paragraph(solution)),
         "status": ReviewStatus.APPROVED,

@@ -1,0 +1,140 @@
+"""The job that parses and typesets imports.
+
+Each step is one transaction, so progress is visible and a step that a crash interrupts is simply repeated.
+"""
+
+import structlog
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import delete, exists, select
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kasauti.core.runtime import Runtime
+from kasauti.questions.drafts import QuestionDraft, calculate_fingerprint
+from kasauti.questions.imports.limits import IMPORT_RETENTION
+from kasauti.questions.imports.models import ImportStatus, QuestionImport, QuestionImportRow
+from kasauti.questions.imports.parser import ParsedRow, build_issue, parse_question_file
+from kasauti.questions.imports.schemas import ImportAnalysis, ImportIssue, ImportOptions
+from kasauti.questions.imports.service import HAS_ERRORS, delete_import_rows
+from kasauti.questions.rendering import render_draft
+from kasauti.questions.search import find_questions_by_fingerprint
+
+ROWS_PER_STEP = 10
+FAILURE_MESSAGE = "The server could not process the file. Upload it again."
+
+logger = structlog.get_logger()
+
+
+async def flag_duplicates(
+    session: AsyncSession, question_import: QuestionImport, rows: list[ParsedRow]
+) -> set[int]:
+    """Warn about each row that repeats a bank question or an earlier row, and return their numbers."""
+    fingerprinted_rows = [
+        (row, calculate_fingerprint(row.draft)) for row in rows if row.draft and not row.errors
+    ]
+    bank_questions = await find_questions_by_fingerprint(
+        session, question_import.exam, [fingerprint for _, fingerprint in fingerprinted_rows]
+    )
+    originals = {key: f"Q{question.number} in the bank" for key, question in bank_questions.items()}
+    duplicate_numbers = set()
+    for row, fingerprint in fingerprinted_rows:
+        if original := originals.get(fingerprint):
+            row.warnings.append(ImportIssue(row=row.row_number, message=f"The question repeats {original}."))
+            duplicate_numbers.add(row.row_number)
+        originals.setdefault(fingerprint, f"row {row.row_number}")
+    return duplicate_numbers
+
+
+async def parse_import(session: AsyncSession, question_import: QuestionImport) -> None:
+    await session.refresh(question_import, ["file_content"])
+    options = ImportOptions.model_validate(question_import.options)
+    parsed = await run_in_threadpool(
+        parse_question_file, question_import.file_content, question_import.exam, options
+    )
+    duplicate_numbers = await flag_duplicates(session, question_import, parsed.rows)
+    session.add_all(
+        QuestionImportRow(
+            import_id=question_import.id,
+            row_number=row.row_number,
+            draft=row.draft.model_dump(mode="json") if row.draft else {},
+            errors=[issue.model_dump() for issue in row.errors],
+            warnings=[issue.model_dump() for issue in row.warnings],
+            is_duplicate=row.row_number in duplicate_numbers,
+        )
+        for row in parsed.rows
+    )
+    question_import.analysis = parsed.analysis.model_dump(mode="json")
+    question_import.row_count = len(parsed.rows)
+    if parsed.analysis.required_input:
+        question_import.status = ImportStatus.NEEDS_INPUT
+    elif parsed.analysis.file_errors:
+        question_import.status = ImportStatus.INVALID
+
+
+async def render_next_rows(session: AsyncSession, question_import: QuestionImport) -> None:
+    analysis = ImportAnalysis.model_validate(question_import.analysis)
+    is_own_row = QuestionImportRow.import_id == question_import.id
+    rows = await session.scalars(
+        select(QuestionImportRow)
+        .where(is_own_row)
+        .order_by(QuestionImportRow.row_number)
+        .offset(question_import.processed_row_count)
+        .limit(ROWS_PER_STEP)
+    )
+    for row in rows.all():
+        if row.draft:
+            rendered = await render_draft(session, QuestionDraft.model_validate(row.draft))
+            row.content, row.solution = rendered.content, rendered.solution
+            row.errors = row.errors + [
+                build_issue(analysis, row.row_number, issue.field, issue.message).model_dump()
+                for issue in rendered.errors
+            ]
+        question_import.processed_row_count += 1
+    if question_import.processed_row_count == question_import.row_count:
+        has_errors = await session.scalar(select(exists().where(is_own_row, HAS_ERRORS)))
+        question_import.status = ImportStatus.INVALID if has_errors else ImportStatus.READY
+
+
+async def fail_import(session: AsyncSession, question_import: QuestionImport) -> None:
+    await session.refresh(question_import)
+    await delete_import_rows(session, question_import)
+    question_import.analysis = ImportAnalysis(file_errors=[ImportIssue(message=FAILURE_MESSAGE)]).model_dump()
+    question_import.status = ImportStatus.INVALID
+
+
+async def process_next_import_step(runtime: Runtime) -> int:
+    """Advance the import with the least progress, so that a long file does not delay a short one.
+
+    The claim waits for a locked row instead of skipping it: a result of 0 then means that every import is
+    complete, and steps are short.
+    """
+    async with runtime.session_factory.begin() as session:
+        question_import = await session.scalar(
+            select(QuestionImport)
+            .where(QuestionImport.status == ImportStatus.PROCESSING)
+            .order_by(QuestionImport.processed_row_count, QuestionImport.created_at)
+            .limit(1)
+            .with_for_update()
+        )
+        if question_import is None:
+            return 0
+        import_id = question_import.id
+        run_step = render_next_rows if question_import.analysis else parse_import
+        try:
+            async with session.begin_nested():
+                await run_step(session, question_import)
+        except OperationalError:
+            raise
+        except Exception:
+            logger.exception("question_import_failed", import_id=str(import_id))
+            await fail_import(session, question_import)
+    return 1
+
+
+async def delete_expired_imports(runtime: Runtime) -> int:
+    is_expired = QuestionImport.created_at < runtime.clock.now() - IMPORT_RETENTION
+    async with runtime.session_factory.begin() as session:
+        deleted_ids = await session.scalars(
+            delete(QuestionImport).where(is_expired).returning(QuestionImport.id)
+        )
+        return len(deleted_ids.all())
