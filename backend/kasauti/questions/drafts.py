@@ -38,7 +38,7 @@ NumericKey = Annotated[Decimal, Field(max_digits=MAX_KEY_DIGIT_COUNT, decimal_pl
 
 class QuestionText(ApiModel):
     text: LongText
-    options: Annotated[list[OptionText], Field(max_length=len(OPTION_LETTERS))] = []
+    options: Annotated[list[OptionText], Field(max_length=len(OPTION_LETTERS))] = Field(default_factory=list)
     solution: LongText = ""
 
     @property

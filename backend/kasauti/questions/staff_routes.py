@@ -21,7 +21,7 @@ from kasauti.questions.export import (
 )
 from kasauti.questions.imports.staff_routes import router as imports_router
 from kasauti.questions.models import Question, QuestionReview, QuestionRevision, ReviewStatus
-from kasauti.questions.rendering import render_draft
+from kasauti.questions.rendering import embed_content_figures, embed_solution_figures, render_draft
 from kasauti.questions.review import build_awaits_review_condition, record_review
 from kasauti.questions.schemas import (
     QuestionBankOverview,
@@ -35,7 +35,6 @@ from kasauti.questions.schemas import (
     QuestionSummary,
 )
 from kasauti.questions.search import BankConditions, find_similar_questions, select_question_summaries
-from kasauti.rich_text.service import embed_figures
 
 MAX_LISTED_REVIEW_COUNT = 50
 
@@ -113,8 +112,8 @@ async def preview_question(
     rendered = await render_draft(session, draft)
     duplicates = await find_similar_questions(session, draft, body.question_id)
     return QuestionPreview(
-        content=await embed_figures(session, runtime.settings, rendered.content),
-        solution=await embed_figures(session, runtime.settings, rendered.solution),
+        content=await embed_content_figures(session, runtime.settings, rendered.content),
+        solution=await embed_solution_figures(session, runtime.settings, rendered.solution),
         errors=find_draft_errors(draft) + rendered.errors,
         warnings=find_draft_warnings(draft),
         duplicates=[QuestionSummary.model_validate(question) for question in duplicates],

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from kasauti.accounts.models import TargetExam
 from kasauti.questions.models import Difficulty, Question, QuestionType, ReviewStatus
+from tests.support.backend import read_json
 
 OPTIONS = ("Joule", "Newton", "Watt", "Pascal")
 
@@ -60,3 +61,32 @@ def build_question_csv(rows, **dialect):
     writer.writeheader()
     writer.writerows(rows)
     return buffer.getvalue().encode()
+
+
+def build_question_body(*, text="Which is the unit of force?", options=OPTIONS, solution="", **fields):
+    """Return the body of POST /staff/questions."""
+    source = {"en": {"text": text, "options": list(options), "solution": solution}}
+    return {"exam": "JEE", "subject": "Physics", "source": source, "correctIndex": 1} | fields
+
+
+async def read_processed_import(backend, author, response):
+    import_id = read_json(response)["id"]
+    await backend.run_jobs()
+    return read_json(await author.get(f"/staff/question-imports/{import_id}"))
+
+
+async def upload_question_file(backend, author, content, *, paper_id=None, **form):
+    """Upload into a test, or into the JEE bank, and return the processed import."""
+    path = f"/staff/tests/{paper_id}/question-imports" if paper_id else "/staff/question-imports"
+    response = await author.post(path, files={"file": ("questions", content)}, data={"exam": "JEE"} | form)
+    return await read_processed_import(backend, author, response)
+
+
+async def answer_import(backend, author, question_import, **options):
+    path = f"/staff/question-imports/{question_import['id']}/options"
+    response = await author.put(path, json=question_import["options"] | options)
+    return await read_processed_import(backend, author, response)
+
+
+async def commit_import(author, question_import, **body):
+    return await author.post(f"/staff/question-imports/{question_import['id']}/commit", json=body or None)

@@ -60,19 +60,19 @@ class ImportAnalysis(ApiModel):
 
     required_input: RequiredInput | None = None
     input_reason: str | None = None
-    sheets: list[str] = []
+    sheets: list[str] = Field(default_factory=list)
     sheet: str | None = None
     header_row: int = 0
-    columns: ColumnMapping = []
-    ignored_columns: list[str] = []
-    sample_rows: list[ImportSampleRow] = []
+    columns: ColumnMapping = Field(default_factory=list)
+    ignored_columns: list[str] = Field(default_factory=list)
+    sample_rows: list[ImportSampleRow] = Field(default_factory=list)
     key_format: KeyFormat | None = None
-    possible_key_formats: list[KeyFormat] = []
-    key_examples: list[ImportKeyExample] = []
+    possible_key_formats: list[KeyFormat] = Field(default_factory=list)
+    key_examples: list[ImportKeyExample] = Field(default_factory=list)
     # Import field -> the header as the file spells it.
-    column_names: dict[str, str] = {}
-    file_errors: list[ImportIssue] = []
-    file_warnings: list[ImportIssue] = []
+    column_names: dict[str, str] = Field(default_factory=dict)
+    file_errors: list[ImportIssue] = Field(default_factory=list)
+    file_warnings: list[ImportIssue] = Field(default_factory=list)
 
 
 class QuestionImportDetail(ApiModel):

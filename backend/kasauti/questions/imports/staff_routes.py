@@ -13,7 +13,7 @@ from kasauti.core.pagination import Page, Pagination, fetch_page
 from kasauti.questions.imports import service
 from kasauti.questions.imports.models import QuestionImportRow
 from kasauti.questions.imports.schemas import ImportOptions, QuestionImportDetail, QuestionImportRowPreview
-from kasauti.rich_text.service import embed_figures
+from kasauti.questions.rendering import embed_content_figures, embed_solution_figures
 
 router = APIRouter(prefix="/question-imports")
 
@@ -69,17 +69,14 @@ async def list_question_import_rows(
         session, statement, pagination, [QuestionImportRow.row_number], descending=False
     )
     previews = [
-        {
-            "row": row.row_number,
-            "draft": row.draft or None,
-            "content": row.content,
-            "solution": row.solution,
-            "errors": row.errors,
-            "warnings": row.warnings,
-        }
+        QuestionImportRowPreview(
+            row=row.row_number,
+            draft=row.draft or None,
+            content=await embed_content_figures(session, runtime.settings, row.content),
+            solution=await embed_solution_figures(session, runtime.settings, row.solution),
+            errors=row.errors,
+            warnings=row.warnings,
+        )
         for row in rows
     ]
-    previews = await embed_figures(session, runtime.settings, previews)
-    return Page(
-        items=[QuestionImportRowPreview.model_validate(row) for row in previews], next_cursor=next_cursor
-    )
+    return Page(items=previews, next_cursor=next_cursor)
