@@ -1,4 +1,4 @@
-"""Fetches a student's own attempt, and checks what its paper's state allows them to see."""
+"""Fetches own attempts and frozen questions, and checks what the state of a paper lets a student see."""
 
 from dataclasses import dataclass
 from typing import Annotated
@@ -12,8 +12,11 @@ from kasauti.accounts.dependencies import CurrentUser
 from kasauti.attempts.models import Attempt
 from kasauti.core.dependencies import DatabaseSession
 from kasauti.core.errors import NotFoundError
+from kasauti.core.settings import Settings
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.results.errors import KeyNotReleasedError, ResultsNotPublishedError
+from kasauti.results.schemas import QuestionSolution
+from kasauti.rich_text.service import embed_figures
 
 IS_PUBLISHED = ExamPaper.stored_state == ExamPaperState.PUBLISHED
 
@@ -65,3 +68,11 @@ async def get_frozen_question(
     if question is None:
         raise NotFoundError("question", question_id)
     return question
+
+
+async def fetch_question_solution(
+    session: AsyncSession, settings: Settings, exam_paper_id: UUID, question_id: UUID
+) -> QuestionSolution:
+    question = await get_frozen_question(session, exam_paper_id, question_id)
+    parts = {"content": question.content, "solution": question.solution}
+    return QuestionSolution.model_validate(await embed_figures(session, settings, parts))

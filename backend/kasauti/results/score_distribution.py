@@ -6,6 +6,10 @@ from collections.abc import Sequence
 from fractions import Fraction
 from itertools import accumulate
 
+from kasauti.exam_papers.marks import calculate_score
+from kasauti.exam_papers.models import ExamPaper
+from kasauti.results.schemas import ScoreDistribution
+
 MIN_BIN_COUNT = 8
 MAX_BIN_COUNT = 32
 
@@ -20,17 +24,24 @@ def calculate_median(frequencies: FrequencyTable) -> float:
     return sum(frequencies[bisect_left(cumulative_counts, position)][0] for position in middle_positions) / 2
 
 
-def build_histogram(frequencies: FrequencyTable, marked_value: int) -> tuple[list[int], int]:
-    """Return the counts of equally wide bins, and the index of the bin that holds `marked_value`."""
+def calculate_bin_index(frequencies: FrequencyTable, value: int) -> int:
     lowest_value = frequencies[0][0]
-    value_count = frequencies[-1][0] - lowest_value + 1
     bin_count = min(max(len(frequencies), MIN_BIN_COUNT), MAX_BIN_COUNT)
     # An integer bin width gives every bin the same number of possible scores.
-    bin_width = math.ceil(value_count / bin_count)
-    counts = [0] * math.ceil(value_count / bin_width)
+    bin_width = math.ceil((frequencies[-1][0] - lowest_value + 1) / bin_count)
+    return (value - lowest_value) // bin_width
+
+
+def build_score_distribution(paper: ExamPaper, frequencies: FrequencyTable) -> ScoreDistribution:
+    bin_counts = [0] * (calculate_bin_index(frequencies, frequencies[-1][0]) + 1)
     for value, count in frequencies:
-        counts[(value - lowest_value) // bin_width] += count
-    return counts, (marked_value - lowest_value) // bin_width
+        bin_counts[calculate_bin_index(frequencies, value)] += count
+    return ScoreDistribution(
+        lowest_score=calculate_score(paper, frequencies[0][0]),
+        median_score=calculate_score(paper, calculate_median(frequencies)),
+        top_score=calculate_score(paper, frequencies[-1][0]),
+        bin_counts=bin_counts,
+    )
 
 
 def find_score_to_exceed(frequencies: FrequencyTable, own_score: int, required_share: Fraction) -> int | None:

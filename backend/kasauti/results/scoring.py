@@ -51,6 +51,11 @@ ANSWER_JOIN_CONDITION = and_(
 )
 
 
+def build_answer_counts(earns_marks: ColumnElement[bool]) -> tuple[ColumnElement[int], ColumnElement[int]]:
+    """Return what one answer adds to the correct count and to the wrong count: 0 or 1."""
+    return case((earns_marks, 1), else_=0), case((~earns_marks, 1), else_=0)
+
+
 def select_answer_counts(exam_paper_id: UUID, *group_columns: SQLColumnExpression[Any]) -> Select[Any]:
     """Count the correct and the answered questions of each attempt, leaving voided questions out."""
     return (
