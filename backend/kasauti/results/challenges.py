@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, literal, select, update
+from sqlalchemy import Label, Text, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +17,11 @@ from kasauti.results.lookups import get_frozen_question, require_released_key
 from kasauti.results.models import ChallengeStatus, KeyChallenge
 
 IS_OPEN = KeyChallenge.status == ChallengeStatus.OPEN
+
+
+def build_title_columns(paper: ExamPaper) -> tuple[Label[str], Label[str]]:
+    """Return the notification parameters that name `paper`."""
+    return literal(paper.title).label("test_title"), literal(paper.title_hi, Text).label("test_title_hi")
 
 
 async def count_open_challenges(session: AsyncSession, exam_paper_id: UUID) -> int:
@@ -72,7 +77,7 @@ async def resolve_challenges(
     recipients = select(
         KeyChallenge.user_id,
         KeyChallenge.attempt_id,
-        literal(paper.title).label("test_title"),
+        *build_title_columns(paper),
         literal(status == ChallengeStatus.ACCEPTED).label("is_accepted"),
     )
     await notify_users(

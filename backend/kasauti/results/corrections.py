@@ -53,7 +53,7 @@ def build_counts_for_key(key: AnswerKey) -> tuple[ColumnElement[int], ColumnElem
 async def preview_correction(
     session: AsyncSession, paper_id: UUID, change: KeyChange, now: datetime
 ) -> CorrectionPreview:
-    """Rank the stored counts with one question rescored. This reads one answer per attempt and writes none."""
+    """Rank the stored counts with one question rescored. This reads one answer per attempt."""
     paper = await lock_paper_shared(session, paper_id)
     require_state(paper, now, ExamPaperState.EVALUATED)
     question = await get_frozen_question(session, paper.id, change.question_id)

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import literal, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
@@ -10,7 +10,7 @@ from kasauti.exam_papers.service import lock_paper, require_state
 from kasauti.notifications.kinds import NotificationKind
 from kasauti.notifications.service import notify_users
 from kasauti.results.bulk_queries import raise_work_memory
-from kasauti.results.challenges import count_open_challenges
+from kasauti.results.challenges import build_title_columns, count_open_challenges
 from kasauti.results.errors import OpenChallengesError
 from kasauti.results.models import AttemptResult
 from kasauti.wallet.ledger import post_credits
@@ -31,16 +31,16 @@ async def publish_paper(session: AsyncSession, paper: ExamPaper, now: datetime) 
     await raise_work_memory(session)
     participants = select(AttemptResult.user_id).where(AttemptResult.exam_paper_id == paper.id)
     winners = participants.where(AttemptResult.prize_inr > 0)
-    test_title = literal(paper.title).label("test_title")
+    titles = build_title_columns(paper)
     await notify_users(
         session,
-        participants.add_columns(AttemptResult.attempt_id, test_title, AttemptResult.percentile),
+        participants.add_columns(AttemptResult.attempt_id, *titles, AttemptResult.percentile),
         NotificationKind.RESULT_PUBLISHED,
         now,
     )
     await notify_users(
         session,
-        winners.add_columns(test_title, AttemptResult.prize_inr.label("amount_inr")),
+        winners.add_columns(*titles, AttemptResult.prize_inr.label("amount_inr")),
         NotificationKind.PRIZE_CREDITED,
         now,
     )

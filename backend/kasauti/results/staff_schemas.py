@@ -107,11 +107,11 @@ class AnalyzedQuestion(ApiModel):
     open_challenge_count: int
     correct_count: int = 0
     wrong_count: int = 0
-    choice_counts: list[int] = [0, 0, 0, 0]
-    upper_choice_counts: list[int] = [0, 0, 0, 0]
+    choice_counts: list[int] = Field([0, 0, 0, 0])
+    upper_choice_counts: list[int] = Field([0, 0, 0, 0])
     discrimination: float | None = None
     median_time_sec: int | None = None
-    suspect_key_reasons: list[SuspectKeyReason] = []
+    suspect_key_reasons: list[SuspectKeyReason] = Field([])
 
 
 class ItemAnalysis(ApiModel):
