@@ -3,17 +3,15 @@
 import asyncio
 import gzip
 import os
-from typing import Any
 from uuid import UUID
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.attempts.schemas import PaperContent, PaperQuestionContent
 from kasauti.core.runtime import Runtime
 from kasauti.core.settings import Settings, derive_key
 from kasauti.exam_papers.service import get_paper, list_frozen_questions
-from kasauti.rich_text.service import embed_figures
+from kasauti.questions.rendering import embed_content_figures
 
 PAPER_FORMAT_VERSION = 1
 NONCE_LENGTH = 12
@@ -28,19 +26,6 @@ def encrypt_paper(content: PaperContent, key: bytes) -> bytes:
     nonce = os.urandom(NONCE_LENGTH)
     compressed = gzip.compress(content.model_dump_json(by_alias=True).encode())
     return nonce + AESGCM(key).encrypt(nonce, compressed, None)
-
-
-async def embed_content_figures(
-    session: AsyncSession, settings: Settings, content: dict[str, Any]
-) -> dict[str, Any]:
-    """Return a question's text and options by language, with their figures inlined."""
-    return {
-        language: {
-            "text": await embed_figures(session, settings, version["text"]),
-            "options": [await embed_figures(session, settings, option) for option in version["options"]],
-        }
-        for language, version in content.items()
-    }
 
 
 async def build_encrypted_paper(runtime: Runtime, paper_id: UUID) -> bytes:

@@ -10,6 +10,7 @@ from kasauti.exam_papers.models import FrozenQuestion
 from tests.support.attempts import build_answer, decrypt_paper, start_attempt
 from tests.support.backend import read_error, read_json
 from tests.support.exam_papers import fetch_question_ids
+from tests.support.uploads import upload_image
 
 SECRET_SOLUTION = "Secret worked solution"
 
@@ -132,3 +133,18 @@ async def test_start_after_a_submit_reports_it_and_keeps_the_device(student, pap
 
     assert (await start_attempt(student, paper, deviceId="phone-b"))["state"] == "submitted"
     assert (await participant.fetch_attempt()).device_id == "phone-a"
+
+
+async def test_figures_are_embedded_in_the_paper(backend, student, paper, participant):
+    upload = await upload_image(await backend.create_staff("expert"))
+    figure = [{"type": "figure", "uploadId": upload["id"], "alt": "Circuit"}]
+    content = {"hi": {"text": figure, "options": [figure]}}
+    async with backend.begin_transaction() as session:
+        await session.execute(update(FrozenQuestion).values(content=content))
+
+    download = await download_paper(student, paper)
+
+    decrypted = decrypt_paper(download.content, (await start_attempt(student, paper))["decryptionKey"])
+    version = decrypted["questions"][0]["content"]["hi"]
+    assert version["text"][0]["uri"].startswith("data:image/")
+    assert version["options"] == [version["text"]]
