@@ -137,3 +137,20 @@ async def post_credits(
         set_={"balance_inr": Wallet.balance_inr + totals.excluded.balance_inr},
     ).cte("balances")
     return (await session.scalars(select(func.count()).select_from(entries).add_cte(balances))).one()
+
+
+async def reverse_withdrawal_hold(session: AsyncSession, reference_id: UUID, now: datetime) -> bool:
+    """Credit back exactly what the withdrawal `reference_id` debited, once."""
+    statement = select(WalletTransaction).filter_by(
+        type=TransactionType.WITHDRAWAL, reference_id=reference_id
+    )
+    debit = (await session.scalars(statement)).one()
+    return await post_transaction(
+        session,
+        debit.user_id,
+        TransactionType.REVERSAL,
+        -debit.amount_inr,
+        reference_id,
+        now,
+        description=debit.description,
+    )

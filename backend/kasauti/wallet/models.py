@@ -36,7 +36,7 @@ class WalletTransaction(Base):
             " OR type IN ('fee', 'withdrawal') AND amount_inr < 0",
             name="sign_matches_type",
         ),
-        Index(None, "user_id", "created_at", "id"),
+        Index(None, "user_id", "created_at", "id", postgresql_include=["type", "amount_inr"]),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
@@ -52,3 +52,11 @@ class WalletTransaction(Base):
     description: Mapped[str | None]
     description_hi: Mapped[str | None]
     created_at: Mapped[datetime]
+
+    @property
+    def withdrawal_id(self) -> UUID | None:
+        return self.reference_id if self.exam_paper_id is None else None
+
+    @property
+    def attempt_id(self) -> UUID | None:
+        return self.reference_id if self.type == TransactionType.PRIZE else None

@@ -1,3 +1,99 @@
-from fastapi import APIRouter
+"""Prize history, and winnings per student and financial year for tax filing."""
+
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import APIRouter, Depends, Query, Response
+from sqlalchemy import Select, func, or_, select
+
+from kasauti.accounts.audit import add_audit_details
+from kasauti.accounts.dependencies import FinanceReviewer
+from kasauti.accounts.models import User
+from kasauti.core.dependencies import DatabaseSession
+from kasauti.core.pagination import Page, Pagination, fetch_page
+from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
+from kasauti.wallet.financial_years import FinancialYear, format_financial_year, is_posted_in
+from kasauti.wallet.history import ENTRY_ORDER, IS_PRIZE, sum_amounts
+from kasauti.wallet.models import WalletTransaction
+from kasauti.wallet.schemas import StudentWinnings, WalletTransactionResponse
+
+WINNINGS_COLUMN_TITLES = [
+    *["Student ID", "Name", "E-mail", "Phone"],
+    *["Prizes", "Winnings (INR)", "Largest prize (INR)"],
+]
 
 router = APIRouter(tags=["staff: wallet"])
+
+
+async def select_winnings(
+    financial_year: FinancialYear,
+    search: Annotated[str, Query(max_length=254)] = "",
+    min_prizes_inr: Annotated[int, Query(alias="minPrizesInr", ge=0, le=10**9)] = 0,
+) -> Select[*tuple[Any, ...]]:
+    """Select the fields of `StudentWinnings`. `search` is part of a name, or a whole address."""
+    totals = (
+        select(
+            WalletTransaction.user_id,
+            func.count().label("prize_count"),
+            sum_amounts().label("prizes_inr"),
+            func.max(WalletTransaction.amount_inr).label("largest_prize_inr"),
+        )
+        .where(WalletTransaction.user_id == User.id, IS_PRIZE, is_posted_in(financial_year))
+        .group_by(WalletTransaction.user_id)
+        .having(sum_amounts() >= min_prizes_inr)
+        .lateral()
+    )
+    statement = select(
+        *(User.id, User.display_name, User.email, User.phone),
+        *(totals.c.prize_count, totals.c.prizes_inr, totals.c.largest_prize_inr),
+    ).join_from(User, totals, totals.c.user_id == User.id)
+    if text := search.strip():
+        statement = statement.where(
+            or_(
+                User.display_name.icontains(text, autoescape=True),
+                User.email == text.lower(),
+                User.phone.in_([text, f"+91{text}"]),
+            )
+        )
+    return statement
+
+
+WinningsQuery = Annotated[Select[Any], Depends(select_winnings)]
+
+
+@router.get("/students/{user_id}/prizes")
+async def list_student_prizes(
+    user_id: UUID, _reviewer: FinanceReviewer, session: DatabaseSession, pagination: Pagination
+) -> Page[WalletTransactionResponse]:
+    statement = select(WalletTransaction).where(WalletTransaction.user_id == user_id, IS_PRIZE)
+    entries, next_cursor = await fetch_page(session, statement, pagination, ENTRY_ORDER)
+    return Page[WalletTransactionResponse](items=entries, next_cursor=next_cursor)
+
+
+@router.get("/winnings")
+async def list_winnings(
+    _reviewer: FinanceReviewer, statement: WinningsQuery, session: DatabaseSession, pagination: Pagination
+) -> Page[StudentWinnings]:
+    rows, next_cursor = await fetch_page(session, statement, pagination, [User.id])
+    items = [StudentWinnings(**dict(zip(StudentWinnings.model_fields, row, strict=True))) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+@router.post("/winnings/export")
+async def export_winnings(
+    _reviewer: FinanceReviewer,
+    financial_year: FinancialYear,
+    statement: WinningsQuery,
+    session: DatabaseSession,
+    format: SpreadsheetFormat = "xlsx",
+) -> Response:
+    """Largest winnings first. It is a POST so that the audit log records who took the contact details."""
+    winners = (await session.execute(statement.order_by(statement.selected_columns.prizes_inr.desc()))).all()
+    add_audit_details(session, financial_year=financial_year, student_count=len(winners))
+    totals = [sum(winner.prize_count for winner in winners), sum(winner.prizes_inr for winner in winners)]
+    rows: list[list[Any]] = [
+        WINNINGS_COLUMN_TITLES,
+        *([str(user_id), *values] for user_id, *values in winners),
+        ["Total", None, None, None, *totals],
+    ]
+    return await build_spreadsheet_response(rows, f"winnings-{format_financial_year(financial_year)}", format)
