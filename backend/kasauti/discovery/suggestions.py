@@ -1,4 +1,4 @@
-"""Suggests students to connect with, from a bounded pool so that the cost is independent of the user count."""
+"""Suggests students to connect with. The candidate pool is bounded, whatever the number of users."""
 
 from uuid import UUID
 
