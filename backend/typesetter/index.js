@@ -21,6 +21,7 @@ export { default as fallbackFontBase64 } from '@expo-google-fonts/noto-sans-deva
 
 // These change the parser for every later formula.
 const STATEFUL_COMMAND = /\\(DeclareMathOperator|newcolumntype)(?![a-zA-Z])/;
+const EQUATION_ENVIRONMENT = /^\s*\\begin\{(align|alignat|eqnarray|equation|gather|split)\*?\}/;
 const MACROS = {
   AA: '\\text{Å}',
   bm: ['\\boldsymbol{#1}', 1],
@@ -79,9 +80,10 @@ export function typesetFormula(tex, isDisplay) {
   const statefulCommand = STATEFUL_COMMAND.exec(tex);
   if (statefulCommand) return { error: `${statefulCommand[0]} is not supported` };
   try {
-    // Inline mode yields line-break points, so display formulas use it too, unless they force a break.
-    let elements = convertTex(isDisplay ? `\\displaystyle ${tex}` : tex, false);
-    if (elements.some((element) => element.attributes.newline)) elements = convertTex(tex, true);
+    // Inline mode yields line-break points, so a display formula of one line uses it too.
+    const inlineTex = isDisplay ? `\\displaystyle ${tex}` : tex;
+    let elements = EQUATION_ENVIRONMENT.test(tex) ? null : convertTex(inlineTex, false);
+    if (!elements || elements.some((element) => element.attributes.newline)) elements = convertTex(tex, true);
     return { elements: elements.map(serializeElement), text: linearText };
   } catch (error) {
     return { error: String(error.message) };

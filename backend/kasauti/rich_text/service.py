@@ -26,6 +26,7 @@ __all__ = [
 MAX_SOURCE_LENGTH = 20_000
 MAX_FORMULA_COUNT = 300
 LENIENT_TIMEOUT_SEC = 20
+STRAY_LATEX_REASON = "Missing $, or a command that is not supported outside a formula"
 
 
 async def parse_source(parser: SourceParser, source: str) -> tuple[RichText, list[Node]]:
@@ -58,7 +59,7 @@ async def render_with_errors(source: str) -> tuple[RichText, list[MalformedFormu
             errors.append(MalformedFormulaError(formula["source"], result["error"]))
         complete_formula(formula, result)
     if parser.stray_latex:
-        errors.append(MalformedFormulaError(parser.stray_latex, "Missing opening or closing $"))
+        errors.append(MalformedFormulaError(parser.stray_latex, STRAY_LATEX_REASON))
     return value, errors
 
 

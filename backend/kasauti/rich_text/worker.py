@@ -9,6 +9,7 @@ import os
 import re
 import signal
 import sys
+from functools import partial
 from pathlib import Path
 
 import dukpy
@@ -20,45 +21,46 @@ from kasauti.rich_text.nodes import Node
 BUNDLE_PATH = Path(__file__).with_name("typesetter.bundle.js")
 NICENESS = 5
 DEVANAGARI_WORDS = re.compile(r"[\u0900-\u097f][\u0900-\u097f\u200c\u200d ]*")
+# Each dukpy evaluation has an overhead of about 10 ms, so one evaluation serves every request.
+REQUEST_LOOP = """
+for (let request; (request = call_python('read_request')); ) {
+  call_python('write_result', typesetter.typesetFormula(request.tex, request.isDisplay));
+}
+"""
 
 
-class Typesetter:
-    def __init__(self) -> None:
-        self.interpreter = dukpy.JSInterpreter()
-        self.interpreter.evaljs(BUNDLE_PATH.read_text(encoding="utf-8") + ";null")
-        self.font = FallbackFont(base64.b64decode(self.interpreter.evaljs("typesetter.fallbackFontBase64")))
-        self.interpreter.export_function("measure_text", self.font.measure_text)
+def read_request() -> Node | None:
+    line = sys.stdin.readline()
+    if not line:
+        return None
+    tex, is_display, cpu_timeout_sec = json.loads(line)
+    signal.setitimer(signal.ITIMER_PROF, cpu_timeout_sec)
+    # Math mode would set each Devanagari character alone, which breaks conjuncts.
+    return {"tex": DEVANAGARI_WORDS.sub(r"\\textrm{\g<0>}", tex), "isDisplay": is_display}
 
-    def typeset_formula(self, tex: str, is_display: bool) -> Node:
-        """Return `{text, parts}` or `{error}`."""
-        # Math mode would set each Devanagari character alone, which breaks conjuncts.
-        tex = DEVANAGARI_WORDS.sub(r"\\textrm{\g<0>}", tex)
+
+def write_result(font: FallbackFont, result: Node) -> None:
+    """Write `{text, parts}` or `{error}`."""
+    if "error" not in result:
         try:
-            result: Node = json.loads(
-                self.interpreter.evaljs(
-                    "JSON.stringify(typesetter.typesetFormula(dukpy.tex, dukpy.is_display))",
-                    tex=tex,
-                    is_display=is_display,
-                )
-            )
-            if "error" in result:
-                return result
-            return {"text": result["text"], "parts": flatten_formula(result["elements"], self.font)}
-        except (UnsupportedFormulaError, dukpy.JSRuntimeError, RecursionError, OverflowError) as error:
-            return {"error": str(error)}
+            result = {"text": result["text"], "parts": flatten_formula(result["elements"], font)}
+        except (UnsupportedFormulaError, RecursionError, OverflowError) as error:
+            result = {"error": str(error)}
+    signal.setitimer(signal.ITIMER_PROF, 0)
+    print(json.dumps(result), flush=True)
 
 
 def main() -> None:
     os.nice(NICENESS)
     signal.signal(signal.SIGINT, signal.SIG_IGN)
-    typesetter = Typesetter()
+    interpreter = dukpy.JSInterpreter()
+    interpreter.evaljs(BUNDLE_PATH.read_text(encoding="utf-8") + ";null")
+    font = FallbackFont(base64.b64decode(interpreter.evaljs("typesetter.fallbackFontBase64")))
+    interpreter.export_function("measure_text", font.measure_text)
+    interpreter.export_function("read_request", read_request)
+    interpreter.export_function("write_result", partial(write_result, font))
     print("ready", flush=True)
-    for line in sys.stdin:
-        tex, is_display, cpu_timeout_sec = json.loads(line)
-        signal.setitimer(signal.ITIMER_PROF, cpu_timeout_sec)
-        result = typesetter.typeset_formula(tex, is_display)
-        signal.setitimer(signal.ITIMER_PROF, 0)
-        print(json.dumps(result), flush=True)
+    interpreter.evaljs(REQUEST_LOOP)
 
 
 if __name__ == "__main__":

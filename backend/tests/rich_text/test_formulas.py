@@ -36,6 +36,7 @@ async def render_formula(tex):
         r"\overrightarrow{ABCD}",
         r"\text{क्षमता} = \frac{कार्य}{समय}",
         r"\llap{x}y",
+        r"\begin{align} a &= b \\ &= c \end{align}",
     ],
 )
 async def test_outline_lies_inside_its_box(tex):
