@@ -11,6 +11,12 @@ from dev.seed.sample_questions import seed_sample_questions
 from dev.seed.sample_tests import PRESET_NAMES, SampleTest, create_sample_draft, create_scheduled_sample
 from dev.seed.simulated_participants import insert_simulated_attempts
 from kasauti.accounts.models import TargetExam
+from sqlalchemy import select
+from kasauti.attempts.models import Attempt
+from kasauti.payments.models import PaymentMethod
+from kasauti.registrations.schemas import RegistrationRequest
+from kasauti.registrations.service import register_for_paper
+from kasauti.results.challenges import open_challenge
 from kasauti.core.clock import INDIA_TIME_ZONE
 from kasauti.core.settings import Settings
 from kasauti.exam_papers.models import ExamPaper
@@ -22,7 +28,7 @@ from kasauti.results.statistics import compute_statistics
 
 PUBLISHED_TEST_COUNTS = {TargetExam.JEE: 6, TargetExam.NEET: 3, TargetExam.UPSC: 3}
 # One per published JEE test, oldest first.
-DEMO_STUDENT_ABILITIES = [0.4, 1.0, 1.8, 2.0, 2.6, 3.4]
+DEMO_STUDENT_ABILITIES = [-0.5, 1.0, 1.4, 2.4, 2.4, 2.6]
 PAST_TEST_QUESTION_COUNT = 15
 REGISTRATION_PERIOD = timedelta(days=4)
 RANDOM_SEED = 1
@@ -40,6 +46,10 @@ class ExamSeeder:
     @property
     def approved_questions(self) -> list[Question]:
         return [question for question in self.bank_questions if question.status == ReviewStatus.APPROVED]
+
+    @property
+    def has_demo_student(self) -> bool:
+        return self.exam == self.accounts.demo_student.target_exam
 
     def get_india_time(self, day_offset: int, hour: int) -> datetime:
         day = self.now.astimezone(INDIA_TIME_ZONE) + timedelta(days=day_offset)
@@ -76,16 +86,22 @@ class ExamSeeder:
 
     async def add_past_tests(self) -> None:
         published_count = PUBLISHED_TEST_COUNTS[self.exam]
-        has_demo_student = self.exam == self.accounts.demo_student.target_exam
         for index in range(published_count):
             start_at = self.get_india_time(4 - 7 * (published_count - index), 9)
             sample = self.build_mock_test(index + 1, start_at, timedelta(hours=8))
-            demo_ability = DEMO_STUDENT_ABILITIES[index] if has_demo_student else None
+            demo_ability = DEMO_STUDENT_ABILITIES[index] if self.has_demo_student else None
             paper = await self.add_evaluated_test(sample, demo_ability)
             await publish_paper(self.session, paper, paper.results_at)
-        if self.exam == TargetExam.NEET:
-            unpublished = self.build_mock_test(published_count + 1, self.get_india_time(-1, 19), timedelta(days=3))
-            await self.add_evaluated_test(unpublished, None)
+
+    async def add_challenged_test(self) -> None:
+        """Add an evaluated test whose results wait for one key challenge."""
+        number = PUBLISHED_TEST_COUNTS[self.exam] + 1
+        sample = self.build_mock_test(number, self.get_india_time(-1, 19), timedelta(days=3))
+        paper = await self.add_evaluated_test(sample, None)
+        attempts = await self.session.scalars(select(Attempt).filter_by(exam_paper_id=paper.id).limit(1))
+        reason = "I think two options can be read as correct here. Please check the key once more."
+        challenged_at = paper.end_at + timedelta(minutes=30)
+        await open_challenge(self.session, attempts.one(), sample.questions[0].id, reason, challenged_at)
 
     async def add_upcoming_tests(self) -> None:
         questions = self.approved_questions
@@ -124,7 +140,12 @@ class ExamSeeder:
         students = self.accounts.students_by_exam[self.exam]
         for sample, registered_count in zip(samples, (108, 64, 37), strict=True):
             student_ids = [student.id for student in self.generator.sample(students, registered_count)]
-            await create_scheduled_sample(self.session, sample, self.accounts.editor.id, student_ids, self.now)
+            paper = await create_scheduled_sample(self.session, sample, self.accounts.editor.id, student_ids, self.now)
+            if self.has_demo_student and sample.is_full_syllabus:
+                request = RegistrationRequest(test_id=paper.id, method=PaymentMethod.WALLET)
+                await register_for_paper(
+                    self.session, self.accounts.demo_student.id, request, self.now, is_card_payment_available=False
+                )
 
     async def add_draft(self) -> None:
         preset = PRESETS[PRESET_NAMES[self.exam]]
@@ -150,5 +171,7 @@ async def seed_exam_history(
     for exam, questions in questions_by_exam.items():
         seeder = ExamSeeder(session, accounts, now, exam, questions, random.Random(RANDOM_SEED))
         await seeder.add_past_tests()
+        if exam == TargetExam.NEET:
+            await seeder.add_challenged_test()
         await seeder.add_upcoming_tests()
         await seeder.add_draft()

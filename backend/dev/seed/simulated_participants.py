@@ -4,8 +4,10 @@ import math
 import random
 from collections.abc import Mapping, Sequence
 from datetime import timedelta
+from typing import cast
 from uuid import UUID, uuid4
 
+from psycopg import AsyncConnection
 from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -33,6 +35,16 @@ def simulate_times_sec(generator: random.Random, questions: Sequence[Question], 
     """Divide `total_sec` among the questions, with more for the harder ones."""
     weights = [generator.lognormvariate(DIFFICULTY_LOGITS[question.difficulty] / 3, 0.35) for question in questions]
     return [int(total_sec * weight / sum(weights)) for weight in weights]
+
+
+async def copy_answers(session: AsyncSession, answers: list[dict[str, object]]) -> None:
+    """Use COPY, since inserting these rows through the ORM takes a third of the seed's time."""
+    connection = await (await session.connection()).get_raw_connection()
+    statement = f"COPY {AttemptAnswer.__tablename__} ({', '.join(answers[0])}) FROM STDIN"
+    driver_connection = cast(AsyncConnection, connection.driver_connection)
+    async with driver_connection.cursor() as cursor, cursor.copy(statement) as copy:
+        for answer in answers:
+            await copy.write_row(list(answer.values()))
 
 
 async def insert_simulated_attempts(
@@ -71,5 +83,4 @@ async def insert_simulated_attempts(
             for sequence_number, (question, time_sec) in enumerate(zip(questions, times_sec, strict=True), 1)
         ]
     await session.execute(insert(Attempt), attempts)
-    # Without `render_nulls`, each change in which column is null starts a new batch.
-    await session.execute(insert(AttemptAnswer).execution_options(render_nulls=True), answers)
+    await copy_answers(session, answers)
