@@ -88,6 +88,19 @@ def normalize_draft(draft: QuestionDraft) -> QuestionDraft:
     )
 
 
+def list_source_fields(draft: QuestionDraft) -> dict[str, str]:
+    """Return every text of `draft` by its import column."""
+    return {
+        name + FIELD_SUFFIXES[language]: source
+        for language, text in draft.source.items()
+        for name, source in [
+            ("question", text.text),
+            *zip(OPTION_FIELDS, text.options, strict=False),
+            ("solution", text.solution),
+        ]
+    }
+
+
 def resolve_options(draft: QuestionDraft, language: Language) -> list[str]:
     """A blank Hindi option shows the English one, since formulas and numbers need no translation."""
     fallback = draft.source.get(Language.ENGLISH, draft.source[language])

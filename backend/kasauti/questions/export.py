@@ -11,7 +11,11 @@ from sqlalchemy.orm import defer
 
 from kasauti.accounts.models import Language, TargetExam
 from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
-from kasauti.questions.drafts import FIELD_SUFFIXES, OPTION_FIELDS, QuestionDraft, QuestionText
+from kasauti.questions.drafts import (
+    QuestionDraft,
+    QuestionText,
+    list_source_fields,
+)
 from kasauti.questions.errors import ExportTooLargeError
 from kasauti.questions.imports.columns import ImportField
 from kasauti.questions.imports.limits import MAX_QUESTION_COUNT
@@ -68,11 +72,8 @@ def build_export_row(draft: QuestionDraft) -> list[str]:
         "type": draft.type.value,
         "difficulty": draft.difficulty.value,
         "answer": format_key(draft),
+        **list_source_fields(draft),
     }
-    for language, text in draft.source.items():
-        options = dict(zip(OPTION_FIELDS, text.options, strict=False))
-        for name, value in {"question": text.text, "solution": text.solution, **options}.items():
-            cells[name + FIELD_SUFFIXES[language]] = value
     return [cells.get(field, "") for field in ImportField]
 
 

@@ -1,5 +1,7 @@
 """Renders a draft's source text to the rich text that students see."""
 
+import asyncio
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -7,10 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.core.settings import Settings
 from kasauti.questions.drafts import (
-    FIELD_SUFFIXES,
-    OPTION_FIELDS,
     QuestionDraft,
     QuestionIssue,
+    list_source_fields,
     resolve_options,
 )
 from kasauti.rich_text.errors import FigureNotFoundError, RichTextTooLargeError
@@ -27,42 +28,46 @@ class RenderedDraft:
     errors: list[QuestionIssue] = field(default_factory=list)
 
 
-async def render_source(session: AsyncSession, source: str) -> tuple[RichText, list[str]]:
-    """Return the rich text, in which a malformed formula stays text, and the error messages."""
+# The rich text, in which a malformed formula stays text, and the error messages.
+RenderedSource = tuple[RichText, list[str]]
+
+
+async def render_source(source: str) -> RenderedSource:
     try:
         value, errors = await render_with_errors(source)
     except RichTextTooLargeError as error:
         paragraph = {"type": "paragraph", "children": [build_text_node(source)]}
         return [paragraph], [f"The text is too complex ({error.message})."]
-    messages = [f"The formula {error.formula} is malformed: {error.reason}." for error in errors]
-    try:
-        await require_figures(session, value)
-    except FigureNotFoundError as error:
-        messages.append(f"The figure upload:{error.details['uploadId']} does not exist. Add it again.")
-    return value, messages
+    return value, [f"The formula {error.formula} is malformed: {error.reason}." for error in errors]
 
 
-async def render_draft(session: AsyncSession, draft: QuestionDraft) -> RenderedDraft:
+def assemble_draft(draft: QuestionDraft, results_by_source: dict[str, RenderedSource]) -> RenderedDraft:
     rendered = RenderedDraft()
-    values_by_source: dict[str, RichText] = {"": []}
-
-    async def render_field(field_name: str, source: str) -> RichText:
-        if source not in values_by_source:
-            values_by_source[source], messages = await render_source(session, source)
-            if messages:
-                rendered.errors.append(QuestionIssue(field=field_name, message=" ".join(messages)))
-        return values_by_source[source]
-
     for language, text in draft.source.items():
-        suffix = FIELD_SUFFIXES[language]
-        options = zip(OPTION_FIELDS, resolve_options(draft, language), strict=False)
+        options = resolve_options(draft, language)
         rendered.content[language] = {
-            "text": await render_field(f"question{suffix}", text.text),
-            "options": [await render_field(name + suffix, option) for name, option in options],
+            "text": results_by_source[text.text][0],
+            "options": [results_by_source[option][0] for option in options],
         }
         if text.solution:
-            rendered.solution[language] = await render_field(f"solution{suffix}", text.solution)
+            rendered.solution[language] = results_by_source[text.solution][0]
+    for field_name, source in list_source_fields(draft).items():
+        if messages := results_by_source[source][1]:
+            rendered.errors.append(QuestionIssue(field=field_name, message=" ".join(messages)))
     return rendered
+
+
+async def render_drafts(session: AsyncSession, drafts: Sequence[QuestionDraft]) -> list[RenderedDraft]:
+    """Render normalised drafts concurrently, which keeps every typesetter process busy."""
+    sources = list({source for draft in drafts for source in list_source_fields(draft).values()})
+    results = await asyncio.gather(*map(render_source, sources))
+    for value, messages in results:
+        try:
+            await require_figures(session, value)
+        except FigureNotFoundError as error:
+            messages.append(f"The figure upload:{error.details['uploadId']} does not exist. Add it again.")
+    results_by_source = dict(zip(sources, results, strict=True))
+    return [assemble_draft(draft, results_by_source) for draft in drafts]
 
 
 async def embed_content_figures(

@@ -23,7 +23,7 @@ from kasauti.questions.errors import (
     StaleRevisionError,
 )
 from kasauti.questions.models import Question, QuestionRevision, ReviewStatus
-from kasauti.questions.rendering import RenderedDraft, render_draft
+from kasauti.questions.rendering import RenderedDraft, render_drafts
 
 
 async def fetch_one_question(
@@ -49,7 +49,7 @@ async def lock_question(session: AsyncSession, question_id: UUID, expected_revis
 
 
 async def render_valid_draft(session: AsyncSession, draft: QuestionDraft) -> RenderedDraft:
-    rendered = await render_draft(session, draft)
+    [rendered] = await render_drafts(session, [draft])
     if errors := find_draft_errors(draft) + rendered.errors:
         fields = {error.field: error.message for error in errors}
         raise InvalidQuestionError(f"question has errors in fields={list(fields)}", fields=fields)

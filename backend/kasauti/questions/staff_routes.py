@@ -21,7 +21,7 @@ from kasauti.questions.export import (
 )
 from kasauti.questions.imports.staff_routes import router as imports_router
 from kasauti.questions.models import Question, QuestionReview, QuestionRevision, ReviewStatus
-from kasauti.questions.rendering import embed_content_figures, embed_solution_figures, render_draft
+from kasauti.questions.rendering import embed_content_figures, embed_solution_figures, render_drafts
 from kasauti.questions.review import build_awaits_review_condition, record_review
 from kasauti.questions.schemas import (
     QuestionBankOverview,
@@ -109,7 +109,7 @@ async def preview_question(
 ) -> QuestionPreview:
     """Render an unsaved question, however incomplete, with all that saving it would report."""
     draft = normalize_draft(body.draft)
-    rendered = await render_draft(session, draft)
+    [rendered] = await render_drafts(session, [draft])
     duplicates = await find_similar_questions(session, draft, body.question_id)
     return QuestionPreview(
         content=await embed_content_figures(session, runtime.settings, rendered.content),

@@ -153,7 +153,7 @@ async def test_step_interrupted_by_a_crash_is_repeated(backend, author, monkeypa
         raise asyncio.CancelledError
 
     with monkeypatch.context() as patch:
-        patch.setattr(processing, "render_draft", cancel_rendering)
+        patch.setattr(processing, "render_drafts", cancel_rendering)
         with pytest.raises(asyncio.CancelledError):
             await processing.process_next_import_step(backend.runtime)
     interrupted = read_json(await author.get(path))
@@ -168,7 +168,7 @@ async def test_unexpected_error_ends_the_import_instead_of_blocking_the_queue(ba
     async def fail_rendering(*_arguments):
         raise RuntimeError
 
-    monkeypatch.setattr(processing, "render_draft", fail_rendering)
+    monkeypatch.setattr(processing, "render_drafts", fail_rendering)
     result = await upload_question_file(backend, author, build_numbered_csv(1))
 
     assert (result["status"], result["errors"][0]["message"]) == ("invalid", processing.FAILURE_MESSAGE)

@@ -83,6 +83,8 @@ def read_block(block: AikenBlock) -> QuestionRecord:
         record.errors[None] = (
             f"{describe_option_count(len(options))} Its ANSWER: is on line {block.answer_line_number}."
         )
+    elif len(start_indexes) > 1:
+        record.warnings[None] = "The question has two lettered lists. Check that no ANSWER: line is missing."
     return record
 
 

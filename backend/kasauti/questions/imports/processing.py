@@ -16,7 +16,7 @@ from kasauti.questions.imports.models import ImportStatus, QuestionImport, Quest
 from kasauti.questions.imports.parser import ParsedRow, build_issue, parse_question_file
 from kasauti.questions.imports.schemas import ImportAnalysis, ImportIssue, ImportOptions
 from kasauti.questions.imports.service import HAS_ERRORS, delete_import_rows
-from kasauti.questions.rendering import render_draft
+from kasauti.questions.rendering import render_drafts
 from kasauti.questions.search import find_questions_by_fingerprint
 
 ROWS_PER_STEP = 10
@@ -74,22 +74,23 @@ async def parse_import(session: AsyncSession, question_import: QuestionImport) -
 async def render_next_rows(session: AsyncSession, question_import: QuestionImport) -> None:
     analysis = ImportAnalysis.model_validate(question_import.analysis)
     is_own_row = QuestionImportRow.import_id == question_import.id
-    rows = await session.scalars(
+    statement = (
         select(QuestionImportRow)
         .where(is_own_row)
         .order_by(QuestionImportRow.row_number)
         .offset(question_import.processed_row_count)
         .limit(ROWS_PER_STEP)
     )
-    for row in rows.all():
-        if row.draft:
-            rendered = await render_draft(session, QuestionDraft.model_validate(row.draft))
-            row.content, row.solution = rendered.content, rendered.solution
-            row.errors = row.errors + [
-                build_issue(analysis, row.row_number, issue.field, issue.message).model_dump()
-                for issue in rendered.errors
-            ]
-        question_import.processed_row_count += 1
+    rows = (await session.scalars(statement)).all()
+    draft_rows = [row for row in rows if row.draft]
+    results = await render_drafts(session, [QuestionDraft.model_validate(row.draft) for row in draft_rows])
+    for row, rendered in zip(draft_rows, results, strict=True):
+        row.content, row.solution = rendered.content, rendered.solution
+        row.errors = row.errors + [
+            build_issue(analysis, row.row_number, issue.field, issue.message).model_dump()
+            for issue in rendered.errors
+        ]
+    question_import.processed_row_count += len(rows)
     if question_import.processed_row_count == question_import.row_count:
         has_errors = await session.scalar(select(exists().where(is_own_row, HAS_ERRORS)))
         question_import.status = ImportStatus.INVALID if has_errors else ImportStatus.READY

@@ -13,7 +13,7 @@ from openpyxl import load_workbook
 from openpyxl.cell.rich_text import CellRichText, TextBlock
 from openpyxl.utils.escape import unescape
 
-from kasauti.questions.imports.limits import MAX_SHEET_COUNT, MAX_UNCOMPRESSED_SIZE_BYTES
+from kasauti.questions.imports.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNCOMPRESSED_SIZE_BYTES
 from kasauti.questions.imports.tables import Table, TableRow, UnreadableFileError, collect_rows
 
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -70,7 +70,8 @@ def find_cell_error(cell: Any) -> str | None:  # noqa: ANN401
 
 def read_sheet(sheet: Any) -> Table:  # noqa: ANN401
     def generate_rows() -> Iterator[TableRow]:
-        for number, cells in enumerate(sheet.iter_rows(), 1):
+        for number, row in enumerate(sheet.iter_rows(), 1):
+            cells = row[: MAX_COLUMN_COUNT + 1]
             errors = {index: error for index, cell in enumerate(cells) if (error := find_cell_error(cell))}
             yield TableRow(number, [format_cell(cell) for cell in cells], errors)
 
