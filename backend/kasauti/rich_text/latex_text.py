@@ -23,7 +23,7 @@ TABULAR = re.compile(
 )
 TABLE_RULE = re.compile(r"\\(?:hline|toprule|midrule|bottomrule|cline\s*\{[^{}]*\})")
 SPANNING_CELL = re.compile(r"\\multi(column|row)(?:\[\w\])?\{(\d{1,2})\}\{[^{}]*\} ?\{(.*)\}")
-LINE_BREAK = re.compile(r"\\\\(?: *\n|(?= |$))|\\newline\b\n?")
+LINE_BREAK = re.compile(r"\\\\(?: *\n|(?= |$))|\\newline\b\n?|(?<=[^\s:\\])\\\Z")
 STRAY_LATEX = re.compile(
     r"(?:\$|\\[(\[])[^$\n]{0,200}\\[a-zA-Z]{2}.*|\\[a-zA-Z]+\{.*|\\[a-zA-Z]{2}[^$\n]{0,200}\$"
 )

@@ -84,6 +84,9 @@ class SourceParser:
 
     def parse_source(self, source: str) -> RichText:
         text = latex_text.convert_text_commands(self.fragments.extract_from_source(source))
+        if PLACEHOLDER.fullmatch(text.strip()) and self.fragments.nodes[0]["type"] == "formula":
+            # A source that is one formula, as most options are, has room for full-size fractions.
+            self.fragments.nodes[0]["isDisplay"] = True
         text = latex_text.TABULAR.sub(self.replace_tabular, text)
         text = latex_text.LINE_BREAK.sub("\n", text)
         self.detect_stray_latex(text)

@@ -1,9 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { measurePart } from './geometry';
+import { measurePart, MIN_FIT_RATIO } from './geometry';
+import HorizontalScroller from './HorizontalScroller';
 
-const MIN_FIT_RATIO = 0.7;
 const LINE_GAP = 2;
 
 /**
@@ -26,13 +26,5 @@ export default function FormulaPart({ part, label, fontSize, color, baselineOffs
     </View>
   );
   if (fitRatio >= MIN_FIT_RATIO) return drawing;
-  return (
-    <ScrollView horizontal persistentScrollbar testID="formula-scroller" style={{ width: availableWidth }} contentContainerStyle={styles.scrollContent}>
-      {drawing}
-    </ScrollView>
-  );
+  return <HorizontalScroller width={availableWidth}>{drawing}</HorizontalScroller>;
 }
-
-const styles = StyleSheet.create({
-  scrollContent: { paddingVertical: 6 },
-});

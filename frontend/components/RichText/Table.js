@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { withOpacity } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/useColors';
 import { calculateColumnWidths, CELL_PADDING_EM, locateCells, sumNumbers, TABLE_FONT_RATIO } from './geometry';
+import HorizontalScroller from './HorizontalScroller';
 
 const BORDER_WIDTH = 1;
 const MIN_FONT_SIZE = 12;
@@ -23,8 +24,7 @@ export default function Table({ block, fontSize, availableWidth, renderBlocks })
     );
   }
 
-  return (
-    <ScrollView horizontal persistentScrollbar alwaysBounceHorizontal={false} style={styles.scroller}>
+  const table = (
       <View role="table" style={styles.table}>
         {block.children.map((row, index) => (
           <View key={index} role="row" style={styles.row}>
@@ -32,15 +32,15 @@ export default function Table({ block, fontSize, availableWidth, renderBlocks })
           </View>
         ))}
       </View>
-    </ScrollView>
   );
+  if (Math.floor(sumNumbers(columnWidths) * cellFontSize) <= availableWidth) return table;
+  return <HorizontalScroller width={availableWidth}>{table}</HorizontalScroller>;
 }
 
 function createStyles(colors) {
   const borderColor = withOpacity(colors.foregroundTertiary, 0.4);
   return StyleSheet.create({
-    scroller: { flexGrow: 0 },
-    table: { borderColor, borderLeftWidth: BORDER_WIDTH, borderTopWidth: BORDER_WIDTH },
+    table: { alignSelf: 'flex-start', borderColor, borderLeftWidth: BORDER_WIDTH, borderTopWidth: BORDER_WIDTH },
     row: { flexDirection: 'row' },
     cell: {
       borderColor,

@@ -2,12 +2,15 @@
 
 // The math font has a smaller x-height than Inter, so formulas are drawn 15% larger.
 const EM_PER_PATH_UNIT = 1.15 / 200;
-const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
+const AVERAGE_CHARACTER_WIDTH_EM = 0.56;
 const MAX_UNBROKEN_WIDTH_EM = 14;
+const CELL_MARKER_WIDTH_EM = 1.5;
 
 export const LINE_HEIGHT_EM = 1.6;
 export const CELL_PADDING_EM = 0.5;
 export const TABLE_FONT_RATIO = 0.9;
+// A wide formula shrinks to this ratio before it scrolls.
+export const MIN_FIT_RATIO = 0.7;
 
 /** Returns the `viewBox` of a formula part and its size at `fontSize`. */
 export function measurePart({ width, ascent, descent }, fontSize = 1) {
@@ -48,7 +51,7 @@ export function calculateColumnWidths(table, availableWidth) {
   const maxWidths = [];
   for (const { cell, span, columnIndex } of table.children.flatMap(locateCells)) {
     const pieceWidths = listPieceWidths(cell);
-    const markerWidth = cell.children.some((block) => block.marker) ? 2 : 0;
+    const markerWidth = cell.children.some((block) => block.marker) ? CELL_MARKER_WIDTH_EM : 0;
     const minWidth = Math.min(Math.max(...pieceWidths), MAX_UNBROKEN_WIDTH_EM) + markerWidth;
     const maxWidth = Math.max(minWidth, sumNumbers(pieceWidths));
     for (let index = columnIndex; index < columnIndex + span; index += 1) {

@@ -11,8 +11,8 @@ import Table from './Table';
 import TextRun from './TextRun';
 
 const BLOCK_GAP_EM = 0.5;
-const MARKER_GAP_EM = 0.3;
-const MARKER_CHARACTER_WIDTH_EM = 0.55;
+// Indexed by the length of the marker, so that labels such as (i) and (iv) share one indent.
+const MARKER_WIDTHS_EM = [0, 1, 1.5, 1.9, 1.9, 2.2, 2.7];
 const NARROW_FORMULA_WIDTH_EM = 6;
 
 /** Plain text and narrow formulas skip the layout measurement, and so render once. */
@@ -23,11 +23,11 @@ function dependsOnWidth(node) {
 
 function Item({ block, fontSize, color, availableWidth }) {
   const { marker, children } = block;
-  const minWidth = fontSize * (marker.length * MARKER_CHARACTER_WIDTH_EM + MARKER_GAP_EM);
+  const minWidth = fontSize * MARKER_WIDTHS_EM[marker.length];
   const blockText = children.map((node) => node.text).join('') + marker;
   return (
     <View style={styles.item}>
-      <View style={{ minWidth }}>
+      <View style={[styles.marker, { minWidth }]}>
         <TextRun node={{ text: marker }} blockText={blockText} fontSize={fontSize} color={color} />
       </View>
       <View style={styles.itemContent}>
@@ -77,5 +77,6 @@ export default memo(RichText);
 const styles = StyleSheet.create({
   root: { maxWidth: '100%', alignSelf: 'stretch' },
   item: { flexDirection: 'row' },
+  marker: { paddingRight: spacing.xs },
   itemContent: { flex: 1 },
 });
