@@ -19,7 +19,7 @@ from kasauti.results.schemas import AttemptSummary, ResultTrend, TrendPoint
 TREND_POINT_COUNT = 10
 
 
-def select_attempt_summaries(user_id: UUID) -> Select[Any]:
+def select_attempt_summaries(user_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the arguments of `build_attempt_summary`."""
     return (
         select(Attempt, ExamPaper, AttemptResult, PaperEvaluation.participant_count)

@@ -6,10 +6,10 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.attempts.answers import lock_answers
-from kasauti.attempts.models import Attempt
+from kasauti.attempts.models import Attempt, AttemptAnswer
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.service import get_paper, require_state
-from kasauti.results.bulk_queries import insert_selected_rows, materialize_query, raise_work_memory
+from kasauti.results.bulk_queries import insert_selected_rows, materialize_query, prepare_paper_scan
 from kasauti.results.errors import GracePeriodNotOverError
 from kasauti.results.models import AttemptResult, PaperEvaluation
 from kasauti.results.scoring import build_scored_counts, select_answer_counts, select_ranking
@@ -67,7 +67,7 @@ async def evaluate_paper(session: AsyncSession, paper: ExamPaper, now: datetime)
         await delete_statistics(session, paper.id)
         await session.execute(delete(AttemptResult).where(AttemptResult.exam_paper_id == paper.id))
 
-    await raise_work_memory(session)
+    await prepare_paper_scan(session, AttemptAnswer, Attempt, FrozenQuestion)
     await store_attempt_results(session, paper)
 
     evaluation = evaluation or PaperEvaluation(exam_paper_id=paper.id)

@@ -17,7 +17,9 @@ NEARBY_COUNT_PER_SIDE = 5
 SORT_KEY = (AttemptResult.rank, AttemptResult.attempt_id)
 
 
-async def fetch_nearby_rows(session: AsyncSession, statement: Select[Any], own: PaperAttempt) -> list[Any]:
+async def fetch_nearby_rows(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], own: PaperAttempt
+) -> list[Any]:
     own_result = await session.get_one(AttemptResult, own.attempt.id)
     own_key = tuple_(literal(own_result.rank), literal(own_result.attempt_id))
     above = statement.where(tuple_(*SORT_KEY) < own_key).order_by(*(column.desc() for column in SORT_KEY))
@@ -36,7 +38,7 @@ async def fetch_leaderboard(
     is_named = (User.id == user_id) | and_(
         User.is_on_leaderboards, User.deleted_at.is_(None), is_unblocked(user_id, User.id)
     )
-    statement: Select[Any] = (
+    statement: Select[*tuple[Any, ...]] = (
         select(AttemptResult, case((is_named, User.display_name)))
         .join(User, User.id == AttemptResult.user_id)
         .where(AttemptResult.exam_paper_id == own.paper.id)

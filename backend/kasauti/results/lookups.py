@@ -14,9 +14,9 @@ from kasauti.core.dependencies import DatabaseSession
 from kasauti.core.errors import NotFoundError
 from kasauti.core.settings import Settings
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
+from kasauti.questions.rendering import embed_content_figures, embed_solution_figures
 from kasauti.results.errors import KeyNotReleasedError, ResultsNotPublishedError
 from kasauti.results.schemas import QuestionSolution
-from kasauti.rich_text.service import embed_figures
 
 IS_PUBLISHED = ExamPaper.stored_state == ExamPaperState.PUBLISHED
 
@@ -74,5 +74,7 @@ async def fetch_question_solution(
     session: AsyncSession, settings: Settings, exam_paper_id: UUID, question_id: UUID
 ) -> QuestionSolution:
     question = await get_frozen_question(session, exam_paper_id, question_id)
-    parts = {"content": question.content, "solution": question.solution}
-    return QuestionSolution.model_validate(await embed_figures(session, settings, parts))
+    return QuestionSolution(
+        content=await embed_content_figures(session, settings, question.content),
+        solution=await embed_solution_figures(session, settings, question.solution),
+    )

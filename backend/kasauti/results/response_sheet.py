@@ -48,7 +48,7 @@ STATISTICS_JOIN_CONDITION = and_(
 )
 
 
-async def fetch_scored_answers(session: AsyncSession, own: PaperAttempt) -> Sequence[Row[Any]]:
+async def fetch_scored_answers(session: AsyncSession, own: PaperAttempt) -> Sequence[Row[*tuple[Any, ...]]]:
     """Return one row per question, in paper order."""
     outcome = case(
         (FrozenQuestion.is_voided, AnswerOutcome.VOIDED.value),
@@ -110,7 +110,7 @@ async def fetch_response_sheet(session: AsyncSession, own: PaperAttempt, now: da
         await session.scalars(select(QuestionBookmark.question_id).filter_by(attempt_id=own.attempt.id))
     )
 
-    def build_row(answer: Row[Any]) -> ResponseSheetRow:
+    def build_row(answer: Row[*tuple[Any, ...]]) -> ResponseSheetRow:
         correct_share = (answer.correct_count or 0) / evaluation.participant_count
         derived_fields = {
             "key": AnswerKey.model_validate(answer),

@@ -43,7 +43,7 @@ def find_next_prize_band(
 
 
 async def fetch_subject_breakdowns(
-    session: AsyncSession, own: PaperAttempt, answers: Sequence[Row[Any]]
+    session: AsyncSession, own: PaperAttempt, answers: Sequence[Row[*tuple[Any, ...]]]
 ) -> list[SubjectBreakdown]:
     rows = await session.execute(
         select(

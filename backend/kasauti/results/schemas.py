@@ -195,4 +195,4 @@ class BookmarkedQuestion(ApiModel):
     number: int
     subject: str
     topic: str | None
-    text: dict[str, Any] = Field(description="Language -> rich text.")
+    text: dict[str, Any] = Field(description="Language -> rich text, without the blocks that hold a figure.")

@@ -56,7 +56,9 @@ def build_answer_counts(earns_marks: ColumnElement[bool]) -> tuple[ColumnElement
     return case((earns_marks, 1), else_=0), case((~earns_marks, 1), else_=0)
 
 
-def select_answer_counts(exam_paper_id: UUID, *group_columns: SQLColumnExpression[Any]) -> Select[Any]:
+def select_answer_counts(
+    exam_paper_id: UUID, *group_columns: SQLColumnExpression[Any]
+) -> Select[*tuple[Any, ...]]:
     """Count the correct and the answered questions of each attempt, leaving voided questions out."""
     return (
         select(
@@ -104,7 +106,7 @@ def build_prize(paper: ExamPaper, percentile: SQLColumnExpression[Decimal]) -> C
     return case(*branches, else_=0) if branches else literal(0)
 
 
-def select_ranking(paper: ExamPaper, counts: FromClause) -> Select[Any]:
+def select_ranking(paper: ExamPaper, counts: FromClause) -> Select[*tuple[Any, ...]]:
     """Add score, rank, percentile and prize to `counts`.
 
     `counts` has one row per participant, with `correct_count` and `wrong_count` columns.

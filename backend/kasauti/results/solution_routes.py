@@ -29,7 +29,7 @@ from kasauti.results.schemas import (
     QuestionSolution,
     ResponseSheet,
 )
-from kasauti.rich_text.service import embed_figures
+from kasauti.rich_text.figures import list_figure_ids
 
 router = APIRouter()
 
@@ -76,7 +76,6 @@ async def list_bookmarked_questions(
     user: CurrentUser,
     page_request: Pagination,
     session: DatabaseSession,
-    runtime: AppRuntime,
     subject: Annotated[str | None, Query(max_length=100)] = None,
 ) -> Page[BookmarkedQuestion]:
     statement = (
@@ -96,9 +95,6 @@ async def list_bookmarked_questions(
         statement = statement.where(FrozenQuestion.subject == subject)
     rows, next_cursor = await fetch_page(session, statement, page_request, [QuestionBookmark.id])
 
-    texts = [
-        {language: version["text"] for language, version in question.content.items()} for *_, question in rows
-    ]
     items = [
         BookmarkedQuestion(
             attempt_id=attempt_id,
@@ -108,10 +104,11 @@ async def list_bookmarked_questions(
             number=question.position + 1,
             subject=question.subject,
             topic=question.topic,
-            text=text,
+            text={
+                language: [node for node in version["text"] if not list_figure_ids([node])]
+                for language, version in question.content.items()
+            },
         )
-        for (attempt_id, paper, question), text in zip(
-            rows, await embed_figures(session, runtime.settings, texts), strict=True
-        )
+        for attempt_id, paper, question in rows
     ]
     return Page(items=items, next_cursor=next_cursor)

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.attempts.models import AttemptAnswer
 from kasauti.exam_papers.models import ExamPaper, FrozenQuestion
-from kasauti.results.bulk_queries import insert_selected_rows, materialize_query, raise_work_memory
+from kasauti.results.bulk_queries import insert_selected_rows, materialize_query, prepare_paper_scan
 from kasauti.results.models import (
     AttemptResult,
     PaperEvaluation,
@@ -162,7 +162,7 @@ async def compute_statistics(session: AsyncSession, paper: ExamPaper) -> None:
     )
     if evaluation.has_statistics:
         return
-    await raise_work_memory(session)
+    await prepare_paper_scan(session, AttemptResult)
     await store_subject_results(session, paper)
     await store_subject_statistics(session, paper, evaluation.participant_count)
     await store_question_statistics(session, paper, evaluation.participant_count)
