@@ -41,9 +41,13 @@ async def create_quick_test(session: AsyncSession, exam: TargetExam, now: dateti
     simulated_students = select(User.id).where(
         User.email.like(f"{exam.lower()}%@kasauti.example"), User.deleted_at.is_(None)
     )
-    student_ids = (await session.scalars(simulated_students.order_by(User.email).limit(PARTICIPANT_COUNT))).all()
+    student_ids = (
+        await session.scalars(simulated_students.order_by(User.email).limit(PARTICIPANT_COUNT))
+    ).all()
     if not (editor_id and questions and student_ids):
-        raise SampleDataMissingError(f"database lacks the sample editor, questions or students of exam={exam}")
+        raise SampleDataMissingError(
+            f"database lacks the sample editor, questions or students of exam={exam}"
+        )
 
     previous_count = await session.scalar(
         select(func.count()).where(ExamPaper.exam == exam, ExamPaper.title.startswith(TITLE))
@@ -90,7 +94,11 @@ async def run_command(exam: TargetExam | None) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser(prog="python -m dev.schedule_sample_test", description=__doc__)
     parser.add_argument(
-        "exam", nargs="?", type=str.upper, choices=[exam.value for exam in TargetExam], help="default: every exam"
+        "exam",
+        nargs="?",
+        type=str.upper,
+        choices=[exam.value for exam in TargetExam],
+        help="default: every exam",
     )
     exam_name = parser.parse_args().exam
     asyncio.run(run_command(TargetExam(exam_name) if exam_name else None))

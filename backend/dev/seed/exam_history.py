@@ -4,6 +4,7 @@ import random
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
@@ -11,17 +12,16 @@ from dev.seed.sample_questions import seed_sample_questions
 from dev.seed.sample_tests import PRESET_NAMES, SampleTest, create_sample_draft, create_scheduled_sample
 from dev.seed.simulated_participants import insert_simulated_attempts
 from kasauti.accounts.models import TargetExam
-from sqlalchemy import select
 from kasauti.attempts.models import Attempt
-from kasauti.payments.models import PaymentMethod
-from kasauti.registrations.schemas import RegistrationRequest
-from kasauti.registrations.service import register_for_paper
-from kasauti.results.challenges import open_challenge
 from kasauti.core.clock import INDIA_TIME_ZONE
 from kasauti.core.settings import Settings
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.presets import PRESETS
+from kasauti.payments.models import PaymentMethod
 from kasauti.questions.models import Question, ReviewStatus
+from kasauti.registrations.schemas import RegistrationRequest
+from kasauti.registrations.service import register_for_paper
+from kasauti.results.challenges import open_challenge
 from kasauti.results.evaluation import evaluate_paper
 from kasauti.results.publishing import publish_paper
 from kasauti.results.statistics import compute_statistics
@@ -140,11 +140,17 @@ class ExamSeeder:
         students = self.accounts.students_by_exam[self.exam]
         for sample, registered_count in zip(samples, (108, 64, 37), strict=True):
             student_ids = [student.id for student in self.generator.sample(students, registered_count)]
-            paper = await create_scheduled_sample(self.session, sample, self.accounts.editor.id, student_ids, self.now)
+            paper = await create_scheduled_sample(
+                self.session, sample, self.accounts.editor.id, student_ids, self.now
+            )
             if self.has_demo_student and sample.is_full_syllabus:
                 request = RegistrationRequest(test_id=paper.id, method=PaymentMethod.WALLET)
                 await register_for_paper(
-                    self.session, self.accounts.demo_student.id, request, self.now, is_card_payment_available=False
+                    self.session,
+                    self.accounts.demo_student.id,
+                    request,
+                    self.now,
+                    is_card_payment_available=False,
                 )
 
     async def add_draft(self) -> None:

@@ -67,7 +67,9 @@ def load_sample_questions(exam: TargetExam, figure_id: UUID) -> list[SampleQuest
 async def typeset_concurrently(drafts: list[QuestionDraft]) -> None:
     """Fill the formula cache on every typesetting worker. Rendering a draft uses one at a time."""
     versions = [version for draft in drafts for version in draft.source.values()]
-    sources = {source for version in versions for source in (version.text, version.solution, *version.options)}
+    sources = {
+        source for version in versions for source in (version.text, version.solution, *version.options)
+    }
     await asyncio.gather(*map(render_strict, sources))
 
 

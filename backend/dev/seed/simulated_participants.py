@@ -27,13 +27,20 @@ def simulate_answer(generator: random.Random, question: Question, ability: float
         return {"choice": None, "numeric_value": None}
     error_offset = 0 if is_known else generator.choice([1, 1, 2, 3])
     if question.correct_index is not None:
-        return {"choice": (question.correct_index + error_offset) % len(OPTION_LETTERS), "numeric_value": None}
+        return {
+            "choice": (question.correct_index + error_offset) % len(OPTION_LETTERS),
+            "numeric_value": None,
+        }
     return {"choice": None, "numeric_value": (question.numeric_max or 0) + error_offset}
 
 
-def simulate_times_sec(generator: random.Random, questions: Sequence[Question], total_sec: float) -> list[int]:
+def simulate_times_sec(
+    generator: random.Random, questions: Sequence[Question], total_sec: float
+) -> list[int]:
     """Divide `total_sec` among the questions, with more for the harder ones."""
-    weights = [generator.lognormvariate(DIFFICULTY_LOGITS[question.difficulty] / 3, 0.35) for question in questions]
+    weights = [
+        generator.lognormvariate(DIFFICULTY_LOGITS[question.difficulty] / 3, 0.35) for question in questions
+    ]
     return [int(total_sec * weight / sum(weights)) for weight in weights]
 
 
