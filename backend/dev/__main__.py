@@ -4,16 +4,17 @@ import asyncio
 import contextlib
 import os
 
+import click
 import uvicorn
 
 from dev import checkout, routes
 from dev.clock import OffsetClock
-from dev.databases import get_database_url, prepare_database
+from dev.databases import create_scratch_database, get_database_url, prepare_database
 from dev.messages import FakeSmsSender, MessageLog, start_smtp_receiver
 from dev.seed import seed_database
 from dev.settings import build_development_settings
 from kasauti.accounts.senders import SmtpEmailSender
-from kasauti.app import create_app
+from kasauti.app import UVICORN_OPTIONS, create_app
 from kasauti.jobs import create_scheduler
 from kasauti.services import Services
 
@@ -42,16 +43,19 @@ async def serve_development_api(database_url: str) -> None:
         await seed_database(app.state.runtime)
     create_scheduler(app.state.runtime, services).start()
     print(f"API ready at {api_url}", flush=True)
-    config = uvicorn.Config(
-        app, host, port, ws="websockets-sansio", log_level="warning", timeout_keep_alive=75
-    )
-    await uvicorn.Server(config).serve()
+    await uvicorn.Server(uvicorn.Config(app, host, port, log_level="warning", **UVICORN_OPTIONS)).serve()
 
 
-def main() -> None:
-    database_url = get_database_url()
-    prepare_database(database_url)
-    with contextlib.suppress(KeyboardInterrupt):
+@click.command()
+@click.option("--scratch-database", is_flag=True, help="Use a new database and drop it on exit.")
+def main(scratch_database: bool) -> None:
+    with contextlib.ExitStack() as stack:
+        stack.enter_context(contextlib.suppress(KeyboardInterrupt))
+        if scratch_database:
+            database_url = stack.enter_context(create_scratch_database())
+        else:
+            database_url = get_database_url()
+            prepare_database(database_url)
         asyncio.run(serve_development_api(database_url))
 
 

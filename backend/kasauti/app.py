@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from typing import Any
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -11,6 +12,16 @@ from kasauti.core.runtime import create_runtime
 from kasauti.core.settings import Settings
 from kasauti.routers import include_routers
 from kasauti.services import Services
+
+UVICORN_OPTIONS: dict[str, Any] = {
+    # Longer than the 15 s between answer syncs, so that a phone reuses its connection.
+    "timeout_keep_alive": 75,
+    "timeout_graceful_shutdown": 10,
+    # Compression costs about 100 KiB of memory per socket.
+    "ws_per_message_deflate": False,
+    "ws": "websockets-sansio",
+    "ws_max_size": 65_536,
+}
 
 
 @asynccontextmanager

@@ -1,3 +1,23 @@
 from fastapi import APIRouter
 
+from kasauti.accounts.dependencies import CurrentUser
+from kasauti.accounts.users import lock_active_user
+from kasauti.core.dependencies import DatabaseSession
+from kasauti.profiles import public_routes
+from kasauti.profiles.schemas import OwnProfile, ProfileUpdate
+
 router = APIRouter(tags=["profiles"])
+router.include_router(public_routes.router)
+
+
+@router.get("/me")
+async def get_own_profile(user: CurrentUser) -> OwnProfile:
+    return OwnProfile.model_validate(user)
+
+
+@router.patch("/me")
+async def update_own_profile(body: ProfileUpdate, user: CurrentUser, session: DatabaseSession) -> OwnProfile:
+    await lock_active_user(session, user.id)
+    for name, value in body.model_dump(exclude_none=True).items():
+        setattr(user, name, value)
+    return OwnProfile.model_validate(user)

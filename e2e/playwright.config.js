@@ -1,0 +1,3 @@
+import { createPlaywrightConfig } from './support/config.js';
+
+export default createPlaywrightConfig({ testDir: 'flows', isSeeded: false });

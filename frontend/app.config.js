@@ -1,0 +1,49 @@
+const { darkColors, lightColors } = require('./theme/colors');
+
+module.exports = {
+  name: 'Kasauti',
+  slug: 'kasauti',
+  scheme: 'kasauti',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.kasauti', config: { usesNonExemptEncryption: false } },
+  android: {
+    package: 'app.kasauti',
+    // A restored backup would copy this device's id and answer queue to another phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: darkColors.primary,
+    },
+    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-web-browser',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'hi'] }],
+    ['expo-notifications', { icon: './assets/icon-foreground.png', color: darkColors.primary }],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Kasauti opens your photos only when you attach one to a post or a message.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 120,
+        backgroundColor: lightColors.background,
+        dark: { backgroundColor: darkColors.background },
+      },
+    ],
+  ],
+};

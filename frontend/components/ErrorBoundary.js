@@ -1,0 +1,26 @@
+import { Component } from 'react';
+
+import i18n from '../locales/i18n';
+import EmptyPlaceholder from './EmptyPlaceholder';
+
+export default class ErrorBoundary extends Component {
+  state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <EmptyPlaceholder
+        icon="construct-outline"
+        tone="danger"
+        title={i18n.t('crash.title')}
+        message={i18n.t('crash.message')}
+        actionLabel={i18n.t('actions.retry')}
+        onAction={() => this.setState({ hasError: false })}
+      />
+    );
+  }
+}

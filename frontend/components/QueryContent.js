@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '../utils/labels';
+import EmptyPlaceholder from './EmptyPlaceholder';
+import Skeleton from './Skeleton';
+
+/** Calls `children` with the query's data, and shows the loading, offline or error state until it has some. */
+export default function QueryContent({ query, skeleton = <Skeleton />, children }) {
+  const { t } = useTranslation();
+  const isGone = query.error?.status === 404;
+
+  if (isGone)
+    return <EmptyPlaceholder icon="eye-off-outline" tone="neutral" title={getErrorMessage(query.error)} />;
+  if (query.data !== undefined) return children(query.data);
+  if (query.isPaused) {
+    return (
+      <EmptyPlaceholder
+        icon="cloud-offline-outline"
+        tone="warning"
+        title={t('offline.title')}
+        message={t('offline.message')}
+      />
+    );
+  }
+  if (query.isError) {
+    return (
+      <EmptyPlaceholder
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('loadFailed')}
+        message={getErrorMessage(query.error)}
+        actionLabel={t('actions.retry')}
+        onAction={() => query.refetch()}
+      />
+    );
+  }
+  return skeleton;
+}

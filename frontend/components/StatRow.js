@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme/metrics';
+import AppText from './AppText';
+import Row from './Row';
+
+/** `stats` is a list of `{ value, label, color }`, shown as equal columns. */
+export default function StatRow({ stats }) {
+  return (
+    <Row align="flex-start" gap={spacing.xs}>
+      {stats.map(({ value, label, color }) => (
+        <View key={label} accessible style={styles.stat}>
+          <AppText
+            variant="heading"
+            weight={800}
+            color={color}
+            isTabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {value}
+          </AppText>
+          <AppText variant="caption" color="foregroundSecondary" align="center">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { flex: 1, alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { hideToast, useToastStore } from '../stores/toastStore';
+import { withOpacity } from '../theme/colors';
+import { MOTION_DURATION_MS, radius, spacing } from '../theme/metrics';
+import { useThemedStyles } from '../theme/useColors';
+import Notice from './Notice';
+
+const VISIBLE_DURATION_MS = 4000;
+const FOOTER_CLEARANCE = 92;
+
+export default function Toast() {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <Animated.View
+      entering={FadeIn.duration(MOTION_DURATION_MS)}
+      style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+    >
+      <Notice tone={toast.tone} message={toast.message} />
+    </Animated.View>
+  );
+}
+
+const createStyles = (colors) =>
+  StyleSheet.create({
+    toast: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      pointerEvents: 'none',
+      borderRadius: radius.control,
+      backgroundColor: colors.cardBackground,
+      boxShadow: `0 6px 20px ${withOpacity(colors.backdrop, 0.25)}`,
+    },
+  });

@@ -1,0 +1,17 @@
+export { default as auth } from './auth.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as community } from './community.json';
+export { default as forum } from './forum.json';
+export { default as insights } from './insights.json';
+export { default as liveTest } from './liveTest.json';
+export { default as notifications } from './notifications.json';
+export { default as payments } from './payments.json';
+export { default as people } from './people.json';
+export { default as profile } from './profile.json';
+export { default as results } from './results.json';
+export { default as richText } from './richText.json';
+export { default as scholarships } from './scholarships.json';
+export { default as syllabus } from './syllabus.json';
+export { default as tests } from './tests.json';
+export { default as wallet } from './wallet.json';

@@ -1,0 +1,21 @@
+import { createURL } from 'expo-linking';
+
+import { APP_LINK_PREFIX } from '../utils/links';
+import { STACK_ROUTES, TAB_ROUTES } from './routes';
+
+function mapNamesToPaths(routes) {
+  return Object.fromEntries(
+    routes.filter((route) => route.path !== undefined).map(({ name, path }) => [name, path]),
+  );
+}
+
+/** `initialRouteName` keeps the tabs below a linked screen, so Back always has a destination. */
+export function createLinking() {
+  return {
+    prefixes: [APP_LINK_PREFIX, createURL('/')],
+    config: {
+      initialRouteName: 'Tabs',
+      screens: { Tabs: { screens: mapNamesToPaths(TAB_ROUTES) }, ...mapNamesToPaths(STACK_ROUTES) },
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import * as Notifications from 'expo-notifications';
+
+/**
+ * @typedef {{ id: string, title: string, body: string, path?: string }} PushMessage `path` is a deep-link path.
+ *
+ * @typedef {object} PushNotifier
+ * @property {() => Promise<'granted' | 'denied' | 'undetermined'>} getPermissionStatus
+ * @property {() => Promise<boolean>} register Asks for permission, and resolves to whether it was granted.
+ * @property {(listener: (message: { path?: string }) => void) => () => void} onMessage Reports a tapped message.
+ * @property {(message: PushMessage) => Promise<void>} show
+ * @property {(message: PushMessage, delayMs: number) => Promise<void>} schedule Replaces one with the same id.
+ * @property {(id: string) => Promise<void>} cancel
+ * @property {() => Promise<void>} cancelAll
+ */
+
+async function postNotification({ id, title, body, path }, trigger) {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data: { path } },
+    trigger,
+  });
+}
+
+/** @returns {PushNotifier} Local notifications only: no push token is requested. */
+export function createPushNotifier() {
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+
+  return {
+    async getPermissionStatus() {
+      const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+      if (granted) return 'granted';
+      return canAskAgain ? 'undetermined' : 'denied';
+    },
+    register: async () => (await Notifications.requestPermissionsAsync()).granted,
+    onMessage(listener) {
+      function handleResponse(response) {
+        Notifications.clearLastNotificationResponse();
+        listener(response.notification.request.content.data);
+      }
+      const launchResponse = Notifications.getLastNotificationResponse();
+      if (launchResponse) handleResponse(launchResponse);
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+    show: (message) => postNotification(message, null),
+    schedule: (message, delayMs) =>
+      postNotification(message, {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        seconds: Math.max(1, Math.round(delayMs / 1000)),
+      }),
+    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  };
+}
