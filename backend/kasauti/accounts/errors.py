@@ -47,3 +47,7 @@ class CodeDeliveryError(ApiError):
 
 class LastAdminError(ApiError):
     code = "last_admin"
+
+
+class StudentAccountError(ApiError):
+    code = "student_account"

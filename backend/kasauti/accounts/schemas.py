@@ -1,10 +1,11 @@
-from typing import Annotated, Self
+from datetime import datetime
+from typing import Annotated, Any, Self
 from uuid import UUID
 
-from pydantic import StringConstraints, model_validator
+from pydantic import Field, StringConstraints, model_validator
 
 from kasauti.accounts.addresses import EmailAddress, PhoneNumber
-from kasauti.accounts.models import Language
+from kasauti.accounts.models import Language, StaffRole
 from kasauti.core.schemas import ApiModel
 
 DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=3, max_length=30)]
@@ -50,3 +51,31 @@ class UserSummary(ApiModel):
     display_name: str | None
     is_deleted: bool
     is_expert: bool
+
+
+class StaffAccount(ApiModel):
+    id: UUID
+    email: str | None
+    display_name: str | None
+    roles: list[StaffRole]
+    credentials: str | None
+    biography: str | None
+    created_at: datetime
+
+
+class StaffAccountRequest(ApiModel):
+    """Empty `roles` removes the account's access to the console."""
+
+    email: EmailAddress
+    display_name: DisplayName
+    roles: list[StaffRole] = Field(max_length=len(StaffRole))
+    credentials: str = Field(default="", max_length=150)
+    biography: str = Field(default="", max_length=1000)
+
+
+class AuditEntryResponse(ApiModel):
+    id: int
+    actor: StaffAccount
+    action: str
+    details: dict[str, Any]
+    created_at: datetime

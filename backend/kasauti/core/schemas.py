@@ -10,3 +10,7 @@ class ApiModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, populate_by_name=True, from_attributes=True, allow_inf_nan=False
     )
+
+
+class CountResponse(ApiModel):
+    count: int

@@ -1,11 +1,17 @@
-import { LINE_HEIGHT_EM, measurePart, TABLE_FONT_RATIO } from '../../../../frontend/components/RichText/geometry';
+import {
+  LINE_HEIGHT_EM,
+  measurePart,
+  TABLE_FONT_RATIO,
+} from '../../../../frontend/components/RichText/geometry';
 import classes from './RichText.module.css';
 
 const MARK_TAGS = { bold: 'strong', italic: 'em', underline: 'u', code: 'code' };
 const SCRIPT_TAGS = { sub: 'sub', super: 'sup' };
 
 function TextRun({ node }) {
-  const tags = Object.keys(MARK_TAGS).filter((mark) => node[mark]).map((mark) => MARK_TAGS[mark]);
+  const tags = Object.keys(MARK_TAGS)
+    .filter((mark) => node[mark])
+    .map((mark) => MARK_TAGS[mark]);
   if (node.script) tags.push(SCRIPT_TAGS[node.script]);
   const content = tags.reduce((children, Tag) => <Tag>{children}</Tag>, node.text);
   if (!node.href) return content;
@@ -46,7 +52,9 @@ function Figure({ node, onFigurePress }) {
 }
 
 function RichTextNode({ node, onFigurePress }) {
-  const children = node.children?.map((child, index) => <RichTextNode key={index} node={child} onFigurePress={onFigurePress} />);
+  const children = node.children?.map((child, index) => (
+    <RichTextNode key={index} node={child} onFigurePress={onFigurePress} />
+  ));
   switch (node.type) {
     case 'text':
       return <TextRun node={node} />;

@@ -1,0 +1,36 @@
+import axios from 'axios';
+
+import { convertAxiosError } from '../../../frontend/api/ApiError';
+import { getToken, setToken } from './token';
+
+const REQUEST_TIMEOUT_MS = 120_000;
+
+/** Requests resolve to the response body, and reject with an `ApiError`. */
+export const apiClient = axios.create({
+  baseURL: '/api',
+  timeout: REQUEST_TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+});
+
+apiClient.interceptors.request.use((config) => {
+  if (getToken()) config.headers.Authorization = `Bearer ${getToken()}`;
+  return config;
+});
+
+apiClient.interceptors.response.use(
+  (response) => response.data,
+  async (error) => {
+    const { response } = error;
+    if (response?.status === 401) setToken('');
+    if (response?.data instanceof Blob && response.data.type === 'application/json') {
+      response.data = JSON.parse(await response.data.text());
+    }
+    throw convertAxiosError(error);
+  },
+);
+
+export async function downloadFile(path, fileName, params) {
+  const href = URL.createObjectURL(await apiClient.get(path, { params, responseType: 'blob' }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}

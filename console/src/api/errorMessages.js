@@ -1,0 +1,21 @@
+const FEATURE_MESSAGES = import.meta.glob('../features/*/errors.js', { eager: true, import: 'default' });
+
+/** Error code -> text, or a function of the error's `details`. Each feature adds its own in errors.js. */
+const MESSAGES = Object.assign(
+  {
+    network_unreachable: 'Cannot reach the server. Check your connection and try again.',
+    service_unavailable: 'The server is busy. Try again in a moment.',
+    unexpected: 'Something went wrong. Please try again.',
+    not_found: 'This no longer exists.',
+    unauthenticated: 'Please sign in again.',
+    role_required: 'Your role does not allow this.',
+    request_too_large: 'That is too large to send.',
+    rate_limit_exceeded: ({ retryAfterSec }) => `Too many tries. Wait ${Math.ceil(retryAfterSec / 60)} min.`,
+  },
+  ...Object.values(FEATURE_MESSAGES),
+);
+
+export function getErrorMessage(error) {
+  const message = MESSAGES[error.code] ?? error.message;
+  return typeof message === 'function' ? message(error.details) : message;
+}

@@ -1,0 +1,35 @@
+import community from './community';
+import examPapers from './examPapers';
+import finance from './finance';
+import liveMonitor from './liveMonitor';
+import payments from './payments';
+import questions from './questions';
+import results from './results';
+import scholarships from './scholarships';
+import staff from './staff';
+
+/**
+ * @typedef {object} ConsoleFeature
+ * @property {{ path: string, Component: Function, role: string }[]} [routes]
+ * @property {{ path: string, label: string, icon: Function, role: string, attention?: Attention }[]} [navigationItems]
+ * @property {{ path: string, label: string, Component: Function, role: string }[]} [testTabs] Tabs of a test's page.
+ *
+ * @typedef {object} Attention Work that waits, counted in the navigation and on the overview.
+ * @property {string} countPath A route that returns `{ count }`.
+ * @property {string} label
+ */
+
+/** @type {ConsoleFeature[]} In the order of the navigation. */
+export const FEATURES = [
+  examPapers,
+  questions,
+  liveMonitor,
+  results,
+  community,
+  finance,
+  payments,
+  scholarships,
+  staff,
+];
+
+export const NAVIGATION_ITEMS = FEATURES.flatMap((feature) => feature.navigationItems ?? []);
