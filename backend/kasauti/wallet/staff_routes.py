@@ -93,7 +93,7 @@ async def export_winnings(
     totals = [sum(winner.prize_count for winner in winners), sum(winner.prizes_inr for winner in winners)]
     rows: list[list[Any]] = [
         WINNINGS_COLUMN_TITLES,
-        *([str(user_id), *values] for user_id, *values in winners),
+        *([str(winner.id), *winner[1:]] for winner in winners),
         ["Total", None, None, None, *totals],
     ]
     return await build_spreadsheet_response(rows, f"winnings-{format_financial_year(financial_year)}", format)

@@ -15,7 +15,13 @@ from kasauti.wallet.financial_years import (
     get_year_start,
     is_posted_in,
 )
-from kasauti.wallet.history import CATEGORY_CONDITIONS, ENTRY_ORDER, sum_amounts, sum_user_entries
+from kasauti.wallet.history import (
+    CATEGORY_CONDITIONS,
+    ENTRY_ORDER,
+    TransactionCategory,
+    sum_amounts,
+    sum_user_entries,
+)
 from kasauti.wallet.models import WalletTransaction
 from kasauti.wallet.schemas import StatementSummary
 
@@ -49,7 +55,11 @@ async def summarize_statements(session: AsyncSession, user_id: UUID, now: dateti
     """Return every financial year from the user's first entry to `now`, newest first."""
     is_own_entry = WalletTransaction.user_id == user_id
     first_time = await session.scalar(select(func.min(WalletTransaction.created_at)).where(is_own_entry))
-    totals = select(*map(sum_amounts, CATEGORY_CONDITIONS.values())).where(is_own_entry)
+    totals = select(
+        sum_amounts(CATEGORY_CONDITIONS[TransactionCategory.PRIZES]),
+        sum_amounts(CATEGORY_CONDITIONS[TransactionCategory.FEES]),
+        sum_amounts(CATEGORY_CONDITIONS[TransactionCategory.WITHDRAWALS]),
+    ).where(is_own_entry)
 
     summaries = []
     balance_inr = 0

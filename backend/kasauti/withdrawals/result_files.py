@@ -45,7 +45,7 @@ STATUSES = {
 }
 EMPTY_MARKERS = {"-", "na", "n/a", "null", "#n/a"}
 REFERENCE_PATTERN = re.compile(r"KW[0-9]{8,}")
-AMOUNT_PATTERN = re.compile(r"(?:₹|rs\.?|inr)?([0-9][0-9,]*(?:\.[0-9]+)?)", re.IGNORECASE)
+AMOUNT_PATTERN = re.compile(r"(?:₹|rs\.?|inr)?([0-9][0-9,]*(?:\.[0-9]{1,2})?)", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
