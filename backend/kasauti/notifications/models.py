@@ -15,7 +15,7 @@ class Notification(Base):
 
     __tablename__ = "notifications"
     __table_args__ = (
-        Index(None, "user_id", "id"),
+        Index(None, "user_id", "created_at", "id"),
         Index("ix_notifications_unread", "user_id", postgresql_where=text("read_at IS NULL")),
         Index(None, "actor_id", postgresql_where=text("actor_id IS NOT NULL")),
     )

@@ -18,7 +18,9 @@ async def list_notifications(
     statement = (
         select(Notification).where(Notification.user_id == user.id).options(joinedload(Notification.actor))
     )
-    notifications, next_cursor = await fetch_page(session, statement, page, [Notification.id])
+    notifications, next_cursor = await fetch_page(
+        session, statement, page, [Notification.created_at, Notification.id]
+    )
     return Page(items=list(map(NotificationResponse.model_validate, notifications)), next_cursor=next_cursor)
 
 
