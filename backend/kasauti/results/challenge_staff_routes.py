@@ -12,13 +12,14 @@ from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination, fetch_page
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.service import lock_paper, require_state
-from kasauti.results.challenges import resolve_challenges
+from kasauti.results.challenges import IS_OPEN, resolve_challenges
 from kasauti.results.corrections import correct_key, preview_correction
 from kasauti.results.errors import NoOpenChallengeError
 from kasauti.results.models import ChallengeStatus, KeyChallenge
 from kasauti.results.schemas import ChallengeResponse, KeyCorrectionResponse
 from kasauti.results.staff_schemas import (
     ChallengeGroup,
+    ChallengeQueueSummary,
     ChallengeRejectionRequest,
     ChallengeRejectionResponse,
     CorrectionPreview,
@@ -64,6 +65,18 @@ async def list_challenge_groups(
     names = statement.selected_columns.keys()
     items = [ChallengeGroup.model_validate(dict(zip(names, row, strict=True))) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/key-challenges/summary")
+async def get_challenge_queue_summary(_: Editor, session: DatabaseSession) -> ChallengeQueueSummary:
+    questions = (
+        select(KeyChallenge.exam_paper_id, KeyChallenge.question_id)
+        .join(ExamPaper, ExamPaper.id == KeyChallenge.exam_paper_id)
+        .where(IS_OPEN, ExamPaper.stored_state == ExamPaperState.EVALUATED)
+        .distinct()
+    )
+    question_count = (await session.scalars(select(func.count()).select_from(questions.subquery()))).one()
+    return ChallengeQueueSummary(open_question_count=question_count)
 
 
 @router.get("/tests/{test_id}/challenges/{question_id}")

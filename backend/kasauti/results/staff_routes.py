@@ -9,7 +9,7 @@ from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.exam_papers.models import ExamPaperState
 from kasauti.exam_papers.service import get_paper, lock_paper, require_state
-from kasauti.results import challenge_staff_routes
+from kasauti.results import challenge_staff_routes, reconciliation_routes
 from kasauti.results.item_analysis import fetch_item_analysis
 from kasauti.results.lookups import fetch_question_solution, require_released_key
 from kasauti.results.publish_preview import build_publication_status, fetch_export_rows, fetch_publish_preview
@@ -19,6 +19,7 @@ from kasauti.results.staff_schemas import ItemAnalysis, PublicationStatus, Publi
 
 router = APIRouter(tags=["staff: results"])
 router.include_router(challenge_staff_routes.router)
+router.include_router(reconciliation_routes.router)
 
 
 @router.get("/tests/{test_id}/publish-preview")
