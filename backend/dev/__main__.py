@@ -8,9 +8,11 @@ import click
 import uvicorn
 
 from dev import checkout, routes
+from dev.card_processor import FakeCardProcessor
 from dev.clock import OffsetClock
 from dev.databases import create_scratch_database, get_database_url, prepare_database
 from dev.messages import FakeSmsSender, MessageLog, start_smtp_receiver
+from dev.schedule_sample_test import schedule_sample_tests
 from dev.seed import seed_database
 from dev.settings import build_development_settings
 from kasauti.accounts.senders import SmtpEmailSender
@@ -32,7 +34,7 @@ async def serve_development_api(database_url: str) -> None:
         clock=clock,
         email_sender=SmtpEmailSender(settings),
         sms_sender=FakeSmsSender(message_log),
-        payment_gateway=checkout.FakeCheckoutGateway(settings, api_url),
+        payment_gateway=FakeCardProcessor(api_url),
     )
     app = create_app(settings, services)
     app.state.message_log = message_log
@@ -41,6 +43,7 @@ async def serve_development_api(database_url: str) -> None:
 
     if os.environ.get("SEED_DATA") != "0":
         await seed_database(app.state.runtime)
+        await schedule_sample_tests(app.state.runtime)
     create_scheduler(app.state.runtime, services).start()
     print(f"API ready at {api_url}", flush=True)
     await uvicorn.Server(uvicorn.Config(app, host, port, log_level="warning", **UVICORN_OPTIONS)).serve()

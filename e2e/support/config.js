@@ -36,7 +36,7 @@ export function createPlaywrightConfig({ testDir, isSeeded }) {
         gracefulShutdown: { signal: 'SIGINT', timeout: 20_000 },
       },
       {
-        command: `sirv ../frontend/dev/dist --single --dev --quiet --host 127.0.0.1 --port ${APP_PORT}`,
+        command: `vite preview ../frontend/dev --host 127.0.0.1 --port ${APP_PORT} --strictPort`,
         url: APP_URL,
       },
       {

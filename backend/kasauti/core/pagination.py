@@ -60,7 +60,7 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> list[Any]:
 
 async def fetch_page(
     session: AsyncSession,
-    statement: Select[Any],
+    statement: Select[*tuple[Any, ...]],
     page_request: PageRequest,
     sort_key: SortKey,
     *,

@@ -4,8 +4,7 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import case
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -28,22 +27,22 @@ class RateLimitCounter(Base):
     resets_at: Mapped[datetime] = mapped_column(index=True)
 
 
+# Textual, because SQLAlchemy recompiles an ON CONFLICT construct on every execution.
+INCREMENT_COUNTER = text(
+    """
+    INSERT INTO rate_limit_counters AS counter (key, request_count, resets_at) VALUES (:key, 1, :window_end)
+    ON CONFLICT (key) DO UPDATE SET
+        request_count = CASE WHEN counter.resets_at <= :now THEN 1 ELSE counter.request_count + 1 END,
+        resets_at = CASE WHEN counter.resets_at <= :now THEN excluded.resets_at ELSE counter.resets_at END
+    RETURNING request_count, resets_at
+    """
+)
+
+
 async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: object, now: datetime) -> None:
     """Count one request by `subject` in the caller's transaction, and raise past `limit.max_count`."""
-    is_expired = RateLimitCounter.resets_at <= now
-    statement = (
-        insert(RateLimitCounter)
-        .values(key=f"{limit.name}:{subject}", request_count=1, resets_at=now + limit.window)
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "request_count": case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "resets_at": case((is_expired, now + limit.window), else_=RateLimitCounter.resets_at),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
-    )
-    request_count, resets_at = (await session.execute(statement)).one()
+    parameters = {"key": f"{limit.name}:{subject}", "now": now, "window_end": now + limit.window}
+    request_count, resets_at = (await session.execute(INCREMENT_COUNTER, parameters)).one()
     if request_count > limit.max_count:
         raise RateLimitExceededError(
             f"rate limit {limit.name} allows max_count={limit.max_count} per window={limit.window}",

@@ -13,6 +13,8 @@ MIN_SECRET_DISTINCT_CHARACTER_COUNT = 12
 
 class Settings(BaseSettings):
     database_url: str
+    # A direct connection for LISTEN, needed when `database_url` points at PgBouncer.
+    database_listener_url: str | None = None
     database_pool_size: int = Field(default=10, ge=2)
     secret_key: SecretStr
     data_encryption_key: SecretStr

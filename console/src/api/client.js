@@ -29,8 +29,8 @@ apiClient.interceptors.response.use(
   },
 );
 
-export async function downloadFile(path, fileName, params) {
-  const href = URL.createObjectURL(await apiClient.get(path, { params, responseType: 'blob' }));
+export async function downloadFile(path, fileName, params, method = 'get') {
+  const href = URL.createObjectURL(await apiClient.request({ url: path, method, params, responseType: 'blob' }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   URL.revokeObjectURL(href);
 }
