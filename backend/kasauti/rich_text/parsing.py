@@ -18,6 +18,13 @@ ITEM_MARKER = re.compile(r"([(\[]?(?:\d{1,2}|[A-Za-zक-ह]|[ivx]{2,4}|[IVX]{2,
 DASH_BULLETS = ("-", "*")
 
 
+def escape_oversized_table(paragraph: str) -> str:
+    """Markdown pads short rows, so a few lines could otherwise expand to thousands of cells."""
+    lines = paragraph.split("\n")
+    column_count = max(line.strip("| ").count("|") + 1 for line in lines)
+    return paragraph.replace("|", "&#124;") if column_count * len(lines) > MAX_TABLE_CELL_COUNT else paragraph
+
+
 def split_links(text: str, marks: Node) -> Iterator[Node]:
     if "href" in marks:
         yield build_text_node(text, **marks)
@@ -92,7 +99,7 @@ class SourceParser:
         self.detect_stray_latex(text)
         # Indentation has no meaning, and one "#" is a number sign, not a heading.
         text = re.sub(r"(?m)^#(?!#)", r"\\#", re.sub(r"(?m)^[ \t]+", "", text))
-        root = SyntaxTreeNode(MARKDOWN.parse(text))
+        root = SyntaxTreeNode(MARKDOWN.parse("\n\n".join(map(escape_oversized_table, text.split("\n\n")))))
         return [block for child in root.children for block in self.convert_block(child)]
 
     def detect_stray_latex(self, text: str) -> None:

@@ -1,9 +1,8 @@
 """Renders Markdown with LaTeX to the node tree that clients draw."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
-
-from fastapi.concurrency import run_in_threadpool
 
 from kasauti.rich_text.errors import MalformedFormulaError, RichTextTooLargeError
 from kasauti.rich_text.figures import embed_figures, require_figures
@@ -26,6 +25,8 @@ __all__ = [
 MAX_SOURCE_LENGTH = 20_000
 MAX_FORMULA_COUNT = 300
 LENIENT_TIMEOUT_SEC = 20
+# One thread, because each further thread would compete with the event loop for the GIL.
+PARSER_EXECUTOR = ThreadPoolExecutor(1, thread_name_prefix="markdown")
 STRAY_LATEX_REASON = "Missing $, or a command that is not supported outside a formula"
 
 
@@ -33,7 +34,7 @@ async def parse_source(parser: SourceParser, source: str) -> tuple[RichText, lis
     """Return the node tree and its formula nodes."""
     if len(source) > MAX_SOURCE_LENGTH:
         raise RichTextTooLargeError(f"length={len(source)} exceeds max_length={MAX_SOURCE_LENGTH}")
-    value = await run_in_threadpool(parser.parse_source, source)
+    value = await asyncio.wrap_future(PARSER_EXECUTOR.submit(parser.parse_source, source))
     return value, [node for node in iterate_nodes(value) if node["type"] == "formula"]
 
 

@@ -118,6 +118,15 @@ async def test_table_has_rows_of_cells(source):
     assert cell_texts == [["List I", "List II"], ["(P) |x|", "5%"]]
 
 
+async def test_table_past_the_cell_limit_stays_text():
+    source = "|a" * 100 + "|\n" + "|-" * 100 + "|" + "\nb" * 100
+
+    value = await render_lenient(source)
+
+    assert not list_nodes(value, "table")
+    assert extract_plain_text(value) == source
+
+
 async def test_multicolumn_cell_has_a_span():
     value = await render_strict(r"\begin{tabular}{cc}\multicolumn{2}{|c|}{Both} \\ a & b\end{tabular}")
 

@@ -35,19 +35,18 @@ export default function Paragraph({ block, fontSize, color, availableWidth }) {
     );
   }
 
-  const lineHeight = Math.round(fontSize * LINE_HEIGHT_EM);
   if (isWordLayout) {
     // A screen reader reads the paragraph as one element, unless that would hide a link.
     const isOneElement = !nodes.some((node) => node.href);
     return (
-      <View accessible={isOneElement} aria-label={isOneElement ? blockText : undefined} style={[styles.words, { minHeight: lineHeight }, block.centered && styles.centered]}>
+      <View accessible={isOneElement} aria-label={isOneElement ? blockText : undefined} style={[styles.words, block.centered && styles.centered]}>
         {splitIntoWords(nodes).map(renderWord)}
       </View>
     );
   }
   if (nodes.length === 1) return renderPiece(nodes[0]);
   return (
-      <Text allowFontScaling={false} style={{ fontSize, lineHeight }}>
+      <Text allowFontScaling={false} style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) }}>
         {nodes.map(renderPiece)}
       </Text>
     );

@@ -6,6 +6,8 @@ const AVERAGE_CHARACTER_WIDTH_EM = 0.56;
 const MAX_UNBROKEN_WIDTH_EM = 14;
 const CELL_MARKER_WIDTH_EM = 1.5;
 
+// In path units. Keeps a hairline, such as the minus sign of an exponent, visible on a low-density screen.
+export const FORMULA_STROKE_WIDTH = 2;
 export const LINE_HEIGHT_EM = 1.6;
 export const CELL_PADDING_EM = 0.5;
 export const TABLE_FONT_RATIO = 0.9;

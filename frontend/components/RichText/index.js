@@ -12,7 +12,7 @@ import TextRun from './TextRun';
 
 const BLOCK_GAP_EM = 0.5;
 // Indexed by the length of the marker, so that labels such as (i) and (iv) share one indent.
-const MARKER_WIDTHS_EM = [0, 1, 1.5, 1.9, 1.9, 2.2, 2.7];
+const MARKER_WIDTHS_EM = [0, 1, 1.5, 2, 2, 2, 2.7];
 const NARROW_FORMULA_WIDTH_EM = 6;
 
 /** Plain text and narrow formulas skip the layout measurement, and so render once. */
