@@ -67,7 +67,11 @@ output.preFilters.add(({ math }) => {
 
 function serializeElement(element) {
   if (element.kind === '#text') return { tag: '#text', attributes: { value: element.value }, children: [] };
-  return { tag: element.kind, attributes: element.attributes, children: element.children.map(serializeElement) };
+  return {
+    tag: element.kind,
+    attributes: element.attributes,
+    children: element.children.map(serializeElement),
+  };
 }
 
 function convertTex(tex, display) {

@@ -10,6 +10,7 @@ from kasauti.uploads.jobs import UNREFERENCED_RETENTION, delete_unreferenced_upl
 from kasauti.uploads.routes import UPLOAD_RATE_LIMIT
 from kasauti.uploads.service import get_image_path
 from tests.support.backend import read_error
+from tests.support.chat import create_chat, store_message
 from tests.support.uploads import build_image, upload_image
 
 ROTATED_CLOCKWISE = 6
@@ -91,3 +92,12 @@ async def test_only_old_unreferenced_student_uploads_are_deleted(backend, studen
 
     paths = [get_image_path(backend.runtime.settings, UUID(upload["id"])) for upload in uploads]
     assert [path.exists() for path in paths] == [False, True, True]
+
+
+async def test_upload_that_a_message_refers_to_is_kept(backend, student):
+    upload = await upload_image(student)
+    chat_id = await create_chat(backend, student, await backend.create_student())
+    await store_message(backend, student, chat_id, None, imageUrl=upload["url"])
+    backend.clock.time += UNREFERENCED_RETENTION
+
+    assert await delete_unreferenced_uploads(backend.runtime) == 0

@@ -31,7 +31,12 @@ export default function Figure({ block, availableWidth, onPress }) {
     );
   }
   return (
-    <Touchable aria-label={label} accessibilityHint={t('enlargeFigure')} style={styles.frame} onPress={() => onPress(block)}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={t('enlargeFigure')}
+      style={styles.frame}
+      onPress={() => onPress(block)}
+    >
       {image}
     </Touchable>
   );

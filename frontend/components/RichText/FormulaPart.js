@@ -15,7 +15,11 @@ export default function FormulaPart({ part, label, fontSize, color, baselineOffs
   const ratio = Math.min(1, Math.max(MIN_FIT_RATIO, fitRatio));
   const { viewBox, width, height, descent } = measurePart(part, fontSize * ratio);
   const belowCenter = descent + baselineOffset;
-  const halfHeight = Math.max(belowCenter + LINE_GAP, height - belowCenter + LINE_GAP, (fontSize * LINE_HEIGHT_EM) / 2);
+  const halfHeight = Math.max(
+    belowCenter + LINE_GAP,
+    height - belowCenter + LINE_GAP,
+    (fontSize * LINE_HEIGHT_EM) / 2,
+  );
   const box = { width, height: 2 * halfHeight, paddingTop: halfHeight + belowCenter - height };
 
   const drawing = (

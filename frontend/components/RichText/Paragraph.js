@@ -19,11 +19,22 @@ export default function Paragraph({ block, fontSize, color, availableWidth }) {
   const blockText = nodes.map((node) => node.text).join('');
   const textProps = { blockText, fontSize, color };
   const isWordLayout = nodes.some((node) => node.type === 'formula' || node.script);
-  const baselineOffset = fontSize * (containsDevanagari(blockText) ? DEVANAGARI_BASELINE_OFFSET_EM : LATIN_BASELINE_OFFSET_EM);
+  const baselineOffset =
+    fontSize * (containsDevanagari(blockText) ? DEVANAGARI_BASELINE_OFFSET_EM : LATIN_BASELINE_OFFSET_EM);
 
   function renderPiece(piece, index) {
     if (!piece.part) return <TextRun key={index} node={piece} {...textProps} />;
-    return <FormulaPart key={index} part={piece.part} label={piece.label} fontSize={fontSize} color={color} baselineOffset={baselineOffset} availableWidth={availableWidth} />;
+    return (
+      <FormulaPart
+        key={index}
+        part={piece.part}
+        label={piece.label}
+        fontSize={fontSize}
+        color={color}
+        baselineOffset={baselineOffset}
+        availableWidth={availableWidth}
+      />
+    );
   }
 
   function renderWord(word, index) {
@@ -39,17 +50,21 @@ export default function Paragraph({ block, fontSize, color, availableWidth }) {
     // A screen reader reads the paragraph as one element, unless that would hide a link.
     const isOneElement = !nodes.some((node) => node.href);
     return (
-      <View accessible={isOneElement} aria-label={isOneElement ? blockText : undefined} style={[styles.words, block.centered && styles.centered]}>
+      <View
+        accessible={isOneElement}
+        aria-label={isOneElement ? blockText : undefined}
+        style={[styles.words, block.centered && styles.centered]}
+      >
         {splitIntoWords(nodes).map(renderWord)}
       </View>
     );
   }
   if (nodes.length === 1) return renderPiece(nodes[0]);
   return (
-      <Text allowFontScaling={false} style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) }}>
-        {nodes.map(renderPiece)}
-      </Text>
-    );
+    <Text allowFontScaling={false} style={{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_EM) }}>
+      {nodes.map(renderPiece)}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -2,7 +2,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { withOpacity } from '../../theme/colors';
 import { useThemedStyles } from '../../theme/useColors';
-import { calculateColumnWidths, CELL_PADDING_EM, locateCells, sumNumbers, TABLE_FONT_RATIO } from './geometry';
+import {
+  calculateColumnWidths,
+  CELL_PADDING_EM,
+  locateCells,
+  sumNumbers,
+  TABLE_FONT_RATIO,
+} from './geometry';
 import HorizontalScroller from './HorizontalScroller';
 
 const BORDER_WIDTH = 1;
@@ -25,13 +31,13 @@ export default function Table({ block, fontSize, availableWidth, renderBlocks })
   }
 
   const table = (
-      <View role="table" style={styles.table}>
-        {block.children.map((row, index) => (
-          <View key={index} role="row" style={styles.row}>
-            {locateCells(row).map(renderCell)}
-          </View>
-        ))}
-      </View>
+    <View role="table" style={styles.table}>
+      {block.children.map((row, index) => (
+        <View key={index} role="row" style={styles.row}>
+          {locateCells(row).map(renderCell)}
+        </View>
+      ))}
+    </View>
   );
   if (Math.floor(sumNumbers(columnWidths) * cellFontSize) <= availableWidth) return table;
   return <HorizontalScroller width={availableWidth}>{table}</HorizontalScroller>;
@@ -40,7 +46,12 @@ export default function Table({ block, fontSize, availableWidth, renderBlocks })
 function createStyles(colors) {
   const borderColor = withOpacity(colors.foregroundTertiary, 0.4);
   return StyleSheet.create({
-    table: { alignSelf: 'flex-start', borderColor, borderLeftWidth: BORDER_WIDTH, borderTopWidth: BORDER_WIDTH },
+    table: {
+      alignSelf: 'flex-start',
+      borderColor,
+      borderLeftWidth: BORDER_WIDTH,
+      borderTopWidth: BORDER_WIDTH,
+    },
     row: { flexDirection: 'row' },
     cell: {
       borderColor,

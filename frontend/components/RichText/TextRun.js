@@ -19,7 +19,12 @@ function LinkText({ href, style, children }) {
   const { browser } = useServices();
   const colors = useColors();
   return (
-    <Text role="link" allowFontScaling={false} style={[style, styles.underline, { color: colors.primaryForeground }]} onPress={() => browser.openLink(href)}>
+    <Text
+      role="link"
+      allowFontScaling={false}
+      style={[style, styles.underline, { color: colors.primaryForeground }]}
+      onPress={() => browser.openLink(href)}
+    >
       {children}
     </Text>
   );

@@ -33,7 +33,11 @@ export function sumNumbers(numbers) {
 export function listPieceWidths(node) {
   if (node.type === 'formula') return node.parts.map((part) => measurePart(part).width);
   if (node.type === 'figure') return [MAX_UNBROKEN_WIDTH_EM / 2];
-  if (node.children) return [(node.marker?.length ?? 0) * AVERAGE_CHARACTER_WIDTH_EM, ...node.children.flatMap(listPieceWidths)];
+  if (node.children)
+    return [
+      (node.marker?.length ?? 0) * AVERAGE_CHARACTER_WIDTH_EM,
+      ...node.children.flatMap(listPieceWidths),
+    ];
   return node.text.split(/\s+/).map((word) => (word ? word.length + 0.5 : 0.5) * AVERAGE_CHARACTER_WIDTH_EM);
 }
 

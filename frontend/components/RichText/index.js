@@ -31,7 +31,12 @@ function Item({ block, fontSize, color, availableWidth }) {
         <TextRun node={{ text: marker }} blockText={blockText} fontSize={fontSize} color={color} />
       </View>
       <View style={styles.itemContent}>
-        <Paragraph block={block} fontSize={fontSize} color={color} availableWidth={availableWidth - minWidth} />
+        <Paragraph
+          block={block}
+          fontSize={fontSize}
+          color={color}
+          availableWidth={availableWidth - minWidth}
+        />
       </View>
     </View>
   );
@@ -51,8 +56,10 @@ function RichText({ value, fontSize = TEXT_VARIANTS.body.fontSize, color = 'fore
   function renderBlocks(nodes, blockFontSize, availableWidth) {
     const blockProps = { fontSize: blockFontSize, color: colors[color] ?? color, availableWidth };
     return nodes.map((block, index) => {
-      if (block.type === 'table') return <Table key={index} block={block} {...blockProps} renderBlocks={renderBlocks} />;
-      if (block.type === 'figure') return <Figure key={index} block={block} availableWidth={availableWidth} onPress={onFigurePress} />;
+      if (block.type === 'table')
+        return <Table key={index} block={block} {...blockProps} renderBlocks={renderBlocks} />;
+      if (block.type === 'figure')
+        return <Figure key={index} block={block} availableWidth={availableWidth} onPress={onFigurePress} />;
       const TextBlock = block.type === 'item' ? Item : Paragraph;
       return <TextBlock key={index} block={block} {...blockProps} />;
     });

@@ -1,11 +1,19 @@
-import { FORMULA_STROKE_WIDTH, LINE_HEIGHT_EM, measurePart, MIN_FIT_RATIO, TABLE_FONT_RATIO } from '../../../../frontend/components/RichText/geometry';
+import {
+  FORMULA_STROKE_WIDTH,
+  LINE_HEIGHT_EM,
+  measurePart,
+  MIN_FIT_RATIO,
+  TABLE_FONT_RATIO,
+} from '../../../../frontend/components/RichText/geometry';
 import classes from './RichText.module.css';
 
 const MARK_TAGS = { bold: 'strong', italic: 'em', underline: 'u', code: 'code' };
 const SCRIPT_TAGS = { sub: 'sub', super: 'sup' };
 
 function TextRun({ node }) {
-  const tags = Object.keys(MARK_TAGS).filter((mark) => node[mark]).map((mark) => MARK_TAGS[mark]);
+  const tags = Object.keys(MARK_TAGS)
+    .filter((mark) => node[mark])
+    .map((mark) => MARK_TAGS[mark]);
   if (node.script) tags.push(SCRIPT_TAGS[node.script]);
   const content = tags.reduce((children, Tag) => <Tag>{children}</Tag>, node.text);
   if (!node.href) return content;
@@ -23,8 +31,17 @@ function Formula({ node }) {
         const { viewBox, width, descent } = measurePart(part);
         return (
           <span key={index} className={classes.formulaPart} style={{ verticalAlign: `${-descent}em` }}>
-            <svg viewBox={viewBox} style={{ width: `${width}em`, minWidth: `${width * MIN_FIT_RATIO}em` }} aria-hidden>
-              <path d={part.path} fill="currentColor" stroke="currentColor" strokeWidth={FORMULA_STROKE_WIDTH} />
+            <svg
+              viewBox={viewBox}
+              style={{ width: `${width}em`, minWidth: `${width * MIN_FIT_RATIO}em` }}
+              aria-hidden
+            >
+              <path
+                d={part.path}
+                fill="currentColor"
+                stroke="currentColor"
+                strokeWidth={FORMULA_STROKE_WIDTH}
+              />
             </svg>
           </span>
         );
@@ -46,7 +63,9 @@ function Figure({ node, onFigurePress }) {
 }
 
 function RichTextNode({ node, onFigurePress }) {
-  const children = node.children?.map((child, index) => <RichTextNode key={index} node={child} onFigurePress={onFigurePress} />);
+  const children = node.children?.map((child, index) => (
+    <RichTextNode key={index} node={child} onFigurePress={onFigurePress} />
+  ));
   switch (node.type) {
     case 'text':
       return <TextRun node={node} />;
