@@ -38,7 +38,7 @@ function ViewerContent({ source, onClose }) {
         <>
           <GestureDetector gesture={gesture}>
             <View collapsable={false} style={styles.fill}>
-              <Animated.View style={[styles.fill, animatedStyle]}>
+              <Animated.View style={[styles.imageLayer, animatedStyle]}>
                 <Image
                   accessible
                   accessibilityLabel={source.alt || t('viewer.image')}
@@ -95,6 +95,7 @@ const createStyles = (colors) =>
   StyleSheet.create({
     backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
     fill: { flex: 1 },
+    imageLayer: { flex: 1, pointerEvents: 'none' },
     failure: { flex: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.xxl },
     toolbar: { position: 'absolute', right: spacing.lg, flexDirection: 'row', gap: spacing.md },
     button: {
