@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import DetailRow from '../../components/DetailRow';
+import { formatAddress } from '../Auth/addresses';
+import { describeDestination } from './descriptions';
+
+export default function DestinationDetails({ destination }) {
+  const { t } = useTranslation('wallet');
+  const { accountNumber, ifsc, holderName, walletNumber } = destination;
+  const values = {
+    name: describeDestination(destination).title,
+    holderName,
+    accountNumber,
+    ifsc,
+    walletNumber: walletNumber && formatAddress(walletNumber),
+  };
+  return Object.entries(values).map(
+    ([field, value]) =>
+      value && <DetailRow key={field} label={t(`destination.fields.${field}`)} value={value} />,
+  );
+}
