@@ -13,6 +13,7 @@ from kasauti.accounts.dependencies import FinanceReviewer
 from kasauti.accounts.models import User
 from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination, fetch_page
+from kasauti.core.schemas import CountResponse
 from kasauti.payments.dependencies import AppPaymentGateway
 from kasauti.payments.gateway import ChargeStatus
 from kasauti.payments.models import Payment, PaymentMethod, Refund, RefundStatus
@@ -109,6 +110,12 @@ async def get_payment_backlog(
         failed_refund_count=failed_refund_count,
         failed_refund_inr=failed_refund_inr,
     )
+
+
+@router.get("/refunds/failed-count")
+async def count_failed_refunds(_reviewer: FinanceReviewer, session: DatabaseSession) -> CountResponse:
+    counts = await session.scalars(select(func.count()).where(Refund.status == RefundStatus.FAILED))
+    return CountResponse(count=counts.one())
 
 
 @router.post("/refunds/{refund_id}/retry")

@@ -69,6 +69,7 @@ async def test_failed_refund_is_reported_to_finance(backend, student, payment_id
     refund = await fail_refund(backend, reviewer)
 
     backlog = read_json(await reviewer.get("/staff/payment-backlog"))
+    assert read_json(await reviewer.get("/staff/refunds/failed-count")) == {"count": 1}
     assert refund["failureReason"] == "Merchant balance too low"
     assert (backlog["failedRefundCount"], backlog["failedRefundInr"], backlog["pendingRefundCount"]) == (
         1,
