@@ -11,6 +11,7 @@ from kasauti.accounts.models import User
 from kasauti.accounts.schemas import UserSummary
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination, fetch_page
+from kasauti.core.schemas import CountResponse
 from kasauti.questions import service
 from kasauti.questions.drafts import QuestionDraft, find_draft_errors, find_draft_warnings, normalize_draft
 from kasauti.questions.export import (
@@ -63,6 +64,10 @@ async def fetch_question_detail(session: AsyncSession, question_id: UUID, user: 
     )
 
 
+async def count_questions(session: AsyncSession, *conditions: ColumnElement[bool]) -> int:
+    return await session.scalar(select(func.count()).select_from(Question).where(*conditions)) or 0
+
+
 @router.get("/questions")
 async def list_bank_questions(
     conditions: BankConditions, pagination: Pagination, session: DatabaseSession
@@ -74,20 +79,22 @@ async def list_bank_questions(
 
 @router.get("/question-bank")
 async def get_question_bank_overview(user: Expert, session: DatabaseSession) -> QuestionBankOverview:
-    async def count_questions(*conditions: ColumnElement[bool]) -> int:
-        return await session.scalar(select(func.count()).select_from(Question).where(*conditions)) or 0
-
     authors = await session.scalars(
         select(User).where(exists().where(Question.author_id == User.id)).order_by(User.display_name)
     )
     return QuestionBankOverview(
-        question_count=await count_questions(),
-        awaiting_my_review_count=await count_questions(build_awaits_review_condition(user.id)),
+        question_count=await count_questions(session),
+        awaiting_my_review_count=await count_questions(session, build_awaits_review_condition(user.id)),
         my_changes_requested_count=await count_questions(
-            Question.status == ReviewStatus.CHANGES_REQUESTED, Question.author_id == user.id
+            session, Question.status == ReviewStatus.CHANGES_REQUESTED, Question.author_id == user.id
         ),
         authors=[UserSummary.model_validate(author) for author in authors],
     )
+
+
+@router.get("/question-bank/review-count")
+async def count_questions_awaiting_review(user: Expert, session: DatabaseSession) -> CountResponse:
+    return CountResponse(count=await count_questions(session, build_awaits_review_condition(user.id)))
 
 
 @router.get("/question-export", response_class=Response)

@@ -236,6 +236,7 @@ async def test_overview_counts_the_callers_work(backend, author, reviewer):
 
     assert (overview["awaitingMyReviewCount"], overview["myChangesRequestedCount"]) == (1, 1)
     assert [user["displayName"] for user in overview["authors"]] == ["Author", "Reviewer"]
+    assert read_json(await author.get("/staff/question-bank/review-count")) == {"count": 1}
 
 
 async def test_only_the_author_or_an_editor_deletes(author, reviewer, editor):
