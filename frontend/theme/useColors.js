@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -9,18 +9,24 @@ import { darkColors, lightColors } from './colors';
 export const THEME_MODES = ['system', 'dark', 'light'];
 
 export const useThemeStore = create(
-  persist(() => ({ mode: 'system' }), {
+  persist(() => ({ mode: 'system', systemScheme: Appearance.getColorScheme() }), {
     name: 'theme',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    partialize: ({ mode }) => ({ mode }),
     skipHydration: true,
   }),
 );
 
-export function useColors() {
-  const systemScheme = useColorScheme();
-  const mode = useThemeStore((state) => state.mode);
+// One subscription for the whole app: every text and icon reads the palette.
+Appearance.addChangeListener(({ colorScheme }) => useThemeStore.setState({ systemScheme: colorScheme }));
+
+function selectColors({ mode, systemScheme }) {
   return (mode === 'system' ? systemScheme : mode) === 'dark' ? darkColors : lightColors;
+}
+
+export function useColors() {
+  return useThemeStore(selectColors);
 }
 
 /** `createStyles` takes the palette and returns a `StyleSheet`. */
