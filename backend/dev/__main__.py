@@ -5,6 +5,7 @@ import contextlib
 import os
 
 import click
+import structlog
 import uvicorn
 
 from dev import checkout, routes
@@ -52,6 +53,8 @@ async def serve_development_api(database_url: str) -> None:
 @click.command()
 @click.option("--scratch-database", is_flag=True, help="Use a new database and drop it on exit.")
 def main(scratch_database: bool) -> None:
+    # A line per request would bury the sign-in codes.
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     with contextlib.ExitStack() as stack:
         stack.enter_context(contextlib.suppress(KeyboardInterrupt))
         if scratch_database:

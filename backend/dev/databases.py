@@ -56,3 +56,7 @@ def create_scratch_database() -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
+
+
+if __name__ == "__main__":
+    prepare_database(get_database_url())

@@ -10,6 +10,9 @@ from fastapi.middleware.cors import CORSMiddleware
 from kasauti.core.error_handlers import ErrorResponse, register_error_handlers
 from kasauti.core.runtime import create_runtime
 from kasauti.core.settings import Settings
+from kasauti.middleware.body_limit import BodyLimitMiddleware
+from kasauti.middleware.load_shedding import LoadSheddingMiddleware
+from kasauti.middleware.observation import ObservationMiddleware
 from kasauti.routers import include_routers
 from kasauti.services import Services
 
@@ -49,6 +52,10 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app = create_api()
     app.state.runtime = create_runtime(settings, services.clock)
     app.state.services = services
+    # The last middleware added is the outermost.
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(LoadSheddingMiddleware)
+    app.add_middleware(ObservationMiddleware)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

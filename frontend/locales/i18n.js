@@ -8,6 +8,7 @@ import * as hi from './hi';
 export const RESOURCES = { en: { ...en }, hi: { ...hi } };
 export const NAMESPACES = Object.keys(RESOURCES.en);
 export const LANGUAGE_NAMES = { en: 'English', hi: 'हिन्दी' };
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
 const i18n = createInstance();
 i18n.use(initReactI18next).init({

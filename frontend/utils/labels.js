@@ -1,3 +1,4 @@
+import HINDI_SYLLABUS_NAMES from '../locales/hi/syllabus.json';
 import i18n, { NAMESPACES } from '../locales/i18n';
 
 /** Returns the user-facing text of an `ApiError`. Each namespace translates its own codes under `errors`. */
@@ -9,7 +10,7 @@ export function getErrorMessage(error) {
 
 /** Translates a subject or unit name. A name that is not in the syllabus is returned unchanged. */
 export function getSyllabusLabel(name) {
-  return i18n.getResourceBundle(i18n.language, 'syllabus')[name] ?? name;
+  return (i18n.language === 'hi' && HINDI_SYLLABUS_NAMES[name]) || name;
 }
 
 export function getTestTitle({ title, titleHi }) {

@@ -12,7 +12,7 @@ from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from kasauti.core.errors import ApiError, InvalidRequestError, ServiceUnavailableError
+from kasauti.core.errors import ApiError, InvalidRequestError, RequestTooLargeError, ServiceUnavailableError
 from kasauti.core.schemas import ApiModel
 
 DATABASE_RETRY_AFTER_SEC = 2
@@ -46,6 +46,8 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        if error.status_code == RequestTooLargeError.status_code:
+            return build_error_response(RequestTooLargeError(error.detail))
         body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail, "details": {}}
         return JSONResponse(body, error.status_code, error.headers)
 

@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 
+from kasauti.core.metrics import JOB_FAILURES, JOB_LAST_COMPLETION
 from kasauti.core.runtime import Runtime
 
 
@@ -21,6 +22,8 @@ class Job:
 
 async def run_job_to_completion(job: Job, runtime: Runtime) -> int:
     total_count = 0
-    while batch_count := await job.run(runtime):
-        total_count += batch_count
+    with JOB_FAILURES.labels(job.name).count_exceptions():
+        while batch_count := await job.run(runtime):
+            total_count += batch_count
+    JOB_LAST_COMPLETION.labels(job.name).set_to_current_time()
     return total_count

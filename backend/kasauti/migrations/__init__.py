@@ -4,7 +4,11 @@ from alembic import command
 from alembic.config import Config
 
 
-def upgrade_database(database_url: str) -> None:
+def build_alembic_config(database_url: str) -> Config:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "kasauti:migrations")
-    command.upgrade(config, "head")
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")

@@ -1,10 +1,11 @@
 from fastapi import APIRouter
 
-from kasauti.accounts.dependencies import CurrentUser
+from kasauti.accounts.dependencies import CurrentUser, Student
 from kasauti.accounts.users import lock_active_user
-from kasauti.core.dependencies import DatabaseSession
+from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.profiles import public_routes
-from kasauti.profiles.schemas import OwnProfile, ProfileUpdate
+from kasauti.profiles.deletion import check_deletion, delete_account
+from kasauti.profiles.schemas import DeletionCheck, OwnProfile, ProfileUpdate
 
 router = APIRouter(tags=["profiles"])
 router.include_router(public_routes.router)
@@ -21,3 +22,13 @@ async def update_own_profile(body: ProfileUpdate, user: CurrentUser, session: Da
     for name, value in body.model_dump(exclude_none=True).items():
         setattr(user, name, value)
     return OwnProfile.model_validate(user)
+
+
+@router.get("/me/deletion-check")
+async def check_own_account_deletion(student: Student, session: DatabaseSession) -> DeletionCheck:
+    return await check_deletion(session, student.id)
+
+
+@router.delete("/me", status_code=204)
+async def delete_own_account(student: Student, session: DatabaseSession, now: Now) -> None:
+    await delete_account(session, student.id, now)

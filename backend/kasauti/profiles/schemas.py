@@ -1,4 +1,5 @@
 from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
@@ -46,3 +47,15 @@ class ProfileUpdate(ApiModel):
     is_on_leaderboards: bool | None = None
     are_results_public: bool | None = None
     muted_notification_categories: Annotated[list[NotificationCategory], Field(max_length=20)] | None = None
+
+
+class DeletionBlocker(StrEnum):
+    UNPUBLISHED_TEST = "unpublished_test"
+    PENDING_REFUND = "pending_refund"
+    OPEN_WITHDRAWAL = "open_withdrawal"
+    WALLET_BALANCE = "wallet_balance"
+
+
+class DeletionCheck(ApiModel):
+    blockers: list[DeletionBlocker]
+    balance_inr: int

@@ -12,6 +12,5 @@ export { default as profile } from './profile.json';
 export { default as results } from './results.json';
 export { default as richText } from './richText.json';
 export { default as scholarships } from './scholarships.json';
-export { default as syllabus } from './syllabus.json';
 export { default as tests } from './tests.json';
 export { default as wallet } from './wallet.json';

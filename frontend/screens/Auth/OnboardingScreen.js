@@ -8,12 +8,10 @@ import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import ScrollBody from '../../components/ScrollBody';
-import { LANGUAGE_NAMES } from '../../locales/i18n';
+import { LANGUAGE_OPTIONS } from '../../locales/i18n';
 import { setLanguage } from '../../stores/preferencesStore';
 import ChipGroup from '../Profile/ChipGroup';
 import ProfileFields from '../Profile/ProfileFields';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }));
 
 export default function OnboardingScreen() {
   const { t, i18n } = useTranslation('auth');

@@ -1,0 +1,1 @@
+"""Pure ASGI middleware, which costs far less CPU per request than `@app.middleware`."""

@@ -1,0 +1,40 @@
+"""Under overload, refuses other traffic so that a live test keeps the CPU and the database."""
+
+import random
+
+from starlette.types import ASGIApp, Receive, Scope, Send
+
+from kasauti.core.error_handlers import build_error_response
+from kasauti.core.errors import ServiceUnavailableError
+
+MAX_CONCURRENT_REQUEST_COUNT = 64
+MAX_RETRY_AFTER_SEC = 5
+EXEMPT_PATH_PREFIXES = ("/attempts", "/time", "/health", "/ready")
+
+
+def is_exempt(scope: Scope) -> bool:
+    """Answer sync and attempt start have their own bounded queues."""
+    path: str = scope["path"]
+    return path.startswith(EXEMPT_PATH_PREFIXES) or path.endswith("/paper")
+
+
+class LoadSheddingMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+        self.active_request_count = 0
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http" or is_exempt(scope):
+            await self.app(scope, receive, send)
+        elif self.active_request_count >= MAX_CONCURRENT_REQUEST_COUNT:
+            error = ServiceUnavailableError(
+                f"active_request_count reached {MAX_CONCURRENT_REQUEST_COUNT}",
+                retry_after_sec=random.randint(1, MAX_RETRY_AFTER_SEC),
+            )
+            await build_error_response(error)(scope, receive, send)
+        else:
+            self.active_request_count += 1
+            try:
+                await self.app(scope, receive, send)
+            finally:
+                self.active_request_count -= 1

@@ -1,0 +1,5 @@
+from kasauti.core.errors import ApiError
+
+
+class AccountDeletionBlockedError(ApiError):
+    code = "account_deletion_blocked"

@@ -1,0 +1,100 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { useAuthStore } from '../../stores/authStore';
+import { buildProfile } from '../../testing/builders';
+import { mockApi } from '../../testing/mockApi';
+import { renderScreen } from '../../testing/renderWithProviders';
+import DeleteAccountScreen from './DeleteAccountScreen';
+import EditProfileScreen from './EditProfileScreen';
+import PreferencesScreen from './PreferencesScreen';
+import ProfileScreen from './ProfileScreen';
+import RulesScreen from './RulesScreen';
+
+describe('ProfileScreen', () => {
+  it('shows the wallet balance', async () => {
+    mockApi.onGet('/wallet').reply(200, { balanceInr: 120000 });
+    renderScreen(ProfileScreen);
+
+    expect(await screen.findByText('₹1,20,000')).toBeOnTheScreen();
+  });
+});
+
+describe('EditProfileScreen', () => {
+  beforeEach(() => mockApi.onGet('/syllabus').reply(200, { JEE: { Physics: [] }, NEET: { Biology: [] } }));
+
+  it('replaces the subjects when the exam changes', async () => {
+    mockApi.onPatch('/me').reply(200, buildProfile());
+    renderScreen(EditProfileScreen);
+
+    await userEvent.press(await screen.findByRole('radio', { name: /NEET/ }));
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await waitFor(() => expect(mockApi.history.patch).toHaveLength(1));
+    expect(JSON.parse(mockApi.history.patch[0].data)).toMatchObject({
+      targetExam: 'NEET',
+      interests: ['Biology'],
+    });
+  });
+
+  it('keeps the typed name when saving fails', async () => {
+    mockApi.onPatch('/me').networkError();
+    renderScreen(EditProfileScreen);
+
+    await userEvent.paste(screen.getByLabelText('Display name'), 'Meera K.');
+    await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    await screen.findByText(/Cannot reach Kasauti/);
+    expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Meera K.');
+  });
+
+  it('asks before discarding a change', async () => {
+    renderScreen(EditProfileScreen);
+
+    await userEvent.paste(screen.getByLabelText('Display name'), 'Meera K.');
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('PreferencesScreen', () => {
+  it('switches the app to Hindi', async () => {
+    mockApi.onPatch('/me').reply(200, buildProfile({ language: 'hi' }));
+    renderScreen(PreferencesScreen);
+
+    await userEvent.press(screen.getByRole('tab', { name: 'हिन्दी' }));
+
+    expect(await screen.findByText('थीम')).toBeOnTheScreen();
+  });
+});
+
+describe('DeleteAccountScreen', () => {
+  it('leads a student with a balance to the closing withdrawal', async () => {
+    mockApi.onGet('/me/deletion-check').reply(200, { blockers: ['wallet_balance'], balanceInr: 51 });
+    const { onNavigate } = renderScreen(DeleteAccountScreen);
+
+    await userEvent.press(await screen.findByText('₹51 is in your wallet'));
+
+    expect(onNavigate).toHaveBeenCalledWith({ name: 'Withdraw', params: { isClosingAccount: true } });
+  });
+
+  it('signs out after the deletion is confirmed', async () => {
+    mockApi.onGet('/me/deletion-check').reply(200, { blockers: [], balanceInr: 0 });
+    mockApi.onDelete('/me').reply(204);
+    renderScreen(DeleteAccountScreen);
+    await screen.findByText('What happens');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await userEvent.press(screen.getByRole('button', { name: 'Delete' }));
+
+    await waitFor(() => expect(useAuthStore.getState().token).toBeNull());
+  });
+});
+
+describe('RulesScreen', () => {
+  it('explains the percentile', () => {
+    renderScreen(RulesScreen);
+
+    expect(screen.getByText(/share of participants who scored less than you/)).toBeOnTheScreen();
+  });
+});
