@@ -1,0 +1,3 @@
+export default {
+  refund_not_failed: 'This refund has already been retried.',
+};
