@@ -18,5 +18,8 @@ export function usePayments() {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PaymentResponse']>} */
 export function usePayment(paymentId) {
-  return useQuery({ queryKey: paymentKeys.detail(paymentId), queryFn: () => apiClient.get(`/payments/${paymentId}`) });
+  return useQuery({
+    queryKey: paymentKeys.detail(paymentId),
+    queryFn: () => apiClient.get(`/payments/${paymentId}`),
+  });
 }

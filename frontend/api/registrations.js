@@ -38,7 +38,10 @@ export function useRegister(/** @type {Schemas['CatalogDetail']} */ test) {
       if (!registration.checkoutUrl) return;
       await browser.openCheckout(registration.checkoutUrl, buildAppLink(`tests/${test.id}`));
       // A failed refresh is not a failed payment, and polling repeats it.
-      await refreshRegistration(registration.id).then((latest) => storeRegistration(queryClient, latest), () => {});
+      await refreshRegistration(registration.id).then(
+        (latest) => storeRegistration(queryClient, latest),
+        () => {},
+      );
     },
     // Also after an error: a request whose response was lost may have registered the student.
     onSettled: () => invalidateAfterPayment(queryClient),

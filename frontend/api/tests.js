@@ -42,5 +42,8 @@ export function useAttemptOfTest(testId, queryOptions) {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['ExpertProfile']>} */
 export function useExpertProfile(expertId) {
-  return useQuery({ queryKey: testKeys.expert(expertId), queryFn: () => apiClient.get(`/experts/${expertId}`) });
+  return useQuery({
+    queryKey: testKeys.expert(expertId),
+    queryFn: () => apiClient.get(`/experts/${expertId}`),
+  });
 }

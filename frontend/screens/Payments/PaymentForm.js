@@ -93,7 +93,11 @@ export default function PaymentForm({ test }) {
       <ErrorNotice error={register.error} />
       {!register.error && !register.isPending && <PaymentNotice registration={test.registration} />}
       <Row>
-        <Icon name={isFree ? 'time-outline' : 'shield-checkmark-outline'} size={16} color="foregroundSecondary" />
+        <Icon
+          name={isFree ? 'time-outline' : 'shield-checkmark-outline'}
+          size={16}
+          color="foregroundSecondary"
+        />
         <AppText variant="caption" color="foregroundSecondary" style={styles.text}>
           {t(isFree ? 'sheet.freeNote' : 'sheet.refundNote')}
         </AppText>

@@ -58,7 +58,10 @@ export default function PaymentHistoryScreen({ navigation }) {
         query={paymentsQuery}
         empty={empty}
         renderItem={({ item }) => (
-          <PaymentCard payment={item} onPress={() => navigation.navigate('PaymentReceipt', { paymentId: item.id })} />
+          <PaymentCard
+            payment={item}
+            onPress={() => navigation.navigate('PaymentReceipt', { paymentId: item.id })}
+          />
         )}
       />
     </Screen>

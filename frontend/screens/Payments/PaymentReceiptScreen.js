@@ -51,18 +51,26 @@ function Receipt({ payment, ref }) {
       </View>
       <Divider />
       <DetailRow label={t('receipt.student')} value={profile.displayName} />
-      <DetailRow label={t('receipt.date')} value={formatDate(payment.settledAt ?? payment.createdAt, 'dateTime')} />
+      <DetailRow
+        label={t('receipt.date')}
+        value={formatDate(payment.settledAt ?? payment.createdAt, 'dateTime')}
+      />
       <DetailRow label={t('receipt.method')} value={t(`methods.${payment.method}`)} />
       {gatewayReference && <DetailRow label={t('receipt.reference')} value={gatewayReference} />}
       {refund && (
         <>
           <Divider />
-          <DetailRow label={t('receipt.refund')} value={t(`refundTo.${payment.method}`, { amountInr: payment.amountInr })} />
+          <DetailRow
+            label={t('receipt.refund')}
+            value={t(`refundTo.${payment.method}`, { amountInr: payment.amountInr })}
+          />
           <DetailRow label={t('receipt.reason')} value={t(`refundReasons.${refund.reason}`)} />
           {refund.status === 'succeeded' && (
             <DetailRow label={t('receipt.refundedOn')} value={formatDate(refund.settledAt, 'dateTime')} />
           )}
-          {refund.gatewayReference && <DetailRow label={t('receipt.reference')} value={refund.gatewayReference} />}
+          {refund.gatewayReference && (
+            <DetailRow label={t('receipt.reference')} value={refund.gatewayReference} />
+          )}
         </>
       )}
       <Divider />

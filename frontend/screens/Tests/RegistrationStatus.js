@@ -14,10 +14,14 @@ export default function RegistrationStatus({ test }) {
   const { t } = useTranslation('tests');
   const navigation = useNavigation();
   const payment = test.registration?.payment;
-  const openReceipt = payment ? () => navigation.navigate('PaymentReceipt', { paymentId: payment.id }) : undefined;
+  const openReceipt = payment
+    ? () => navigation.navigate('PaymentReceipt', { paymentId: payment.id })
+    : undefined;
 
   if (isRegistered(test)) {
-    const subtitle = t('detail.waitingRoomOpens', { time: formatDate(test.waitingRoomOpensAt, 'weekdayTime') });
+    const subtitle = t('detail.waitingRoomOpens', {
+      time: formatDate(test.waitingRoomOpensAt, 'weekdayTime'),
+    });
     return (
       <RowGroup>
         <ListRow

@@ -22,7 +22,10 @@ export default function TestActionBar({ test, onRegister }) {
         <AppText variant="caption" color="foregroundSecondary" align="center">
           {t(`detail.unavailable.${isMissed ? 'missed' : phase}`)}
         </AppText>
-        <ActionButton label={t('actions.browse')} onPress={() => navigation.popTo('Tabs', { screen: 'Tests' })} />
+        <ActionButton
+          label={t('actions.browse')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Tests' })}
+        />
       </>
     );
   }

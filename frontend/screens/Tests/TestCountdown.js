@@ -9,7 +9,12 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 /** Counts down to the start of `test`, and then to its end. */
-export default function TestCountdown({ test, variant = 'headline', labelColor = 'foregroundSecondary', align }) {
+export default function TestCountdown({
+  test,
+  variant = 'headline',
+  labelColor = 'foregroundSecondary',
+  align,
+}) {
   const { t } = useTranslation('tests');
   const nowMs = useServerTime();
   const hasStarted = nowMs >= Date.parse(test.startAt);

@@ -40,7 +40,9 @@ export default function TestDetailScreen({ route }) {
   return (
     <Screen
       title={t('detail.title')}
-      actions={test && <IconButton icon="share-social-outline" label={t('actions.share')} onPress={shareTest} />}
+      actions={
+        test && <IconButton icon="share-social-outline" label={t('actions.share')} onPress={shareTest} />
+      }
       footer={test && <TestActionBar test={test} onRegister={() => setIsSheetOpen(true)} />}
     >
       <ScrollBody query={testQuery}>

@@ -20,7 +20,9 @@ export default function TestHero({ test, onOpen }) {
   const { t } = useTranslation('tests');
   const { phase, action, runAction } = useTestAction(test, onOpen);
   const hasOwnAction = isRegistered(test) && phase !== 'upcoming' && action !== null;
-  const openLabel = isRegistered(test) ? t('actions.viewDetails') : t('actions.register', { fee: formatFee(test.feeInr) });
+  const openLabel = isRegistered(test)
+    ? t('actions.viewDetails')
+    : t('actions.register', { fee: formatFee(test.feeInr) });
   const facts = [
     t('questionCount', { count: test.questionCount }),
     formatDuration(test.durationMin),

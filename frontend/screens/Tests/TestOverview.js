@@ -73,7 +73,9 @@ export default function TestOverview({ test }) {
               key={expert.id}
               leading={<Avatar user={expert} />}
               title={getUserName(expert)}
-              subtitle={[expert.credentials, t('questionCount', { count: expert.questionCount })].filter(Boolean).join(' · ')}
+              subtitle={[expert.credentials, t('questionCount', { count: expert.questionCount })]
+                .filter(Boolean)
+                .join(' · ')}
               onPress={() => navigation.navigate('ExpertProfile', { expertId: expert.id })}
             />
           ))}

@@ -24,7 +24,9 @@ export default function TestRow({ test, ...rowProps }) {
     <ListRow
       leading={dateTile}
       title={getTestTitle(test)}
-      subtitle={[test.exam, formatDate(test.startAt, 'weekdayTime'), formatDuration(test.durationMin)].join(' · ')}
+      subtitle={[test.exam, formatDate(test.startAt, 'weekdayTime'), formatDuration(test.durationMin)].join(
+        ' · ',
+      )}
       {...rowProps}
     />
   );

@@ -8,9 +8,11 @@ export default function TestTag({ test, phase }) {
   const { t } = useTranslation('tests');
   if (phase === 'ended') return <StatusTag icon="flag" label={t('tags.ended')} />;
   if (phase === 'live') return <StatusTag tone="danger" icon="radio" label={t('tags.live')} />;
-  if (isRegistered(test)) return <StatusTag tone="success" icon="checkmark-circle" label={t('tags.registered')} />;
+  if (isRegistered(test))
+    return <StatusTag tone="success" icon="checkmark-circle" label={t('tags.registered')} />;
   if (test.registration?.status === 'pending_payment')
     return <StatusTag tone="primary" icon="time" label={t('tags.paymentPending')} />;
-  if (test.prizeBands.length === 0) return <StatusTag tone="primary" icon="podium" label={t('tags.ranked')} />;
+  if (test.prizeBands.length === 0)
+    return <StatusTag tone="primary" icon="podium" label={t('tags.ranked')} />;
   return <StatusTag tone="warning" icon="trophy" label={t('tags.topPrize', test.prizeBands[0])} />;
 }

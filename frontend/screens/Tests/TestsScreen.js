@@ -42,13 +42,12 @@ export default function TestsScreen({ navigation }) {
   const listQuery = useTests(filter);
   const allQuery = useTests('all');
   const registeredQuery = useTests('registered');
-  const heroTest = registeredQuery.isLoading ? undefined : findHeroTest(registeredQuery.data, allQuery.data, nowMs);
+  const heroTest = registeredQuery.isLoading
+    ? undefined
+    : findHeroTest(registeredQuery.data, allQuery.data, nowMs);
   const openTest = (test) => navigation.navigate('TestDetail', { testId: test.id });
-  // The hero replaces its card in the unfiltered list, unless it would leave that list empty.
-  const listedTests =
-    filter === 'all' && listQuery.data?.length > 1
-      ? listQuery.data.filter((test) => test.id !== heroTest?.id)
-      : listQuery.data;
+  const listedTests = listQuery.data?.filter((test) => filter !== 'all' || test.id !== heroTest?.id);
+  const isOnlyHeroListed = listQuery.data?.length > 0 && listedTests.length === 0;
 
   function refetchTests(options) {
     registeredQuery.refetch({ cancelRefetch: false });
@@ -77,7 +76,13 @@ export default function TestsScreen({ navigation }) {
       />
     </>
   );
-  const empty = (
+  const empty = isOnlyHeroListed ? (
+    <EmptyPlaceholder
+      icon="calendar-outline"
+      title={t('list.noOtherTests')}
+      message={t('list.empty.all.message')}
+    />
+  ) : (
     <EmptyPlaceholder
       icon="calendar-outline"
       title={t(`list.empty.${filter}.title`)}

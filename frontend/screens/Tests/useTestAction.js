@@ -15,7 +15,8 @@ export default function useTestAction(test, onRegister) {
   function runAction() {
     if (!isRegistered(test)) onRegister();
     else if (action === 'readRules') navigation.navigate('Rules');
-    else if (action === 'viewResult') navigation.navigate('ResultDetail', { attemptId: attemptQuery.data.id });
+    else if (action === 'viewResult')
+      navigation.navigate('ResultDetail', { attemptId: attemptQuery.data.id });
     else navigation.navigate('WaitingRoom', { testId: test.id });
   }
 

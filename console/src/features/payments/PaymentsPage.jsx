@@ -1,6 +1,12 @@
 import { Button, Group, SegmentedControl, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useDebouncedValue, useSetState } from '@mantine/hooks';
-import { IoAlertCircleOutline, IoCardOutline, IoSearchOutline, IoSyncOutline, IoTimeOutline } from 'react-icons/io5';
+import {
+  IoAlertCircleOutline,
+  IoCardOutline,
+  IoSearchOutline,
+  IoSyncOutline,
+  IoTimeOutline,
+} from 'react-icons/io5';
 
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import DataTable from '../../components/DataTable';
@@ -29,7 +35,9 @@ function Backlog({ onShowFailedRefunds }) {
   return (
     <>
       {!backlog.isGatewayConfigured && (
-        <Notice tone="warning">No card processor is set up. Students can pay only from their wallet, and card refunds wait.</Notice>
+        <Notice tone="warning">
+          No card processor is set up. Students can pay only from their wallet, and card refunds wait.
+        </Notice>
       )}
       {backlog.failedRefundCount > 0 && (
         <Notice tone="danger">
@@ -75,19 +83,29 @@ export default function PaymentsPage() {
 
   const empty =
     status || method || search ? (
-      <EmptyPlaceholder icon={IoSearchOutline} title="Nothing matches" message="Search needs the whole address, number, ID or reference.">
+      <EmptyPlaceholder
+        icon={IoSearchOutline}
+        title="Nothing matches"
+        message="Search needs the whole address, number, ID or reference."
+      >
         <Button variant="default" onClick={() => setFilters(NO_FILTERS)}>
           Clear filters
         </Button>
       </EmptyPlaceholder>
     ) : (
-      <EmptyPlaceholder icon={IoCardOutline} title={`No ${view} yet`} message="They appear here as they happen." />
+      <EmptyPlaceholder
+        icon={IoCardOutline}
+        title={`No ${view} yet`}
+        message="They appear here as they happen."
+      />
     );
   return (
     <>
       <PageHeader title="Payments" description="Test fees paid by card or wallet, and their refunds." />
       <Stack>
-        <Backlog onShowFailedRefunds={() => setFilters({ ...NO_FILTERS, view: 'refunds', status: 'failed' })} />
+        <Backlog
+          onShowFailedRefunds={() => setFilters({ ...NO_FILTERS, view: 'refunds', status: 'failed' })}
+        />
         <Group gap="xs">
           <SegmentedControl
             aria-label="View"

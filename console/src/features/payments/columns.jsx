@@ -69,15 +69,27 @@ function buildColumns(getRecord) {
     {
       title: 'Student',
       render: ({ user }) => (
-        <TwoLines title={user.isDeleted ? 'Deleted user' : user.displayName} caption={user.email ?? user.phone} />
+        <TwoLines
+          title={user.isDeleted ? 'Deleted user' : user.displayName}
+          caption={user.email ?? user.phone}
+        />
       ),
     },
-    { title: 'Test', render: ({ title, refund }) => <TwoLines title={title} caption={REFUND_REASONS[refund?.reason]} /> },
+    {
+      title: 'Test',
+      render: ({ title, refund }) => <TwoLines title={title} caption={REFUND_REASONS[refund?.reason]} />,
+    },
     {
       title: 'Method',
-      render: (payment) => <TwoLines title={METHOD_LABELS[payment.method]} caption={getRecord(payment).gatewayReference} />,
+      render: (payment) => (
+        <TwoLines title={METHOD_LABELS[payment.method]} caption={getRecord(payment).gatewayReference} />
+      ),
     },
-    { title: 'Amount', align: 'right', render: (payment) => <TwoLines title={formatRupees(payment.amountInr)} /> },
+    {
+      title: 'Amount',
+      align: 'right',
+      render: (payment) => <TwoLines title={formatRupees(payment.amountInr)} />,
+    },
     { title: 'Status', render: (payment) => <PaymentStatus payment={payment} /> },
     {
       title: 'Actions',
