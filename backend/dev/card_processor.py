@@ -21,6 +21,8 @@ class FakeCardProcessor:
         self.charges: dict[UUID, Charge] = {}
         self.refunds: dict[UUID, GatewayRefund] = {}
         self.refunded_payment_ids: set[UUID] = set()
+        # The next refund of each of these payments fails.
+        self.refund_failure_payment_ids: set[UUID] = set()
 
     def approve_charge(self, payment_id: UUID, now: datetime) -> None:
         """Also approves a cancelled or declined charge, as a bank's late authorisation does."""
@@ -39,6 +41,8 @@ class FakeCardProcessor:
 
     def find_refund_failure(self, payment_id: UUID) -> str | None:
         """An unknown `payment_id` is refundable: it is seed data, or precedes a restart."""
+        if payment_id in self.refund_failure_payment_ids:
+            return "The merchant balance is too low"
         if payment_id in self.refunded_payment_ids:
             return "The charge is already refunded"
         if payment_id in self.charges and self.charges[payment_id].status != ChargeStatus.SUCCEEDED:
@@ -66,6 +70,7 @@ class FakeCardProcessor:
             failure_reason = self.find_refund_failure(payment_id)
             status = GatewayRefundStatus.FAILED if failure_reason else GatewayRefundStatus.SUCCEEDED
             self.refunds[refund_id] = GatewayRefund(status, f"re_{refund_id.hex[-12:]}", failure_reason)
+            self.refund_failure_payment_ids.discard(payment_id)
             if not failure_reason:
                 self.refunded_payment_ids.add(payment_id)
         return self.refunds[refund_id]

@@ -5,6 +5,10 @@ export function setChargeOutcome(paymentId, outcome) {
   return callApi('POST', `/dev/payments/${paymentId}/outcome`, { outcome });
 }
 
+export function failNextRefund(paymentId) {
+  return callApi('POST', `/dev/payments/${paymentId}/refund-failure`);
+}
+
 export function startCheckout(student, testId) {
   return student.post('/registrations', { testId, method: 'card' });
 }

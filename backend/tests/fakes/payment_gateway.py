@@ -10,15 +10,11 @@ class FakePaymentGateway(FakeCardProcessor):
     def __init__(self):
         super().__init__("https://processor.example")
         self.is_hanging = False
-        self.refund_failure_reason = None
 
     def deliver_response(self, response):
         if self.is_hanging:
             raise TimeoutError
         return response
-
-    def find_refund_failure(self, payment_id):
-        return self.refund_failure_reason or super().find_refund_failure(payment_id)
 
     async def charge(self, *arguments, **options):
         return self.deliver_response(await super().charge(*arguments, **options))

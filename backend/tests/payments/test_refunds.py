@@ -25,11 +25,9 @@ async def reviewer(backend):
     return await backend.create_staff("finance")
 
 
-async def fail_refund(backend, reviewer):
-    gateway = backend.services.payment_gateway
-    gateway.refund_failure_reason = "Merchant balance too low"
+async def fail_refund(backend, reviewer, payment_id):
+    backend.services.payment_gateway.refund_failure_payment_ids.add(payment_id)
     await backend.run_jobs()
-    gateway.refund_failure_reason = None
     [payment] = read_json(await reviewer.get("/staff/refunds", params={"status": "failed"}))["items"]
     return payment["refund"]
 
@@ -66,11 +64,11 @@ async def test_refund_in_progress_at_the_processor_is_not_sent_again(backend, st
 
 
 async def test_failed_refund_is_reported_to_finance(backend, student, payment_id, reviewer):
-    refund = await fail_refund(backend, reviewer)
+    refund = await fail_refund(backend, reviewer, payment_id)
 
     backlog = read_json(await reviewer.get("/staff/payment-backlog"))
     assert read_json(await reviewer.get("/staff/refunds/failed-count")) == {"count": 1}
-    assert refund["failureReason"] == "Merchant balance too low"
+    assert refund["failureReason"] == "The merchant balance is too low"
     assert (backlog["failedRefundCount"], backlog["failedRefundInr"], backlog["pendingRefundCount"]) == (
         1,
         49,
@@ -80,7 +78,7 @@ async def test_failed_refund_is_reported_to_finance(backend, student, payment_id
 
 
 async def test_concurrent_retries_refund_once(backend, student, payment_id, reviewer):
-    refund = await fail_refund(backend, reviewer)
+    refund = await fail_refund(backend, reviewer, payment_id)
 
     responses = await asyncio.gather(
         *(reviewer.post(f"/staff/refunds/{refund['id']}/retry") for _ in range(3))
