@@ -10,7 +10,6 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { useServerTime } from '../../services/serverClock';
 import { spacing } from '../../theme/metrics';
 import { getTestTitle } from '../../utils/labels';
-import ReminderPrompt from '../LiveTest/ReminderPrompt';
 import TestCountdown from '../Tests/TestCountdown';
 import { getTestPhase, isRegistered, isRegistrationOpen } from '../Tests/testState';
 import PaymentForm from './PaymentForm';
@@ -44,7 +43,6 @@ function Confirmation({ test, onClose }) {
         message={payment ? t(`sheet.paid.${payment.method}`, { amountInr: payment.amountInr, title }) : title}
       />
       <TestCountdown test={test} align="center" />
-      <ReminderPrompt test={test} />
       <ActionButton label={t('actions.done')} onPress={onClose} />
     </>
   );

@@ -10,7 +10,6 @@ import { TabHeader } from '../../components/ScreenHeader';
 import Skeleton from '../../components/Skeleton';
 import { useServerTime } from '../../services/serverClock';
 import { useProfile } from '../../stores/authStore';
-import NotificationBell from '../Notifications/NotificationBell';
 import TestCard from './TestCard';
 import TestHero from './TestHero';
 import { getTestPhase, isRegistrationOpen } from './testState';
@@ -61,7 +60,6 @@ export default function TestsScreen({ navigation }) {
       actions={
         <>
           <WalletPill />
-          <NotificationBell />
         </>
       }
     />
