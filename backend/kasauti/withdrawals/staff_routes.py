@@ -7,6 +7,7 @@ from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import FinanceReviewer
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination, fetch_page
+from kasauti.core.schemas import CountResponse
 from kasauti.withdrawals import review, transitions
 from kasauti.withdrawals.batch_routes import MAX_BATCH_ID
 from kasauti.withdrawals.batch_routes import router as batch_router
@@ -53,6 +54,11 @@ async def get_withdrawal_queue_summary(
     _reviewer: FinanceReviewer, session: DatabaseSession
 ) -> WithdrawalQueueSummary:
     return await review.summarize_queue(session)
+
+
+@router.get("/withdrawals/pending-count")
+async def count_pending_withdrawals(_reviewer: FinanceReviewer, session: DatabaseSession) -> CountResponse:
+    return CountResponse(count=(await review.summarize_queue(session)).pending.count)
 
 
 @router.get("/withdrawals/{withdrawal_id}")

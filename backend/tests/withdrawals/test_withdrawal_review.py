@@ -149,6 +149,7 @@ async def test_summary_totals_each_stage(backend, reviewer, withdrawal):
     )
     await create_pending_withdrawal(backend, await backend.create_student(), 100)
 
+    assert read_json(await reviewer.get("/staff/withdrawals/pending-count")) == {"count": 1}
     assert read_json(await reviewer.get("/staff/withdrawals/summary")) == {
         "pending": {"count": 1, "amountInr": 100},
         "unbatched": {"count": 1, "amountInr": 200},

@@ -11,8 +11,8 @@ import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
+import { formatFinancialYear } from '../../utils/financialYears';
 import { formatRupees, formatSignedRupees } from '../../utils/numbers';
-import { formatFinancialYear } from './descriptions';
 
 function StatementCard({ statement }) {
   const { t, i18n } = useTranslation('wallet');

@@ -38,11 +38,6 @@ export function describeDestination({ destType, institutionName, lastDigits }) {
   };
 }
 
-/** 2026 -> "2026-27" */
-export function formatFinancialYear(financialYear) {
-  return `${financialYear}-${String(financialYear + 1).slice(-2)}`;
-}
-
 /** Returns the `{ name, time }` steps of a withdrawal. A step that has not happened yet has no time. */
 export function listWithdrawalSteps({ status, createdAt, approvedAt, paidAt, reversedAt }) {
   const steps = [
