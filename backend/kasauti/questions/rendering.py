@@ -18,6 +18,9 @@ from kasauti.rich_text.errors import FigureNotFoundError, RichTextTooLargeError
 from kasauti.rich_text.nodes import build_text_node
 from kasauti.rich_text.service import RichText, embed_figures, render_with_errors, require_figures
 
+# More would queue other experts' previews behind an import.
+MAX_CONCURRENT_SOURCE_COUNT = 6
+
 
 @dataclass
 class RenderedDraft:
@@ -32,9 +35,10 @@ class RenderedDraft:
 RenderedSource = tuple[RichText, list[str]]
 
 
-async def render_source(source: str) -> RenderedSource:
+async def render_source(source: str, semaphore: asyncio.Semaphore) -> RenderedSource:
     try:
-        value, errors = await render_with_errors(source)
+        async with semaphore:
+            value, errors = await render_with_errors(source)
     except RichTextTooLargeError as error:
         paragraph = {"type": "paragraph", "children": [build_text_node(source)]}
         return [paragraph], [f"The text is too complex ({error.message})."]
@@ -60,7 +64,8 @@ def assemble_draft(draft: QuestionDraft, results_by_source: dict[str, RenderedSo
 async def render_drafts(session: AsyncSession, drafts: Sequence[QuestionDraft]) -> list[RenderedDraft]:
     """Render normalised drafts concurrently, which keeps every typesetter process busy."""
     sources = list({source for draft in drafts for source in list_source_fields(draft).values()})
-    results = await asyncio.gather(*map(render_source, sources))
+    semaphore = asyncio.Semaphore(MAX_CONCURRENT_SOURCE_COUNT)
+    results = await asyncio.gather(*(render_source(source, semaphore) for source in sources))
     for value, messages in results:
         try:
             await require_figures(session, value)
