@@ -104,7 +104,8 @@ it.each([
   services.browser.openCheckout.mockImplementation(async () => (test.registration = registration));
 
   await submitPayment();
-  await waitFor(() => expect(screen.getAllByText(message)).toHaveLength(2));
+  await waitFor(() => expect(services.browser.openCheckout).toHaveBeenCalled());
+  expect(await screen.findByText(message)).toBeOnTheScreen();
   await pressButton(retryLabel);
 
   await waitFor(() => expect(listRegistrationRequests()).toHaveLength(2));
