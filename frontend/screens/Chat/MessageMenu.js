@@ -1,0 +1,43 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import ListRow from '../../components/ListRow';
+import Sheet from '../../components/Sheet';
+import { removeOutboxEntry } from '../../stores/outboxStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+import { formatDate } from '../../utils/dates';
+import summarizeMessage from './summarizeMessage';
+
+/** The actions on one message or outbox entry. */
+export default function MessageMenu({ message, status, onClose }) {
+  const { t } = useTranslation('chat');
+
+  function copyText() {
+    onClose();
+    setStringAsync(message.text).then(() => showToast(t('menu.copied')), showErrorToast);
+  }
+
+  function deleteEntry() {
+    onClose();
+    removeOutboxEntry(message.clientId);
+  }
+
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <View>
+        <AppText variant="strong" numberOfLines={2}>
+          {summarizeMessage(message)}
+        </AppText>
+        <AppText variant="caption" color="foregroundSecondary">
+          {[formatDate(message.createdAt, 'dateTime'), status && t(`status.${status}`)].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <View>
+        {message.text ? <ListRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
+        {status === 'failed' && <ListRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />}
+      </View>
+    </Sheet>
+  );
+}
