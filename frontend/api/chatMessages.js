@@ -17,7 +17,9 @@ export function mergeMessages(cached = [], received) {
 
 /** Returns the last message before a missing one, if any is missing. */
 function findMessageBeforeGap(messages) {
-  return messages.find((message, index) => index + 1 < messages.length && messages[index + 1].previousId !== message.id);
+  return messages.find(
+    (message, index) => index + 1 < messages.length && messages[index + 1].previousId !== message.id,
+  );
 }
 
 function fetchMessagePage(chatId, params) {
@@ -51,7 +53,8 @@ export function useMessages(chatId) {
 
   // A closed thread keeps only its latest page, which bounds the offline cache.
   useEffect(
-    () => () => queryClient.setQueryData(chatKeys.messages(chatId), (cached) => cached?.slice(-HISTORY_PAGE_SIZE)),
+    () => () =>
+      queryClient.setQueryData(chatKeys.messages(chatId), (cached) => cached?.slice(-HISTORY_PAGE_SIZE)),
     [queryClient, chatId],
   );
 
@@ -73,6 +76,7 @@ export function useLoadOlderMessages(chatId) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (before) => fetchMessagePage(chatId, { before, limit: HISTORY_PAGE_SIZE }),
-    onSuccess: ({ items }) => queryClient.setQueryData(chatKeys.messages(chatId), (cached) => mergeMessages(cached, items)),
+    onSuccess: ({ items }) =>
+      queryClient.setQueryData(chatKeys.messages(chatId), (cached) => mergeMessages(cached, items)),
   });
 }

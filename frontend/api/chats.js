@@ -42,7 +42,10 @@ export function useChat(chatId) {
 }
 
 export function useUnreadMessageCount() {
-  const query = useQuery({ queryKey: chatKeys.unreadCount, queryFn: () => apiClient.get('/chats/unread-count') });
+  const query = useQuery({
+    queryKey: chatKeys.unreadCount,
+    queryFn: () => apiClient.get('/chats/unread-count'),
+  });
   return query.data?.unreadCount ?? 0;
 }
 

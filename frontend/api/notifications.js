@@ -26,10 +26,7 @@ export function useUnreadNotificationCount() {
   return query.data?.unreadCount ?? 0;
 }
 
-/**
- * Adds a pushed notification without a request, because a published result reaches every participant at once.
- * Other queries reload when next shown.
- */
+/** Adds a pushed notification without a request, because a result reaches every participant at once. */
 export function cacheNotification(queryClient, /** @type {Schemas['NotificationResponse']} */ notification) {
   queryClient.setQueryData(notificationKeys.list, (data) => {
     if (!data) return data;
@@ -37,8 +34,10 @@ export function cacheNotification(queryClient, /** @type {Schemas['NotificationR
     const items = [notification, ...firstPage.items.filter(({ id }) => id !== notification.id)];
     return { ...data, pages: [{ ...firstPage, items }, ...otherPages] };
   });
-  queryClient.setQueryData(notificationKeys.unreadCount, (data) => data && { unreadCount: data.unreadCount + 1 });
-  queryClient.invalidateQueries({ refetchType: 'none' });
+  queryClient.setQueryData(
+    notificationKeys.unreadCount,
+    (data) => data && { unreadCount: data.unreadCount + 1 },
+  );
   queryClient.invalidateQueries({ queryKey: notificationKeys.all, fetchStatus: 'fetching' });
 }
 
@@ -46,12 +45,16 @@ export function cacheNotification(queryClient, /** @type {Schemas['NotificationR
 export function useMarkNotificationsRead() {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (/** @type {Schemas['NotificationReadRequest']} */ range) => apiClient.post('/notifications/read', range),
+    mutationFn: (/** @type {Schemas['NotificationReadRequest']} */ range) =>
+      apiClient.post('/notifications/read', range),
     onMutate({ firstId, lastId }) {
       const previousData = queryClient.getQueryData(notificationKeys.list);
       const readAt = new Date(getServerTimeMs()).toISOString();
       const markRead = (item) => (item.id >= firstId && item.id <= lastId ? { ...item, readAt } : item);
-      queryClient.setQueryData(notificationKeys.list, mapPagedItems(previousData, (items) => items.map(markRead)));
+      queryClient.setQueryData(
+        notificationKeys.list,
+        mapPagedItems(previousData, (items) => items.map(markRead)),
+      );
       return previousData;
     },
     onError: (_error, _range, previousData) => queryClient.setQueryData(notificationKeys.list, previousData),

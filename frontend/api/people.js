@@ -17,9 +17,8 @@ export const peopleKeys = {
   suggestions: ['suggestions'],
 };
 
-/** Reloads what shows a relation. A block can affect any other query, so those reload when next shown. */
 export function invalidateRelations(queryClient) {
-  queryClient.invalidateQueries({ refetchType: 'none' });
+  queryClient.invalidateQueries({ queryKey: peopleKeys.suggestions, refetchType: 'none' });
   queryClient.invalidateQueries({ queryKey: chatKeys.all });
   queryClient.invalidateQueries({ queryKey: notificationKeys.all });
   return queryClient.invalidateQueries({ queryKey: peopleKeys.all });
@@ -57,9 +56,14 @@ export function useChangeConnection() {
     mutationFn: (variables) => CONNECTION_REQUESTS[variables.action](variables),
     onSuccess(connection, { userId }) {
       queryClient.setQueryData(peopleKeys.suggestions, (data) =>
-        mapPagedItems(data, (items) => items.map((item) => (item.user.id === userId ? { ...item, connection } : item))),
+        mapPagedItems(data, (items) =>
+          items.map((item) => (item.user.id === userId ? { ...item, connection } : item)),
+        ),
       );
-      queryClient.setQueryData(peopleKeys.profile(userId), (profile) => profile && { ...profile, connection });
+      queryClient.setQueryData(
+        peopleKeys.profile(userId),
+        (profile) => profile && { ...profile, connection },
+      );
     },
     // A refusal usually means that the other user changed the connection first.
     onSettled: (_connection, error) => {

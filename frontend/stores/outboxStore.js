@@ -41,11 +41,16 @@ function updateEntries(update) {
 /** `content` has `text`, `image` or `postId`. */
 export function enqueueMessage(chatId, content) {
   const createdAt = new Date(getServerTimeMs()).toISOString();
-  updateEntries((entries) => [...entries, { ...content, clientId: randomUUID(), chatId, createdAt, error: null }]);
+  updateEntries((entries) => [
+    ...entries,
+    { ...content, clientId: randomUUID(), chatId, createdAt, error: null },
+  ]);
 }
 
 export function updateOutboxEntry(clientId, changes) {
-  updateEntries((entries) => entries.map((entry) => (entry.clientId === clientId ? { ...entry, ...changes } : entry)));
+  updateEntries((entries) =>
+    entries.map((entry) => (entry.clientId === clientId ? { ...entry, ...changes } : entry)),
+  );
 }
 
 export function removeOutboxEntry(clientId) {

@@ -22,7 +22,12 @@ function useMessageAlerts() {
     async function buildAlert(message) {
       const { chatId } = message;
       const chat = await queryClient.ensureQueryData(buildChatQuery(chatId));
-      return { id: `chat-${chatId}`, title: getUserName(chat.user), body: summarizeMessage(message), path: `chats/${chatId}` };
+      return {
+        id: `chat-${chatId}`,
+        title: getUserName(chat.user),
+        body: summarizeMessage(message),
+        path: `chats/${chatId}`,
+      };
     }
 
     return chatSocket.subscribe(({ type, message }) => {

@@ -42,7 +42,10 @@ export default function ChatListScreen({ navigation }) {
   return (
     <Screen
       header={
-        <TabHeader title={t('tabs.Chat')} actions={<IconButton icon="person-add-outline" label={t('findPeople')} onPress={findPeople} />} />
+        <TabHeader
+          title={t('tabs.Chat')}
+          actions={<IconButton icon="person-add-outline" label={t('findPeople')} onPress={findPeople} />}
+        />
       }
     >
       <PagedList
@@ -50,7 +53,9 @@ export default function ChatListScreen({ navigation }) {
         header={requestsCard}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ItemSeparatorComponent={RowDivider}
-        renderItem={({ item }) => <ChatRow chat={item} onPress={() => navigation.navigate('ChatThread', { chatId: item.id })} />}
+        renderItem={({ item }) => (
+          <ChatRow chat={item} onPress={() => navigation.navigate('ChatThread', { chatId: item.id })} />
+        )}
         empty={
           <EmptyPlaceholder
             icon="chatbubbles-outline"
@@ -61,7 +66,9 @@ export default function ChatListScreen({ navigation }) {
           />
         }
       />
-      {query.data?.length > 0 && <FloatingButton icon="create-outline" label={t('newChat')} onPress={() => setIsNewChatOpen(true)} />}
+      {query.data?.length > 0 && (
+        <FloatingButton icon="create-outline" label={t('newChat')} onPress={() => setIsNewChatOpen(true)} />
+      )}
       <NewChatSheet isOpen={isNewChatOpen} onClose={() => setIsNewChatOpen(false)} />
     </Screen>
   );

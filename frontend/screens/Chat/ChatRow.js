@@ -19,7 +19,9 @@ export default function ChatRow({ chat, onPress }) {
   const { t } = useTranslation('chat');
   const styles = useThemedStyles(createStyles);
   const isTyping = useIsTyping(chat.id);
-  const unsentEntry = useOutboxStore(({ entries }) => entries.filter((entry) => entry.chatId === chat.id).at(-1));
+  const unsentEntry = useOutboxStore(({ entries }) =>
+    entries.filter((entry) => entry.chatId === chat.id).at(-1),
+  );
   const message = unsentEntry ?? chat.lastMessage;
   const status = getDeliveryStatus(message, chat);
   const name = getUserName(chat.user);
@@ -47,7 +49,11 @@ export default function ChatRow({ chat, onPress }) {
           <AppText variant="strong" weight={700} numberOfLines={1} style={styles.fill}>
             {name}
           </AppText>
-          <AppText variant="small" weight={hasUnread ? 600 : 400} color={hasUnread ? 'primaryForeground' : 'foregroundTertiary'}>
+          <AppText
+            variant="small"
+            weight={hasUnread ? 600 : 400}
+            color={hasUnread ? 'primaryForeground' : 'foregroundTertiary'}
+          >
             {time}
           </AppText>
         </Row>

@@ -36,7 +36,11 @@ function ThreadSkeleton() {
 function UnconnectedFooter({ userId }) {
   const { t } = useTranslation('chat');
   const { data: profile } = usePublicProfile(userId);
-  return profile ? <ConnectionFooter profile={profile} /> : <Notice tone="neutral" message={t('errors.not_connected')} />;
+  return profile ? (
+    <ConnectionFooter profile={profile} />
+  ) : (
+    <Notice tone="neutral" message={t('errors.not_connected')} />
+  );
 }
 
 function ThreadFooter({ chat }) {

@@ -55,16 +55,31 @@ export default function Composer({ chatId }) {
       {image && (
         <Row>
           <Image source={{ uri: image.uri }} accessibilityLabel={t('message.photo')} style={styles.preview} />
-          <IconButton icon="close-circle" color="foregroundSecondary" label={t('composer.removePhoto')} onPress={() => setImage(null)} />
+          <IconButton
+            icon="close-circle"
+            color="foregroundSecondary"
+            label={t('composer.removePhoto')}
+            onPress={() => setImage(null)}
+          />
         </Row>
       )}
       {text.length >= LENGTH_WARNING_THRESHOLD && (
         <AppText variant="small" align="right" isTabular color={isTooLong ? 'danger' : 'foregroundTertiary'}>
-          {t(isTooLong ? 'composer.tooLong' : 'composer.length', { length: text.length, maxLength: MAX_MESSAGE_LENGTH })}
+          {t(isTooLong ? 'composer.tooLong' : 'composer.length', {
+            length: text.length,
+            maxLength: MAX_MESSAGE_LENGTH,
+          })}
         </AppText>
       )}
       <Row align="flex-end">
-        <IconButton icon="image-outline" size={26} color="foregroundSecondary" label={t('composer.attachPhoto')} onPress={attachImage} style={styles.attachButton} />
+        <IconButton
+          icon="image-outline"
+          size={26}
+          color="foregroundSecondary"
+          label={t('composer.attachPhoto')}
+          onPress={attachImage}
+          style={styles.attachButton}
+        />
         <TextInput
           multiline
           rows={draft ? undefined : 1}
@@ -77,7 +92,14 @@ export default function Composer({ chatId }) {
           onChangeText={changeDraft}
           style={[styles.input, { fontFamily: getFontFamily(draft || placeholder) }]}
         />
-        <IconButton icon="arrow-up" color="onPrimary" label={t('composer.send')} disabled={isTooLong || (!text && !image)} onPress={sendMessage} style={styles.sendButton} />
+        <IconButton
+          icon="arrow-up"
+          color="onPrimary"
+          label={t('composer.send')}
+          disabled={isTooLong || (!text && !image)}
+          onPress={sendMessage}
+          style={styles.sendButton}
+        />
       </Row>
     </>
   );

@@ -25,10 +25,20 @@ export default function ConnectionPicker({ renderUser, onLeave }) {
         <View>
           {connections.map(({ user }) => renderUser(user))}
           {connections.length === 0 && (
-            <EmptyPlaceholder icon="people-outline" title={t('picker.empty')} actionLabel={t('findPeople')} onAction={findPeople} />
+            <EmptyPlaceholder
+              icon="people-outline"
+              title={t('picker.empty')}
+              actionLabel={t('findPeople')}
+              onAction={findPeople}
+            />
           )}
           {query.hasNextPage && (
-            <ActionButton variant="text" label={t('picker.showMore')} isLoading={query.isFetchingNextPage} onPress={() => query.fetchNextPage()} />
+            <ActionButton
+              variant="text"
+              label={t('picker.showMore')}
+              isLoading={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage()}
+            />
           )}
         </View>
       )}

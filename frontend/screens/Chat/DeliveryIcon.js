@@ -1,6 +1,11 @@
 import Icon from '../../components/Icon';
 
-const STATUS_ICONS = { sending: 'time-outline', failed: 'alert-circle', sent: 'checkmark', read: 'checkmark-done' };
+const STATUS_ICONS = {
+  sending: 'time-outline',
+  failed: 'alert-circle',
+  sent: 'checkmark',
+  read: 'checkmark-done',
+};
 
 /** `message` is a message or an outbox entry, which has no `id`. A received message has no status. */
 export function getDeliveryStatus(message, chat) {

@@ -31,7 +31,13 @@ function SendFailure({ entry, onOpenMenu }) {
       </AppText>
       <Row justify="flex-end" gap={0}>
         <ActionButton variant="text" isCompact label={t('actions.delete')} onPress={onOpenMenu} />
-        <ActionButton variant="text" isCompact icon="refresh" label={t('actions.retry')} onPress={() => updateOutboxEntry(entry.clientId, { error: null })} />
+        <ActionButton
+          variant="text"
+          isCompact
+          icon="refresh"
+          label={t('actions.retry')}
+          onPress={() => updateOutboxEntry(entry.clientId, { error: null })}
+        />
       </Row>
     </View>
   );
@@ -59,7 +65,9 @@ export default function MessageBubble({ message, status, onOpenImage, onOpenMenu
     <View style={[styles.container, status && styles.ownContainer]}>
       <Pressable
         role={postId || imageSource ? 'button' : undefined}
-        aria-label={[status && t('you'), summary, time, status && t(`status.${status}`)].filter(Boolean).join(', ')}
+        aria-label={[status && t('you'), summary, time, status && t(`status.${status}`)]
+          .filter(Boolean)
+          .join(', ')}
         accessibilityHint={isHidden ? undefined : t('message.menuHint')}
         onPress={openAttachment}
         onLongPress={openMenu}
@@ -71,7 +79,14 @@ export default function MessageBubble({ message, status, onOpenImage, onOpenMenu
           pressed && styles.pressedBubble,
         ]}
       >
-        {imageSource && <Image source={imageSource} recyclingKey={message.clientId} accessibilityLabel={t('message.photo')} style={styles.image} />}
+        {imageSource && (
+          <Image
+            source={imageSource}
+            recyclingKey={message.clientId}
+            accessibilityLabel={t('message.photo')}
+            style={styles.image}
+          />
+        )}
         {postId && <SharedPost postId={postId} />}
         {isHidden && <AppText color="foregroundTertiary">{summary}</AppText>}
         {text ? <MessageText text={text} color={isFilled ? 'onPrimary' : 'foreground'} /> : null}

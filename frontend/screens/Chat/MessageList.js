@@ -23,7 +23,9 @@ const END_TOLERANCE = 80;
 /** An outbox entry and the message that it becomes have one key, so the row is not remounted. */
 function buildRows(chat, messages, outboxEntries) {
   const storedClientIds = new Set(messages.map(({ clientId }) => clientId));
-  const unsentEntries = outboxEntries.filter((entry) => entry.chatId === chat.id && !storedClientIds.has(entry.clientId));
+  const unsentEntries = outboxEntries.filter(
+    (entry) => entry.chatId === chat.id && !storedClientIds.has(entry.clientId),
+  );
   return [...messages, ...unsentEntries].map((message, index, allMessages) => {
     const status = getDeliveryStatus(message, chat);
     return {
@@ -78,11 +80,20 @@ export default function MessageList({ chat, messages }) {
   }
 
   if (rows.length === 0) {
-    return <EmptyPlaceholder icon="chatbubbles-outline" title={t('thread.emptyTitle', { name: getUserName(chat.user) })} message={t('thread.emptyMessage')} />;
+    return (
+      <EmptyPlaceholder
+        icon="chatbubbles-outline"
+        title={t('thread.emptyTitle', { name: getUserName(chat.user) })}
+        message={t('thread.emptyMessage')}
+      />
+    );
   }
   return (
     // The keyboard shrinks this view, which must not cover the newest message.
-    <View style={styles.list} onLayout={() => isAtEnd.current && listRef.current?.scrollToEnd({ animated: false })}>
+    <View
+      style={styles.list}
+      onLayout={() => isAtEnd.current && listRef.current?.scrollToEnd({ animated: false })}
+    >
       <FlashList
         ref={listRef}
         data={rows}
@@ -94,11 +105,24 @@ export default function MessageList({ chat, messages }) {
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={
-          hasOlderMessages ? <ActionButton variant="text" label={t('thread.loadOlder')} isLoading={loadOlder.isPending} onPress={loadOlderMessages} /> : null
+          hasOlderMessages ? (
+            <ActionButton
+              variant="text"
+              label={t('thread.loadOlder')}
+              isLoading={loadOlder.isPending}
+              onPress={loadOlderMessages}
+            />
+          ) : null
         }
       />
       {viewedImage && <ImageViewer source={viewedImage} onClose={() => setViewedImage(null)} />}
-      {menuMessage && <MessageMenu message={menuMessage} status={getDeliveryStatus(menuMessage, chat)} onClose={() => setMenuMessage(null)} />}
+      {menuMessage && (
+        <MessageMenu
+          message={menuMessage}
+          status={getDeliveryStatus(menuMessage, chat)}
+          onClose={() => setMenuMessage(null)}
+        />
+      )}
     </View>
   );
 }

@@ -31,12 +31,16 @@ export default function MessageMenu({ message, status, onClose }) {
           {summarizeMessage(message)}
         </AppText>
         <AppText variant="caption" color="foregroundSecondary">
-          {[formatDate(message.createdAt, 'dateTime'), status && t(`status.${status}`)].filter(Boolean).join(' · ')}
+          {[formatDate(message.createdAt, 'dateTime'), status && t(`status.${status}`)]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </View>
       <View>
         {message.text ? <ListRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
-        {status === 'failed' && <ListRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />}
+        {status === 'failed' && (
+          <ListRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />
+        )}
       </View>
     </Sheet>
   );

@@ -21,7 +21,12 @@ export default function NewChatSheet({ isOpen, onClose }) {
       <ConnectionPicker
         onLeave={onClose}
         renderUser={(user) => (
-          <ListRow key={user.id} leading={<Avatar user={user} />} title={getUserName(user)} onPress={() => selectUser(user.id)} />
+          <ListRow
+            key={user.id}
+            leading={<Avatar user={user} />}
+            title={getUserName(user)}
+            onPress={() => selectUser(user.id)}
+          />
         )}
       />
     </Sheet>

@@ -47,7 +47,10 @@ export default function ShareToChatSheet({ isOpen, postId, onClose, children }) 
   return (
     <Sheet isOpen={isOpen} title={t('share.title')} onClose={onClose}>
       {children}
-      <ConnectionPicker onLeave={onClose} renderUser={(user) => <RecipientRow key={user.id} user={user} postId={postId} />} />
+      <ConnectionPicker
+        onLeave={onClose}
+        renderUser={(user) => <RecipientRow key={user.id} user={user} postId={postId} />}
+      />
     </Sheet>
   );
 }

@@ -8,6 +8,8 @@ export default function useChatNavigation() {
   const navigation = useNavigation();
   const mutation = useOpenChat();
   const openChat = (userId) =>
-    mutation.mutateAsync(userId).then((chat) => navigation.navigate('ChatThread', { chatId: chat.id }, { pop: true }), showErrorToast);
+    mutation
+      .mutateAsync(userId)
+      .then((chat) => navigation.navigate('ChatThread', { chatId: chat.id }, { pop: true }), showErrorToast);
   return { openChat, isOpening: mutation.isPending };
 }

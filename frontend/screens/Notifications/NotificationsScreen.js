@@ -1,7 +1,11 @@
 import { useLinkTo } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useMarkNotificationsRead, useNotifications, useUnreadNotificationCount } from '../../api/notifications';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../api/notifications';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
@@ -25,7 +29,10 @@ export default function NotificationsScreen({ navigation }) {
   }
 
   function markAllRead() {
-    markRead.mutate({ firstId: 0, lastId: Math.max(...query.data.map(({ id }) => id)) }, { onError: showErrorToast });
+    markRead.mutate(
+      { firstId: 0, lastId: Math.max(...query.data.map(({ id }) => id)) },
+      { onError: showErrorToast },
+    );
   }
 
   const header = unreadCount > 0 && query.data?.length > 0 && (
@@ -33,7 +40,13 @@ export default function NotificationsScreen({ navigation }) {
       <AppText variant="label" color="foregroundTertiary">
         {t('unreadCount', { count: unreadCount })}
       </AppText>
-      <ActionButton variant="text" isCompact icon="checkmark-done" label={t('markAllRead')} onPress={markAllRead} />
+      <ActionButton
+        variant="text"
+        isCompact
+        icon="checkmark-done"
+        label={t('markAllRead')}
+        onPress={markAllRead}
+      />
     </Row>
   );
 
@@ -41,7 +54,11 @@ export default function NotificationsScreen({ navigation }) {
     <Screen
       title={t('title')}
       actions={
-        <IconButton icon="settings-outline" label={t('settings.title')} onPress={() => navigation.navigate('NotificationSettings')} />
+        <IconButton
+          icon="settings-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
       }
     >
       <PagedList

@@ -17,19 +17,33 @@ const KIND_PRESENTERS = {
     variant: isAccepted ? 'accepted' : 'rejected',
   }),
   prize_credited: () => ({ icon: 'trophy', tone: 'warning', path: 'wallet' }),
-  payment_refunded: ({ method }) => ({ icon: 'arrow-undo', tone: 'success', path: 'payments', variant: method }),
+  payment_refunded: ({ method }) => ({
+    icon: 'arrow-undo',
+    tone: 'success',
+    path: 'payments',
+    variant: method,
+  }),
   withdrawal_updated: ({ withdrawalId, status }) => ({
     icon: 'wallet',
     tone: WITHDRAWAL_TONES[status],
     path: `withdrawals/${withdrawalId}`,
     variant: status,
   }),
-  scholarship_decided: ({ status }) => ({ icon: 'school', tone: 'insight', path: 'scholarships', variant: status }),
+  scholarship_decided: ({ status }) => ({
+    icon: 'school',
+    tone: 'insight',
+    path: 'scholarships',
+    variant: status,
+  }),
   connection_requested: (_parameters, actor) => ({ path: `users/${actor.id}` }),
   connection_accepted: (_parameters, actor) => ({ path: `users/${actor.id}` }),
   post_commented: ({ postId }) => ({ icon: 'chatbubble', path: `posts/${postId}` }),
   question_answered: ({ questionId }) => ({ icon: 'help-circle', path: `questions/${questionId}` }),
-  answer_accepted: ({ questionId }) => ({ icon: 'checkmark-circle', tone: 'success', path: `questions/${questionId}` }),
+  answer_accepted: ({ questionId }) => ({
+    icon: 'checkmark-circle',
+    tone: 'success',
+    path: `questions/${questionId}`,
+  }),
 };
 
 /** Returns `{ title, body, icon, tone, path }` in the current language. A kind from a newer server has no `path`. */

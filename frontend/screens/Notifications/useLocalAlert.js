@@ -15,7 +15,8 @@ export default function useLocalAlert() {
       const route = navigation.getCurrentRoute();
       if (route.name === 'TestPlayer' || isRedundant(route)) return;
       try {
-        if ((await pushNotifier.getPermissionStatus()) === 'granted') await pushNotifier.show(await buildMessage());
+        if ((await pushNotifier.getPermissionStatus()) === 'granted')
+          await pushNotifier.show(await buildMessage());
       } catch {
         // An alert is optional: the badge and the inbox report the same event.
       }

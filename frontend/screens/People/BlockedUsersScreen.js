@@ -29,7 +29,13 @@ function BlockedUserCard({ block: { user, createdAt } }) {
         title={name}
         subtitle={t('blocked.since', { date: formatDate(createdAt, 'dayMonth') })}
         trailing={
-          <ActionButton variant="secondary" isCompact label={t('blocked.unblock')} isLoading={unblock.isPending} onPress={unblockUser} />
+          <ActionButton
+            variant="secondary"
+            isCompact
+            label={t('blocked.unblock')}
+            isLoading={unblock.isPending}
+            onPress={unblockUser}
+          />
         }
       />
     </ContentCard>
@@ -44,9 +50,18 @@ export default function BlockedUsersScreen() {
       <PagedList
         query={query}
         keyExtractor={({ user }) => user.id}
-        header={query.data?.length > 0 && <AppText color="foregroundSecondary">{t('blocked.explanation')}</AppText>}
+        header={
+          query.data?.length > 0 && <AppText color="foregroundSecondary">{t('blocked.explanation')}</AppText>
+        }
         renderItem={({ item }) => <BlockedUserCard key={item.user.id} block={item} />}
-        empty={<EmptyPlaceholder icon="shield-checkmark-outline" tone="success" title={t('blocked.emptyTitle')} message={t('blocked.emptyMessage')} />}
+        empty={
+          <EmptyPlaceholder
+            icon="shield-checkmark-outline"
+            tone="success"
+            title={t('blocked.emptyTitle')}
+            message={t('blocked.emptyMessage')}
+          />
+        }
       />
     </Screen>
   );

@@ -28,7 +28,10 @@ export default function ConnectionActions({ user, connection, isCompact }) {
     const changeConnection = () =>
       change
         .mutateAsync({ action, userId: user.id, connectionId: connection?.id })
-        .then((result) => showToast(t(`outcomes.${result?.status ?? name}`, { name: getUserName(user) })), showErrorToast);
+        .then(
+          (result) => showToast(t(`outcomes.${result?.status ?? name}`, { name: getUserName(user) })),
+          showErrorToast,
+        );
     return (
       <ActionButton
         label={t(`connection.${name}`)}
@@ -41,7 +44,8 @@ export default function ConnectionActions({ user, connection, isCompact }) {
     );
   }
 
-  if (relation === 'none') return renderButton('connect', 'connect', { icon: isCompact ? undefined : 'person-add' });
+  if (relation === 'none')
+    return renderButton('connect', 'connect', { icon: isCompact ? undefined : 'person-add' });
   if (relation === 'outgoing') return renderButton('withdraw', 'delete', { variant: 'secondary' });
   if (relation === 'incoming') {
     return (

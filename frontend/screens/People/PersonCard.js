@@ -18,7 +18,9 @@ function SuggestionReasons({ suggestion: { sharedTestCount, sharedInterests, sha
   if (!sharedTestCount && !sharedInterests.length && !sharedLanguage) return null;
   return (
     <Row wraps gap={6}>
-      {sharedTestCount > 0 && <StatusTag tone="success" icon="timer" label={t('reasons.tests', { count: sharedTestCount })} />}
+      {sharedTestCount > 0 && (
+        <StatusTag tone="success" icon="timer" label={t('reasons.tests', { count: sharedTestCount })} />
+      )}
       {sharedInterests.map((interest) => (
         <StatusTag key={interest} tone="primary" icon="book" label={getSyllabusLabel(interest)} />
       ))}

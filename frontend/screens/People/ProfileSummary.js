@@ -19,10 +19,17 @@ export default function ProfileSummary({ profile, isOwn }) {
   const { user, targetExam, results } = profile;
   const stats = [
     { label: t('profile.connections'), value: formatCount(profile.connectionCount) },
-    { label: t(isOwn ? 'profile.ownTests' : 'profile.sharedTests'), value: formatCount(profile.sharedTestCount) },
+    {
+      label: t(isOwn ? 'profile.ownTests' : 'profile.sharedTests'),
+      value: formatCount(profile.sharedTestCount),
+    },
   ];
   if (results?.testCount) {
-    stats.push({ label: t('profile.bestPercentile'), value: formatPercentile(results.bestPercentile), color: 'warning' });
+    stats.push({
+      label: t('profile.bestPercentile'),
+      value: formatPercentile(results.bestPercentile),
+      color: 'warning',
+    });
   }
 
   return (

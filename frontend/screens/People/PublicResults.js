@@ -13,7 +13,9 @@ export default function PublicResults({ results }) {
   return (
     <RowGroup label={t('profile.results')}>
       {!results && <ListRow icon="lock-closed" tone="neutral" title={t('profile.privateResults')} />}
-      {results?.testCount === 0 && <ListRow icon="stats-chart" tone="neutral" title={t('profile.noResults')} />}
+      {results?.testCount === 0 && (
+        <ListRow icon="stats-chart" tone="neutral" title={t('profile.noResults')} />
+      )}
       {results?.recent.map((result) => (
         <ListRow
           key={result.testId}

@@ -65,7 +65,12 @@ export default function UserMenu({ user, connection, onViewProfile }) {
         <View>
           {onViewProfile && <ListRow icon="person" title={t('menu.viewProfile')} onPress={viewProfile} />}
           {connection?.status === 'accepted' && (
-            <ListRow icon="person-remove" tone="neutral" title={t('remove.action')} onPress={() => setOpenPanel('remove')} />
+            <ListRow
+              icon="person-remove"
+              tone="neutral"
+              title={t('remove.action')}
+              onPress={() => setOpenPanel('remove')}
+            />
           )}
           <ListRow icon="ban" tone="danger" title={t('block.action')} onPress={() => setOpenPanel('block')} />
         </View>
