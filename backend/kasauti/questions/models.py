@@ -11,7 +11,6 @@ from kasauti.accounts.models import Language, TargetExam, User
 from kasauti.core.database import Base, UuidPrimaryKey
 
 OPTION_LETTERS = "ABCD"
-EXCERPT_LENGTH = 200
 
 
 class QuestionType(StrEnum):
@@ -75,6 +74,8 @@ class Question(Base):
     revision: Mapped[int] = mapped_column(default=1)
     last_editor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     updated_at: Mapped[datetime]
+    # The start of the question as plain text, for lists.
+    excerpt: Mapped[str]
     # The normalised text and options of every language.
     search_text: Mapped[str] = mapped_column(default="")
     # Equal for questions whose normalised text and options are equal, in any option order.
@@ -86,11 +87,6 @@ class Question(Base):
     @property
     def languages(self) -> list[Language]:
         return [language for language in Language if language in self.source]
-
-    @property
-    def excerpt(self) -> str:
-        """The start of the question's source text, in English where it exists."""
-        return " ".join(self.source[self.languages[0]]["text"].split())[:EXCERPT_LENGTH]
 
     def is_written_by(self, user_id: UUID) -> bool:
         return user_id in (self.author_id, self.last_editor_id)

@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kasauti.accounts.models import Language
 from kasauti.core.settings import Settings
 from kasauti.questions.drafts import (
     QuestionDraft,
@@ -16,10 +17,17 @@ from kasauti.questions.drafts import (
 )
 from kasauti.rich_text.errors import FigureNotFoundError, RichTextTooLargeError
 from kasauti.rich_text.nodes import build_text_node
-from kasauti.rich_text.service import RichText, embed_figures, render_with_errors, require_figures
+from kasauti.rich_text.service import (
+    RichText,
+    embed_figures,
+    extract_plain_text,
+    render_with_errors,
+    require_figures,
+)
 
 # More would queue other experts' previews behind an import.
 MAX_CONCURRENT_SOURCE_COUNT = 6
+EXCERPT_LENGTH = 200
 
 
 @dataclass
@@ -73,6 +81,12 @@ async def render_drafts(session: AsyncSession, drafts: Sequence[QuestionDraft]) 
             messages.append(f"The figure upload:{error.details['uploadId']} does not exist. Add it again.")
     results_by_source = dict(zip(sources, results, strict=True))
     return [assemble_draft(draft, results_by_source) for draft in drafts]
+
+
+def build_excerpt(content: dict[str, Any]) -> str:
+    """Return the start of the question as plain text, in English where it exists."""
+    text = next((content[language]["text"] for language in Language if language in content), [])
+    return " ".join(extract_plain_text(text).split())[:EXCERPT_LENGTH] or "(Figure)"
 
 
 async def embed_content_figures(

@@ -23,7 +23,7 @@ from kasauti.questions.errors import (
     StaleRevisionError,
 )
 from kasauti.questions.models import Question, QuestionRevision, ReviewStatus
-from kasauti.questions.rendering import RenderedDraft, render_drafts
+from kasauti.questions.rendering import RenderedDraft, build_excerpt, render_drafts
 
 
 async def fetch_one_question(
@@ -64,6 +64,7 @@ def apply_draft(
         setattr(question, name, value)
     question.content = rendered.content
     question.solution = rendered.solution
+    question.excerpt = build_excerpt(rendered.content)
     question.search_text = build_search_text(draft)
     question.fingerprint = calculate_fingerprint(draft)
     question.status = ReviewStatus.IN_REVIEW

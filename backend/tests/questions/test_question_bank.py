@@ -59,6 +59,10 @@ async def test_broken_question_is_refused_by_field(author, fields, expected_fiel
     assert list(response.json()["details"]["fields"]) == [expected_field]
 
 
+async def test_excerpt_is_plain_text(author):
+    assert (await post_question(author, text="**Find**\n$\\theta$"))["excerpt"] == "Find θ"
+
+
 async def test_zero_is_a_numeric_key(author):
     draft = (await post_question(author, type="numeric", numericMin="0"))["draft"]
 

@@ -198,6 +198,10 @@ def test_error_names_the_spreadsheet_row_and_the_files_own_header():
     assert list_error_locations(content) == [(5, "Opt 2")]
 
 
+def test_error_in_a_hindi_only_question_names_the_unsuffixed_column():
+    assert list_error_locations(f"{HEADER}\nबल का मात्रक,1,,3,4,A") == [(2, "option_b")]
+
+
 def test_unquoted_separator_is_an_error():
     assert list_error_locations(f"{HEADER}\n{ROW}\nPoint (1,2),1,2,3,A,B") == [(3, None)]
 

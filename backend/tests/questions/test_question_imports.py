@@ -8,6 +8,7 @@ from kasauti.exam_papers.models import MAX_QUESTION_COUNT as MAX_PAPER_QUESTION_
 from kasauti.questions.imports import processing
 from kasauti.questions.imports.limits import MAX_FILE_SIZE_BYTES
 from kasauti.questions.models import Question
+from kasauti.rich_text.service import extract_plain_text
 from tests.support.backend import read_error, read_json
 from tests.support.exam_papers import create_draft_paper, create_scheduled_paper
 from tests.support.questions import (
@@ -85,6 +86,18 @@ async def test_malformed_formula_names_its_row_column_and_source(backend, author
 
     assert (error["row"], error["column"]) == (3, "option_c")
     assert r"\frac{1}{" in error["message"]
+
+
+async def test_text_that_resembles_markup_reaches_the_student_as_typed(backend, author):
+    text = "It cost $ 1000 billion, x < y and 2*3*4 is ____.\n1. First\n2. Second"
+    result = await upload_question_file(
+        backend, author, build_question_csv([build_question_row(question=text)])
+    )
+    read_json(await commit_import(author, result))
+
+    [question] = await fetch_questions(backend)
+
+    assert extract_plain_text(question.content["en"]["text"]) == text
 
 
 async def test_ambiguous_keys_cannot_be_committed_until_answered(backend, author):

@@ -45,7 +45,9 @@ class ParsedFile:
 def build_issue(
     analysis: ImportAnalysis, row_number: int, field_name: str | None, message: str
 ) -> ImportIssue:
-    column = field_name and analysis.column_names.get(field_name, field_name)
+    # A question in Hindi only may be in the unsuffixed columns.
+    names = analysis.column_names
+    column = field_name and (names.get(field_name) or names.get(field_name.removesuffix("_hi"), field_name))
     return ImportIssue(row=row_number, column=column, message=message)
 
 

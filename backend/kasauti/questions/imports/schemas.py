@@ -97,6 +97,7 @@ class QuestionImportDetail(ApiModel):
 class QuestionImportRowPreview(ApiModel):
     row: int
     draft: QuestionDraft | None
+    excerpt: str | None
     content: dict[str, Any]
     solution: dict[str, Any]
     errors: list[ImportIssue]

@@ -13,7 +13,7 @@ from kasauti.core.pagination import Page, Pagination, fetch_page
 from kasauti.questions.imports import service
 from kasauti.questions.imports.models import QuestionImportRow
 from kasauti.questions.imports.schemas import ImportOptions, QuestionImportDetail, QuestionImportRowPreview
-from kasauti.questions.rendering import embed_content_figures, embed_solution_figures
+from kasauti.questions.rendering import build_excerpt, embed_content_figures, embed_solution_figures
 
 router = APIRouter(prefix="/question-imports")
 
@@ -72,6 +72,7 @@ async def list_question_import_rows(
         QuestionImportRowPreview(
             row=row.row_number,
             draft=row.draft or None,
+            excerpt=build_excerpt(row.content) if row.content else None,
             content=await embed_content_figures(session, runtime.settings, row.content),
             solution=await embed_solution_figures(session, runtime.settings, row.solution),
             errors=row.errors,

@@ -10,7 +10,7 @@ import {
   STATUS_LABELS,
 } from './labels';
 
-export default function BankFilters({ filters, authors = [], onChange }) {
+export default function BankFilters({ filters, authors = [], hiddenNames = [], onChange }) {
   const { data: syllabus = {} } = useSyllabus();
   const subjectUnits = Object.entries(syllabus)
     .filter(([exam]) => !filters.exam || exam === filters.exam)
@@ -42,7 +42,7 @@ export default function BankFilters({ filters, authors = [], onChange }) {
       data: authors.map((author) => ({ value: author.id, label: getStaffName(author) })),
       searchable: true,
     },
-  ];
+  ].filter(({ name }) => !hiddenNames.includes(name));
 
   return (
     <SimpleGrid cols={{ base: 2, sm: 4, lg: selects.length }} spacing="xs">

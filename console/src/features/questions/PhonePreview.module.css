@@ -12,7 +12,7 @@
   flex-direction: column;
   width: 360px;
   max-width: 100%;
-  height: min(760px, 100vh - 110px);
+  height: min(716px, 100vh - 110px);
   overflow: hidden;
   border-radius: 32px;
   outline: 1px solid var(--outline);

@@ -76,7 +76,7 @@ const COLUMNS = [
       <TwoLineCell caption={`Edited ${formatDate(updatedAt)}`}>{getStaffName(author)}</TwoLineCell>
     ),
   },
-  { title: 'Status', width: 120, render: ({ status }) => <ReviewStatusTag status={status} /> },
+  { title: 'Status', width: 170, render: ({ status }) => <ReviewStatusTag status={status} /> },
 ];
 
 function ImportButton() {

@@ -35,6 +35,8 @@ export default function ClassificationFields({ values, errors, canChangeExam, on
         label="Unit"
         placeholder="Optional"
         searchable
+        title={values.topic ?? undefined}
+        styles={{ input: { textOverflow: 'ellipsis' } }}
         comboboxProps={{ width: 340, position: 'bottom-start' }}
         nothingFoundMessage={values.subject ? 'No such unit' : 'Choose a subject first'}
         data={includeName(unitsBySubject[values.subject] ?? [], values.topic)}

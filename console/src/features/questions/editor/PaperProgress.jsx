@@ -2,7 +2,7 @@ import { Card, Group, Progress, SimpleGrid, Text } from '@mantine/core';
 
 import { useSyllabus } from '../api';
 
-function ProgressMeter({ label, count, total, unit = '' }) {
+export function ProgressMeter({ label, count, total, unit = '' }) {
   return (
     <div>
       <Group justify="space-between" gap={4} mb={4}>

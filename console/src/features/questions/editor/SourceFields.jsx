@@ -10,7 +10,7 @@ const MAX_OPTION_LENGTH = 2_000;
 const PARTIAL_NUMBER_PATTERN = /^-?[0-9]{0,9}(\.[0-9]{0,6})?$/;
 const SOLUTION_INDEX = OPTION_LETTERS.length + 1;
 const SOURCE_STYLES = {
-  input: { fontFamily: "ui-monospace, Menlo, Consolas, 'Noto Sans Devanagari Variable', monospace" },
+  input: { fontFamily: "ui-monospace, Menlo, Consolas, monospace, 'Noto Sans Devanagari Variable'" },
 };
 const LAYOUT_OPTIONS = buildSelectOptions({ ...LANGUAGE_LABELS, both: 'Side by side' });
 

@@ -10,7 +10,7 @@ export default function UnsavedChangesGuard({ isDirty, onDiscard }) {
   useBeforeUnload((event) => isDirty && event.preventDefault());
 
   function discardAndLeave() {
-    onDiscard();
+    onDiscard?.();
     blocker.proceed();
   }
 
@@ -23,7 +23,7 @@ export default function UnsavedChangesGuard({ isDirty, onDiscard }) {
       onConfirm={discardAndLeave}
       onClose={() => blocker.reset?.()}
     >
-      Your changes to this question are not saved.
+      Your changes are not saved.
     </ConfirmModal>
   );
 }

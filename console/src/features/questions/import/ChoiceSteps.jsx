@@ -8,8 +8,8 @@ import StepCard from './StepCard';
 export const KEY_FORMAT_LABELS = {
   letter: 'Letters, A to D',
   text: "The option's text",
-  index0: 'Numbers from 0: 0 is A',
-  index1: 'Numbers from 1: 1 is A',
+  index0: 'Numbers from 0 (0 is A)',
+  index1: 'Numbers from 1 (1 is A)',
 };
 
 /** `choices` is a list of `{ value, label, details }`. None is selected at first, so nothing is guessed. */

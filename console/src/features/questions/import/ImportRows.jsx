@@ -49,12 +49,11 @@ export default function ImportRows({ questionImport, children }) {
     selectedRowNumber ? row === selectedRowNumber : draft,
   );
 
-  function renderQuestion({ row, draft, errors: rowErrors }) {
-    const text = Object.values(draft?.source ?? {})[0]?.text;
+  function renderQuestion({ row, draft, excerpt, errors: rowErrors }) {
     const isSelected = row === selectedRow?.row;
     return (
       <>
-        {text && (
+        {excerpt && (
           <Anchor
             component="button"
             ta="left"
@@ -66,7 +65,7 @@ export default function ImportRows({ questionImport, children }) {
             style={{ overflowWrap: 'anywhere' }}
             onClick={() => setSelectedRowNumber(row)}
           >
-            {text}
+            {excerpt}
           </Anchor>
         )}
         <Text size="xs" c={rowErrors.length > 0 ? 'var(--danger)' : 'dimmed'}>

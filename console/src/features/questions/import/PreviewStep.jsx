@@ -95,6 +95,7 @@ export default function PreviewStep({ questionImport, onReopen }) {
           <ReadingSummary analysis={analysis} onReopen={onReopen} />
           {hasErrors && questionCount > 0 && (
             <Checkbox
+              radius="sm"
               label={`Skip the ${formatNounCount(invalidRowCount, 'row')} with errors and import the rest`}
               checked={skipInvalidRows}
               onChange={(event) => setSkipInvalidRows(event.currentTarget.checked)}
@@ -102,6 +103,7 @@ export default function PreviewStep({ questionImport, onReopen }) {
           )}
           {duplicateCount > 0 && (
             <Checkbox
+              radius="sm"
               label={
                 testId
                   ? `Use the bank's question and key for ${formatNounCount(duplicateCount, 'duplicate')}, instead of adding a copy`
