@@ -3,12 +3,15 @@
 from uuid import UUID
 
 from fastapi import APIRouter
+from sqlalchemy import func, select
 
 from kasauti.accounts.audit import READ_ONLY_ROUTE, add_audit_details
 from kasauti.accounts.dependencies import Editor, Expert
 from kasauti.core.dependencies import DatabaseSession, Now
+from kasauti.core.schemas import CountResponse
 from kasauti.exam_papers import builder_routes, import_routes
 from kasauti.exam_papers.editing import create_paper, duplicate_paper, update_paper
+from kasauti.exam_papers.models import ExamPaper, ExamPaperState
 from kasauti.exam_papers.presets import PRESETS, ExamPreset
 from kasauti.exam_papers.prizes import PayoutProjection, project_payout
 from kasauti.exam_papers.scheduling import schedule_paper
@@ -30,6 +33,12 @@ router.include_router(import_routes.router)
 @router.get("/test-presets")
 async def list_test_presets(_expert: Expert) -> list[ExamPreset]:
     return list(PRESETS.values())
+
+
+@router.get("/draft-test-count")
+async def count_draft_tests(_expert: Expert, session: DatabaseSession) -> CountResponse:
+    statement = select(func.count()).where(ExamPaper.stored_state == ExamPaperState.DRAFT)
+    return CountResponse(count=(await session.scalars(statement)).one())
 
 
 @router.post("/payout-projections", openapi_extra=READ_ONLY_ROUTE)

@@ -91,3 +91,10 @@ async def test_live_test_cannot_be_rescheduled(backend, editor):
     response = await post_reschedule(editor, paper, paper.start_at + timedelta(days=1))
 
     assert read_error(response) == (409, "invalid_test_state")
+
+
+async def test_draft_count_leaves_out_scheduled_tests(backend, expert):
+    await create_draft_paper(backend)
+    await create_scheduled_paper(backend)
+
+    assert read_json(await expert.get("/staff/draft-test-count")) == {"count": 1}

@@ -1,0 +1,165 @@
+import { Button, Card, Grid, Group, Stack, Text } from '@mantine/core';
+import { useState } from 'react';
+import {
+  IoAdd,
+  IoCloudUploadOutline,
+  IoColorWandOutline,
+  IoDocumentTextOutline,
+  IoLibraryOutline,
+} from 'react-icons/io5';
+import { Link, useOutletContext } from 'react-router';
+
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import QueryContent from '../../components/QueryContent';
+import StatusTag from '../../components/StatusTag';
+import PaperProgress, { ProgressMeter } from '../questions/editor/PaperProgress';
+import { TYPE_LABELS } from '../questions/labels';
+import { useReadiness, useTestQuestions } from './api';
+import BankPickerModal from './BankPickerModal';
+import FillModal from './FillModal';
+import PaperQuestionList from './PaperQuestionList';
+import ReadinessChecklist from './ReadinessChecklist';
+import ReviewCard from './ReviewCard';
+import SectionCard from './SectionCard';
+import useIsEditor from './useIsEditor';
+
+function PatternCard({ sections, onFill }) {
+  return (
+    <SectionCard title="Exam pattern">
+      {sections.map(({ subject, type, questionCount, expectedCount }) => {
+        const label = `${subject}, ${TYPE_LABELS[type].toLowerCase()}`;
+        return (
+          <Group key={label} gap="xs" wrap="nowrap">
+            <Stack flex={1}>
+              <ProgressMeter label={label} count={questionCount} total={expectedCount} />
+            </Stack>
+            {onFill && (
+              <Button
+                variant="subtle"
+                size="compact-sm"
+                aria-label={`Fill ${label}`}
+                disabled={questionCount >= expectedCount}
+                onClick={() => onFill({ subject, type, count: expectedCount - questionCount })}
+              >
+                Fill
+              </Button>
+            )}
+          </Group>
+        );
+      })}
+    </SectionCard>
+  );
+}
+
+function AddQuestionButtons({ test, questions, onFill }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <Group gap="xs">
+      <Button
+        variant="default"
+        component={Link}
+        to={`/tests/${test.id}/import`}
+        leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
+      >
+        Import questions
+      </Button>
+      <Button
+        variant="default"
+        leftSection={<IoLibraryOutline size={18} aria-hidden />}
+        onClick={() => setIsPickerOpen(true)}
+      >
+        Pick from bank
+      </Button>
+      {onFill && (
+        <Button
+          variant="default"
+          leftSection={<IoColorWandOutline size={18} aria-hidden />}
+          onClick={() => onFill({})}
+        >
+          Fill automatically
+        </Button>
+      )}
+      <Button
+        variant="default"
+        component={Link}
+        to={`/tests/${test.id}/questions/new`}
+        leftSection={<IoAdd size={18} aria-hidden />}
+      >
+        Write a question
+      </Button>
+      {isPickerOpen && (
+        <BankPickerModal test={test} paperQuestions={questions} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Group>
+  );
+}
+
+function PaperBuilder({ test, questions, readiness: { isReady, checks, sections, coverage } }) {
+  const [fillCriteria, setFillCriteria] = useState(null);
+  const isDraft = test.state === 'draft';
+  const canArrange = useIsEditor() && isDraft;
+  const onFill = canArrange ? setFillCriteria : null;
+  return (
+    <Grid>
+      <Grid.Col span={{ base: 12, lg: isDraft ? 8.5 : 12 }}>
+        <Stack>
+          {questions.length > 0 && <PaperProgress exam={test.exam} questions={questions} />}
+          {isDraft && <AddQuestionButtons test={test} questions={questions} onFill={onFill} />}
+          {questions.length > 0 ? (
+            <PaperQuestionList test={test} questions={questions} canArrange={canArrange} />
+          ) : (
+            <Card>
+              <EmptyPlaceholder
+                icon={IoDocumentTextOutline}
+                title="This paper has no questions"
+                message={isDraft && 'Import a spreadsheet, or take questions from the bank.'}
+              />
+            </Card>
+          )}
+        </Stack>
+      </Grid.Col>
+      {isDraft && (
+        <Grid.Col span={{ base: 12, lg: 3.5 }}>
+          <Stack>
+            <ReviewCard testId={test.id} questions={questions} />
+            <SectionCard
+              title="Readiness"
+              aside={
+                <StatusTag tone={isReady ? 'success' : 'danger'}>{isReady ? 'Ready' : 'Not ready'}</StatusTag>
+              }
+            >
+              <ReadinessChecklist checks={checks} />
+              <Text size="xs" c="dimmed">
+                A cross blocks scheduling. A warning does not.
+              </Text>
+            </SectionCard>
+            {sections.length > 0 && <PatternCard sections={sections} onFill={onFill} />}
+          </Stack>
+        </Grid.Col>
+      )}
+      {fillCriteria && (
+        <FillModal
+          testId={test.id}
+          coverage={coverage}
+          criteria={fillCriteria}
+          onClose={() => setFillCriteria(null)}
+        />
+      )}
+    </Grid>
+  );
+}
+
+export default function PaperTab() {
+  const test = useOutletContext();
+  const questionsQuery = useTestQuestions(test.id);
+  const readinessQuery = useReadiness(test.id);
+  return (
+    <QueryContent query={questionsQuery}>
+      {(questions) => (
+        <QueryContent query={readinessQuery}>
+          {(readiness) => <PaperBuilder test={test} questions={questions} readiness={readiness} />}
+        </QueryContent>
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,64 @@
+import { Button, Group, Text } from '@mantine/core';
+import { useState } from 'react';
+import { Link } from 'react-router';
+
+import { useStaffProfile } from '../../api/staffProfile';
+import { formatNounCount } from '../questions/labels';
+import ActionModal from './ActionModal';
+import { useTestAction } from './api';
+import SectionCard from './SectionCard';
+
+function ApproveAllModal({ testId, count, onClose }) {
+  const approve = useTestAction(testId, 'approve', {
+    successMessage: 'Questions approved.',
+    onSuccess: onClose,
+  });
+  return (
+    <ActionModal
+      title={`Approve ${formatNounCount(count, 'question')}?`}
+      confirmLabel="Approve"
+      mutation={approve}
+      onConfirm={() => approve.mutate()}
+      onClose={onClose}
+    >
+      <Text size="sm">
+        You are recorded as their reviewer, so check each text, key and solution first. Your own questions,
+        and those with changes requested, stay as they are.
+      </Text>
+    </ActionModal>
+  );
+}
+
+/** Renders nothing when no question awaits the signed-in reviewer. */
+export default function ReviewCard({ testId, questions }) {
+  const { id: userId } = useStaffProfile();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const reviewable = questions.filter(
+    ({ status, authorId, lastEditorId }) =>
+      status === 'in_review' && ![authorId, lastEditorId].includes(userId),
+  );
+  if (reviewable.length === 0) return null;
+  return (
+    <SectionCard
+      title="Your review"
+      description={`${formatNounCount(reviewable.length, 'question')} by colleagues to check.`}
+    >
+      <Group gap="xs" grow>
+        <Button
+          component={Link}
+          to={`/tests/${testId}/questions/${reviewable[0].id}`}
+          variant="light"
+          px="xs"
+        >
+          Start review
+        </Button>
+        <Button variant="default" px="xs" onClick={() => setIsConfirming(true)}>
+          Approve all
+        </Button>
+      </Group>
+      {isConfirming && (
+        <ApproveAllModal testId={testId} count={reviewable.length} onClose={() => setIsConfirming(false)} />
+      )}
+    </SectionCard>
+  );
+}

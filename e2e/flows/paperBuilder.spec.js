@@ -1,0 +1,133 @@
+import { expect, test } from '@playwright/test';
+
+import { createStaff, createStudent } from '../support/api.js';
+import {
+  buildQuestionCsv,
+  createDraftTest,
+  createScheduledTest,
+  importQuestions,
+  SAMPLE_QUESTION_ROWS,
+} from '../support/examPapers.js';
+import { openConsole } from '../support/pages.js';
+
+function getQuestionRows(page) {
+  return page.getByRole('list', { name: 'Questions' }).getByRole('listitem');
+}
+
+async function chooseAction(page, name) {
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('menuitem', { name }).click();
+}
+
+function confirmDialog(page, name) {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+}
+
+test('a test created from a pattern keeps exact marks and IST times in any time zone', async ({
+  browser,
+}) => {
+  const page = await browser.newPage({ timezoneId: 'America/New_York' });
+  const editor = await createStaff('editor');
+  await openConsole(page, editor, 'tests/new');
+
+  await page.getByRole('button', { name: 'Create draft' }).click();
+  await expect(page.getByText('Enter a title.')).toBeVisible();
+  await page.getByLabel('Title', { exact: true }).fill('Prelims Mock');
+  await page.getByRole('textbox', { name: 'Exam pattern' }).click();
+  await page.getByRole('option', { name: 'UPSC General Studies' }).click();
+  await page.getByLabel('Start (IST)').fill('2090-01-15T09:30');
+  await page.getByLabel('Band 1: prize each').fill('5000');
+  await expect(page.getByText('These prizes can cost more than the fees bring in.')).toBeVisible();
+  await page.getByRole('button', { name: 'Create draft' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Prelims Mock' })).toBeVisible();
+  expect(await editor.get(`/staff/tests/${page.url().split('/').at(-1)}`)).toMatchObject({
+    exam: 'UPSC',
+    startAt: '2090-01-15T04:00:00Z',
+    resultsAt: '2090-01-15T13:00:00Z',
+    marking: { correctText: '2', wrongText: '-2/3' },
+  });
+  await page.close();
+});
+
+test('an editor reorders, approves and schedules an imported paper', async ({ page }) => {
+  const editor = await createStaff('editor');
+  const { id } = await createDraftTest(editor);
+  await importQuestions(await createStaff('expert'), id, buildQuestionCsv(SAMPLE_QUESTION_ROWS));
+  await openConsole(page, editor, `tests/${id}`);
+  const rows = getQuestionRows(page);
+
+  await page.getByRole('button', { name: 'Remove question 4' }).click();
+  await expect(rows).toHaveCount(3);
+  await page.getByRole('button', { name: 'Move question 1 down' }).click();
+  await expect(rows).toContainText(['Chemistry', 'Physics', 'Mathematics']);
+  await rows.last().dragTo(rows.first(), { sourcePosition: { x: 20, y: 20 } });
+  await expect(rows).toContainText(['Mathematics', 'Chemistry', 'Physics']);
+
+  await expect(page.getByText('3 questions not approved')).toBeVisible();
+  await page.getByRole('button', { name: 'Approve all' }).click();
+  await confirmDialog(page, 'Approve');
+  await expect(page.getByText('Ready', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Schedule' }).click();
+  await confirmDialog(page, 'Schedule test');
+
+  await expect(page.getByText('Scheduled', { exact: true })).toBeVisible();
+  const student = await createStudent();
+  expect((await student.get(`/tests/${id}`)).subjects).toEqual(['Mathematics', 'Chemistry', 'Physics']);
+});
+
+test('an editor takes questions from the bank by hand and by missing unit', async ({ page }) => {
+  const [mechanicsRow, , calculusRow] = SAMPLE_QUESTION_ROWS;
+  const { editor } = await createScheduledTest({
+    rows: [
+      { ...mechanicsRow, question: 'A zeppelin accelerates under a net force.' },
+      { ...calculusRow, topic: 'Differential Equations' },
+    ],
+  });
+  const { id } = await createDraftTest(editor);
+  await openConsole(page, editor, `tests/${id}`);
+
+  await page.getByRole('button', { name: 'Pick from bank' }).click();
+  await page.getByLabel('Search the bank').fill('zeppelin');
+  await page.getByRole('row', { name: 'zeppelin' }).getByRole('checkbox').check();
+  await confirmDialog(page, 'Add 1 question');
+  await expect(getQuestionRows(page)).toContainText(['zeppelin']);
+
+  await page.getByRole('tab', { name: 'Syllabus coverage' }).click();
+  const unit = page.getByRole('listitem').filter({ hasText: 'Differential Equations' });
+  await expect(unit).toContainText('Missing');
+  await page.getByRole('button', { name: 'Fill missing units of Mathematics' }).click();
+  await page.getByLabel('Include questions from other tests').check();
+  await confirmDialog(page, 'Add questions');
+  await expect(unit).not.toContainText('Missing');
+});
+
+test('a test with a registration is renamed, rescheduled, cancelled and duplicated', async ({ page }) => {
+  const { id, editor } = await createScheduledTest({ feeInr: 0 });
+  const student = await createStudent();
+  await student.post('/registrations', { testId: id });
+  await openConsole(page, editor, `tests/${id}/edit`);
+
+  await expect(page.getByLabel('Entry fee')).toBeDisabled();
+  await page.getByLabel('Title', { exact: true }).fill('Sunday Mock');
+  await page.getByRole('link', { name: 'Cancel' }).click();
+  await confirmDialog(page, 'Back');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await chooseAction(page, 'Reschedule');
+  await page.getByLabel('New start (IST)').fill('2090-01-15T09:00');
+  await confirmDialog(page, 'Reschedule');
+  await expect(page.getByText(/JEE · 15 Jan 2090, 9:00\sam IST/)).toBeVisible();
+
+  await chooseAction(page, 'Cancel test');
+  await page.getByLabel('Reason').fill('It clashes with the board exams.');
+  await confirmDialog(page, 'Cancel test');
+  await expect(page.getByText('Cancelled: It clashes with the board exams.')).toBeVisible();
+  const { items: notifications } = await student.get('/notifications');
+  expect(notifications.map(({ kind }) => kind)).toEqual(['test_cancelled', 'test_rescheduled']);
+
+  await chooseAction(page, 'Duplicate');
+  await confirmDialog(page, 'Create copy');
+  await expect(page.getByRole('heading', { name: 'Sunday Mock (copy)' })).toBeVisible();
+  await expect(getQuestionRows(page)).toHaveCount(4);
+});
