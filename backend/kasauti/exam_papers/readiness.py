@@ -106,6 +106,8 @@ def assess_readiness(
     checks = [
         ReadinessCheck(name=name, is_required=name in REQUIRED_CHECKS, failure_count=count)
         for name, count in failure_counts.items()
+        # A check of every question says nothing about an empty paper.
+        if questions or count or name == CheckName.STARTS_IN_FUTURE
     ]
     return PaperReadiness(
         is_ready=not any(check.is_required and check.failure_count for check in checks),

@@ -108,3 +108,9 @@ async def test_coverage_lists_missing_units(backend, editor):
     assert (physics["questionCount"], physics["coveredUnitCount"], len(physics["units"])) == (3, 1, 20)
     assert {"name": "Optics", "questionCount": 2} in physics["units"]
     assert {"name": "Kinematics", "questionCount": 0} in physics["units"]
+
+
+async def test_empty_paper_passes_no_check_of_its_questions(backend, editor):
+    readiness = await fetch_readiness(editor, await create_draft_paper(backend))
+
+    assert [check["name"] for check in readiness["checks"]] == ["has_questions", "starts_in_future"]

@@ -101,7 +101,7 @@ function PaperBuilder({ test, questions, readiness: { isReady, checks, sections,
   const onFill = canArrange ? setFillCriteria : null;
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, lg: isDraft ? 8.5 : 12 }}>
+      <Grid.Col span={{ base: 12, md: isDraft ? 8 : 12, lg: isDraft ? 8.5 : 12 }}>
         <Stack>
           {questions.length > 0 && <PaperProgress exam={test.exam} questions={questions} />}
           {isDraft && <AddQuestionButtons test={test} questions={questions} onFill={onFill} />}
@@ -119,7 +119,7 @@ function PaperBuilder({ test, questions, readiness: { isReady, checks, sections,
         </Stack>
       </Grid.Col>
       {isDraft && (
-        <Grid.Col span={{ base: 12, lg: 3.5 }}>
+        <Grid.Col span={{ base: 12, md: 4, lg: 3.5 }}>
           <Stack>
             <ReviewCard testId={test.id} questions={questions} />
             <SectionCard

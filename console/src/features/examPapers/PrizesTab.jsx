@@ -1,4 +1,4 @@
-import { SimpleGrid, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { useOutletContext } from 'react-router';
 
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
@@ -41,7 +41,7 @@ export default function PrizesTab() {
   const test = useOutletContext();
   const termsText = test.areTermsFrozen ? 'were fixed by' : 'can change until';
   return (
-    <SimpleGrid cols={{ base: 1, xl: 2 }} style={{ alignItems: 'start' }}>
+    <Stack maw={860}>
       <SectionCard
         title="Prize bands"
         description={`The fee, marking and prizes ${termsText} the first registration.`}
@@ -60,6 +60,6 @@ export default function PrizesTab() {
           registeredCount={test.registeredCount}
         />
       </SectionCard>
-    </SimpleGrid>
+    </Stack>
   );
 }

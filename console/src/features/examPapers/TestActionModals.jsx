@@ -3,6 +3,7 @@ import { isNotEmpty, useForm } from '@mantine/form';
 import { useNavigate } from 'react-router';
 
 import { formatRupees } from '../../../../frontend/utils/numbers';
+import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import { convertIstInputToIso, formatDateTime } from '../../utils/dates';
 import { formatNounCount } from '../questions/labels';
@@ -34,7 +35,14 @@ export function ScheduleModal({ test, onClose }) {
         {formatDateTime(test.resultsAt)}. Registration opens at once, and its questions can no longer change.
       </Text>
       <QueryContent query={readinessQuery}>
-        {({ checks }) => <ReadinessChecklist checks={checks.filter((check) => check.failureCount > 0)} />}
+        {({ isReady, checks }) => (
+          <>
+            {!isReady && (
+              <Notice tone="danger">This test cannot be scheduled until every cross is resolved.</Notice>
+            )}
+            <ReadinessChecklist checks={checks.filter((check) => check.failureCount > 0)} />
+          </>
+        )}
       </QueryContent>
       <PayoutTable feeInr={test.feeInr} prizeBands={test.prizeBands} />
     </ActionModal>
