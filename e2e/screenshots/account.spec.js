@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 
-import { readLatestCode } from '../support/api.js';
-import { openApp } from '../support/pages.js';
-import { captureScreenshot, captureVariants } from '../support/screenshots.js';
+import { createStaff, readLatestCode, signIn } from '../support/api.js';
+import { openApp, openConsole } from '../support/pages.js';
+import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
 
 test('sign-in and onboarding', async ({ page }) => {
   await openApp(page, null);
@@ -21,4 +21,41 @@ test('sign-in and onboarding', async ({ page }) => {
   await page.getByLabel('Display name').fill('Riya S.');
   await page.getByRole('radio', { name: /JEE/ }).click();
   await captureVariants(page, 'account/onboarding');
+});
+
+test('profile', async ({ page, browser }) => {
+  const student = await signIn('student@kasauti.example');
+  const screens = [
+    ['profile', 'profile', 'Prizes and withdrawals'],
+    ['edit', 'profile/edit', 'Engineering entrance'],
+    ['preferences', 'profile/preferences', 'Show my name on leaderboards'],
+    ['rules', 'rules', 'During the test'],
+    ['delete', 'profile/delete', 'What happens'],
+  ];
+  for (const [name, path, expectedText] of screens) {
+    await openApp(page, student, path);
+    await page.getByText(expectedText).waitFor();
+    await captureVariants(page, `account/${name}`);
+  }
+  await captureQueryStates(browser, student, 'profile/delete', 'account/delete');
+});
+
+test('console shell', async ({ page }) => {
+  await openConsole(page, null);
+  await page.getByLabel('E-mail address').waitFor();
+  await captureScreenshot(page, 'account/console-sign-in');
+
+  await openConsole(page, await createStaff('admin', 'editor', 'finance'));
+  await page.getByText('Needs attention').waitFor();
+  await captureScreenshot(page, 'account/console-overview');
+  await page.getByRole('navigation').getByText('Staff accounts').click();
+  await page
+    .getByRole('row', { name: /Sample Expert/ })
+    .getByRole('button')
+    .click();
+  await captureScreenshot(page, 'account/console-staff-form');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('navigation').getByText('Audit log').click();
+  await page.getByText('Save staff account').waitFor();
+  await captureScreenshot(page, 'account/console-audit-log');
 });

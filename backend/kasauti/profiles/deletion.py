@@ -20,6 +20,7 @@ from kasauti.profiles.errors import AccountDeletionBlockedError
 from kasauti.profiles.schemas import DeletionBlocker, DeletionCheck
 from kasauti.registrations.models import Registration, RegistrationStatus
 from kasauti.results.models import QuestionBookmark
+from kasauti.scholarships.service import delete_undecided_applications
 from kasauti.wallet.ledger import get_balance
 from kasauti.withdrawals.destinations import erase_saved_destinations
 from kasauti.withdrawals.service import has_open_withdrawal
@@ -77,6 +78,7 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
     await erase_user_messages(session, user_id, now)
     await delete_user_connections(session, user_id)
     await delete_user_notifications(session, user_id)
+    await delete_undecided_applications(session, user_id)
     await session.execute(delete(QuestionBookmark).where(QuestionBookmark.user_id == user_id))
     await revoke_auth_sessions(session, AuthSession.user_id == user_id)
     anonymize_user(user, now)

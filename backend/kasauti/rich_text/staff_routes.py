@@ -3,7 +3,7 @@ import asyncio
 from fastapi import APIRouter
 
 from kasauti.accounts.audit import READ_ONLY_ROUTE
-from kasauti.accounts.dependencies import StaffMember
+from kasauti.accounts.dependencies import Expert
 from kasauti.core.dependencies import AppRuntime, DatabaseSession
 from kasauti.rich_text.schemas import (
     FormulaProblem,
@@ -18,7 +18,7 @@ router = APIRouter(tags=["staff: rich_text"])
 
 @router.post("/rich-text/preview", openapi_extra=READ_ONLY_ROUTE)
 async def preview_staff_rich_text(
-    body: StaffRichTextPreviewRequest, _staff: StaffMember, session: DatabaseSession, runtime: AppRuntime
+    body: StaffRichTextPreviewRequest, _staff: Expert, session: DatabaseSession, runtime: AppRuntime
 ) -> StaffRichTextPreviews:
     """Return one preview per source, in order."""
     # Return the connection to the pool before waiting for the typesetter.

@@ -3,7 +3,7 @@ from datetime import timedelta
 from fastapi import APIRouter, UploadFile
 
 from kasauti.accounts.audit import add_audit_details
-from kasauti.accounts.dependencies import StaffMember
+from kasauti.accounts.dependencies import Expert
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.rate_limits import RateLimit, enforce_rate_limit
 from kasauti.uploads.images import MAX_BYTE_COUNT
@@ -17,7 +17,7 @@ router = APIRouter(tags=["staff: uploads"])
 
 @router.post("/uploads", status_code=201)
 async def upload_staff_image(
-    file: UploadFile, staff: StaffMember, session: DatabaseSession, runtime: AppRuntime, now: Now
+    file: UploadFile, staff: Expert, session: DatabaseSession, runtime: AppRuntime, now: Now
 ) -> UploadResponse:
     """Store a question figure or the image of a curated post."""
     await enforce_rate_limit(session, STAFF_UPLOAD_RATE_LIMIT, staff.id, now)

@@ -1,1 +1,3 @@
-export default { screens: [] };
+import ScholarshipsScreen from './ScholarshipsScreen';
+
+export default { screens: [{ name: 'Scholarships', component: ScholarshipsScreen, path: 'scholarships' }] };

@@ -69,6 +69,31 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False
     )
     op.create_table(
+        "scholarship_offers",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("institution", sa.Text(), nullable=False),
+        sa.Column("benefit", sa.Text(), nullable=False),
+        sa.Column("benefit_hi", sa.Text(), nullable=True),
+        sa.Column(
+            "exam",
+            sa.Enum("JEE", "NEET", "UPSC", name="targetexam", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("min_percentile", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("min_tests", sa.Integer(), nullable=False),
+        sa.Column("seats", sa.Integer(), nullable=False),
+        sa.Column("awarded_count", sa.Integer(), nullable=False),
+        sa.Column("closes_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("awarded_count <= seats", name=op.f("ck_scholarship_offers_awards_within_seats")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scholarship_offers")),
+    )
+    op.create_index(
+        op.f("ix_scholarship_offers_exam_closes_at"),
+        "scholarship_offers",
+        ["exam", "closes_at"],
+        unique=False,
+    )
+    op.create_table(
         "subject_results",
         sa.Column("attempt_id", sa.Uuid(), nullable=False),
         sa.Column("subject", sa.Text(), nullable=False),
@@ -432,6 +457,40 @@ def upgrade() -> None:
             "destination_fingerprint",
             name=op.f("uq_saved_destinations_user_id_destination_fingerprint"),
         ),
+    )
+    op.create_table(
+        "scholarship_applications",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("offer_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("applied", "awarded", "declined", name="applicationstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("best_percentile", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("average_percentile", sa.Numeric(precision=5, scale=2), nullable=False),
+        sa.Column("test_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["offer_id"], ["scholarship_offers.id"], name=op.f("fk_scholarship_applications_offer_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_scholarship_applications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_scholarship_applications")),
+        sa.UniqueConstraint("user_id", "offer_id", name=op.f("uq_scholarship_applications_user_id_offer_id")),
+    )
+    op.create_index(
+        "ix_scholarship_applications_ranking",
+        "scholarship_applications",
+        ["offer_id", "best_percentile", "average_percentile", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_scholarship_applications_status_offer_id"),
+        "scholarship_applications",
+        ["status", "offer_id"],
+        unique=False,
     )
     op.create_table(
         "uploads",

@@ -1,0 +1,146 @@
+import { Button, Group, SimpleGrid, Text } from '@mantine/core';
+import { upperFirst, useDisclosure } from '@mantine/hooks';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { IoCalendarOutline, IoRibbonOutline, IoSchoolOutline, IoStatsChartOutline } from 'react-icons/io5';
+import { useParams } from 'react-router';
+
+import { formatPercentile } from '../../../../frontend/utils/numbers';
+import { apiClient } from '../../api/client';
+import { useApiQuery, usePagedQuery } from '../../api/queries';
+import ConfirmModal from '../../components/ConfirmModal';
+import DataTable from '../../components/DataTable';
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import PageHeader from '../../components/PageHeader';
+import QueryContent from '../../components/QueryContent';
+import StatCard from '../../components/StatCard';
+import StatusTag from '../../components/StatusTag';
+import { formatDate } from '../../utils/dates';
+import OfferModal from './OfferModal';
+
+const STATUS_TONES = { applied: 'warning', awarded: 'success', declined: 'neutral' };
+
+function buildColumns(hasFreeSeat, onDecide) {
+  return [
+    { title: 'Rank', width: 60, render: (_applicant, index) => index + 1 },
+    {
+      title: 'Student',
+      render: ({ user }) => (
+        <>
+          <Text size="sm" fw={600}>
+            {user.displayName ?? 'Deleted user'}
+          </Text>
+          <Text size="xs" c="dimmed">
+            {user.phone ?? user.email}
+          </Text>
+        </>
+      ),
+    },
+    {
+      title: 'Best percentile',
+      align: 'right',
+      render: (applicant) => formatPercentile(applicant.bestPercentile),
+    },
+    {
+      title: 'Average',
+      align: 'right',
+      render: (applicant) => formatPercentile(applicant.averagePercentile),
+    },
+    { title: 'Tests', align: 'right', render: (applicant) => applicant.testCount },
+    { title: 'Applied', render: (applicant) => formatDate(applicant.createdAt) },
+    {
+      title: 'Status',
+      render: ({ status }) => <StatusTag tone={STATUS_TONES[status]}>{upperFirst(status)}</StatusTag>,
+    },
+    {
+      title: 'Decision',
+      isTitleHidden: true,
+      render: (applicant) =>
+        applicant.status === 'applied' && (
+          <Group justify="flex-end" gap="xs" wrap="nowrap">
+            <Button size="xs" variant="default" onClick={() => onDecide({ applicant, action: 'decline' })}>
+              Decline
+            </Button>
+            <Button
+              size="xs"
+              disabled={!hasFreeSeat}
+              onClick={() => onDecide({ applicant, action: 'award' })}
+            >
+              Award
+            </Button>
+          </Group>
+        ),
+    },
+  ];
+}
+
+function OfferApplicants({ offer }) {
+  const path = `/staff/scholarships/${offer.id}/applications`;
+  const applicantsQuery = usePagedQuery(path);
+  const [isFormOpen, form] = useDisclosure();
+  const [decision, setDecision] = useState(null);
+  const saveDecision = useMutation({
+    mutationFn: ({ applicant, action }) => apiClient.post(`${path}/${applicant.id}/${action}`),
+    onSettled: () => setDecision(null),
+    meta: { successMessage: 'Decision saved. The student has been notified.' },
+  });
+
+  return (
+    <>
+      <PageHeader
+        title={offer.institution}
+        description={offer.benefit}
+        breadcrumbs={[{ label: 'Scholarships', to: '/scholarships' }]}
+      >
+        <Button variant="default" onClick={form.open}>
+          Edit offer
+        </Button>
+      </PageHeader>
+      <SimpleGrid cols={{ base: 1, sm: 3 }} mb="md">
+        <StatCard
+          icon={IoRibbonOutline}
+          tone="insight"
+          value={`${offer.awardedCount} of ${offer.seats}`}
+          label="Seats awarded"
+        />
+        <StatCard
+          icon={IoStatsChartOutline}
+          value={`${offer.minPercentile} +`}
+          label={`${offer.exam} percentile, minimum tests: ${offer.minTests}`}
+        />
+        <StatCard icon={IoCalendarOutline} value={formatDate(offer.closesAt)} label="Applications close" />
+      </SimpleGrid>
+      <DataTable
+        query={applicantsQuery}
+        columns={buildColumns(offer.awardedCount < offer.seats, setDecision)}
+        empty={
+          <EmptyPlaceholder
+            icon={IoSchoolOutline}
+            tone="insight"
+            title="No applicants yet"
+            message="They appear here, ranked by best percentile and then by average."
+          />
+        }
+      />
+      {isFormOpen && <OfferModal offer={offer} onClose={form.close} />}
+      {decision && (
+        <ConfirmModal
+          opened
+          title={`${upperFirst(decision.action)} the application of ${decision.applicant.user.displayName}?`}
+          confirmLabel={upperFirst(decision.action)}
+          isDestructive={decision.action === 'decline'}
+          isLoading={saveDecision.isPending}
+          onConfirm={() => saveDecision.mutate(decision)}
+          onClose={() => setDecision(null)}
+        >
+          The decision is final, and the student is notified at once.
+        </ConfirmModal>
+      )}
+    </>
+  );
+}
+
+export default function ApplicantsPage() {
+  const offerQuery = useApiQuery(`/staff/scholarships/${useParams().offerId}`);
+  return <QueryContent query={offerQuery}>{(offer) => <OfferApplicants offer={offer} />}</QueryContent>;
+}

@@ -1,0 +1,109 @@
+import { Button, Group, Modal, NumberInput, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { DateTimePicker } from '@mantine/dates';
+import { hasLength, isInRange, isNotEmpty, useForm } from '@mantine/form';
+import { useMutation } from '@tanstack/react-query';
+
+import { apiClient } from '../../api/client';
+import { ErrorNotice } from '../../components/Notice';
+import { convertIsoToIstInput, convertIstInputToIso } from '../../utils/dates';
+
+const NEW_OFFER = {
+  institution: '',
+  benefit: '',
+  benefitHi: '',
+  exam: 'JEE',
+  minPercentile: 90,
+  minTests: 3,
+  seats: 10,
+  closesAt: null,
+};
+const validateText = hasLength({ min: 3, max: 150 }, 'Use 3 to 150 characters.');
+
+/** Creates an offer, or edits `offer`. */
+export default function OfferModal({ offer, onClose }) {
+  const form = useForm({
+    initialValues: offer
+      ? { ...offer, benefitHi: offer.benefitHi ?? '', closesAt: convertIsoToIstInput(offer.closesAt) }
+      : NEW_OFFER,
+    validate: {
+      institution: validateText,
+      benefit: validateText,
+      benefitHi: (text) => (text.trim() ? validateText(text) : null),
+      minPercentile: isInRange({ min: 0, max: 99.99 }, 'Enter 0 to 99.99.'),
+      minTests: isInRange({ min: 1, max: 100 }, 'Enter 1 to 100.'),
+      seats: isInRange({ min: 1, max: 100_000 }, 'Enter 1 to 1,00,000.'),
+      closesAt: isNotEmpty('Choose when applications close.'),
+    },
+    transformValues: (values) => ({
+      ...values,
+      benefitHi: values.benefitHi.trim() || null,
+      closesAt: convertIstInputToIso(values.closesAt),
+    }),
+  });
+  const saveOffer = useMutation({
+    mutationFn: (
+      /** @type {import('../../../../frontend/api/schema').components['schemas']['OfferRequest']} */ body,
+    ) =>
+      offer
+        ? apiClient.put(`/staff/scholarships/${offer.id}`, body)
+        : apiClient.post('/staff/scholarships', body),
+    onSuccess: onClose,
+    meta: { successMessage: 'Offer saved.', isErrorInline: true },
+  });
+
+  return (
+    <Modal
+      opened
+      size="lg"
+      title={offer ? 'Edit offer' : 'New offer'}
+      closeOnClickOutside={false}
+      onClose={onClose}
+    >
+      <Stack component="form" onSubmit={form.onSubmit((values) => saveOffer.mutate(values))}>
+        <TextInput label="Institution" data-autofocus {...form.getInputProps('institution')} />
+        <TextInput
+          label="What the student gets"
+          placeholder="50% off the one-year course"
+          {...form.getInputProps('benefit')}
+        />
+        <TextInput label="The same in Hindi (optional)" lang="hi" {...form.getInputProps('benefitHi')} />
+        <SimpleGrid cols={{ base: 2, sm: 4 }}>
+          <Select
+            label="Exam"
+            data={['JEE', 'NEET', 'UPSC']}
+            allowDeselect={false}
+            {...form.getInputProps('exam')}
+          />
+          <NumberInput
+            label="Min. percentile"
+            decimalScale={2}
+            hideControls
+            {...form.getInputProps('minPercentile')}
+          />
+          <NumberInput
+            label="Min. tests"
+            allowDecimal={false}
+            hideControls
+            {...form.getInputProps('minTests')}
+          />
+          <NumberInput label="Seats" allowDecimal={false} hideControls {...form.getInputProps('seats')} />
+        </SimpleGrid>
+        <DateTimePicker
+          label="Applications close (IST)"
+          valueFormat="D MMM YYYY, h:mm a"
+          defaultTimeValue="23:59"
+          {...form.getInputProps('closesAt')}
+        />
+        <ErrorNotice error={saveOffer.error} />
+        <Group justify="flex-end" gap="xs">
+          <Button variant="default" onClick={onClose}>
+            Cancel
+          </Button>
+          <Button type="submit" loading={saveOffer.isPending}>
+            Save
+          </Button>
+        </Group>
+      </Stack>
+    </Modal>
+  );
+}
