@@ -1,21 +1,32 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { anchorServerClock } from '../services/serverClock';
+import { anchorServerClock, restoreServerClock, trackAppState } from '../services/serverClock';
 import { apiClient } from './client';
 
-export async function synchronizeServerClock() {
+/** Sends a request whose response has `now`, and anchors the server clock to it. */
+export async function sendTimedRequest(config) {
   const sentAtMs = performance.now();
-  const { now } = await apiClient.get('/time');
-  anchorServerClock(now, performance.now() - sentAtMs);
-  return now;
+  const response = await apiClient.request(config);
+  anchorServerClock(response.now, performance.now() - sentAtMs);
+  return response;
+}
+
+export function useServerTimeQuery(queryOptions) {
+  return useQuery({
+    queryKey: ['time'],
+    queryFn: () => sendTimedRequest({ url: '/time' }),
+    staleTime: 0,
+    meta: { persist: false },
+    ...queryOptions,
+  });
 }
 
 /** Synchronises on launch, on foreground and on reconnect. */
 export function useServerClockSync() {
-  return useQuery({
-    queryKey: ['time'],
-    queryFn: synchronizeServerClock,
-    staleTime: 0,
-    meta: { persist: false },
-  });
+  useEffect(() => {
+    restoreServerClock();
+    return trackAppState();
+  }, []);
+  useServerTimeQuery();
 }

@@ -1,0 +1,3 @@
+export default {
+  too_many_announcements: ({ maxCount }) => `A test can have at most ${maxCount} announcements.`,
+};

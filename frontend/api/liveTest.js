@@ -1,0 +1,156 @@
+import { useQuery } from '@tanstack/react-query';
+import { strFromU8 } from 'fflate';
+import { useState } from 'react';
+
+import { getDeviceId } from '../services/deviceId';
+import { decryptPaper, getPaperFileName } from '../services/paperFiles';
+import { useServices } from '../services/ServicesContext';
+import {
+  applySyncError,
+  applySyncResponse,
+  AttemptStatus,
+  buildSyncBody,
+  isSyncRequired,
+  mergeStartedAttempt,
+} from '../stores/attemptRecord';
+import {
+  getAttemptRecord,
+  saveAttemptRecord,
+  updateAttemptRecord,
+  useAttemptStore,
+} from '../stores/attemptStore';
+import { useAuthStore } from '../stores/authStore';
+import { apiClient } from './client';
+import { sendTimedRequest } from './time';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+const DOWNLOAD_TIMEOUT_MS = 300_000;
+const MAX_RETRY_DELAY_MS = 8000;
+// The phone's estimate of server time can be ahead by up to half a round trip.
+const TOO_EARLY_CODES = ['waiting_room_not_open', 'test_not_started'];
+
+const liveTestKeys = {
+  download: (testId) => ['liveTest', testId, 'download'],
+  start: (testId) => ['liveTest', testId, 'start'],
+  paper: (testId) => ['liveTest', testId, 'paper'],
+};
+
+/** These queries run once per screen, try even when the phone reports no network, and are never stored. */
+const SINGLE_RUN_OPTIONS = {
+  staleTime: Infinity,
+  gcTime: 0,
+  networkMode: 'offlineFirst',
+  structuralSharing: false,
+  meta: { persist: false },
+};
+
+/** Entry retries for as long as the screen is open. The jitter keeps participants from retrying together. */
+const ENTRY_OPTIONS = {
+  ...SINGLE_RUN_OPTIONS,
+  retry: (_failureCount, error) => error.isTransient === true || TOO_EARLY_CODES.includes(error.code),
+  retryDelay: (failureCount) => Math.min(500 * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random()),
+};
+
+function decodeErrorBody(data, headers, status) {
+  const isJsonError = status >= 400 && headers['content-type']?.includes('json');
+  return isJsonError ? JSON.parse(strFromU8(new Uint8Array(data))) : data;
+}
+
+async function loadEncryptedPaper(fileStore, test, requestConfig) {
+  const fileName = getPaperFileName(test);
+  const storedBytes = await fileStore.readBytes(fileName);
+  if (storedBytes) return storedBytes;
+
+  const bytes = new Uint8Array(
+    await apiClient.get(`/tests/${test.id}/paper`, {
+      responseType: 'arraybuffer',
+      transformResponse: decodeErrorBody,
+      timeout: DOWNLOAD_TIMEOUT_MS,
+      ...requestConfig,
+    }),
+  );
+  // A phone with full storage can still sit the test. It downloads the paper again when the player opens.
+  await fileStore.write(fileName, bytes).catch(() => {});
+  return bytes;
+}
+
+/** Returns the query, and the progress from 0 to 1. */
+export function usePaperDownload(test, isEnabled) {
+  const { fileStore } = useServices();
+  const [progress, setProgress] = useState(0);
+  const query = useQuery({
+    queryKey: liveTestKeys.download(test.id),
+    async queryFn({ signal }) {
+      const onDownloadProgress = (event) => setProgress(event.progress ?? 0);
+      return (await loadEncryptedPaper(fileStore, test, { signal, onDownloadProgress })).length;
+    },
+    enabled: isEnabled,
+    ...ENTRY_OPTIONS,
+  });
+  return { query, progress };
+}
+
+/** Starts or resumes the attempt on this device, and stores its record. */
+export function useAttemptStart(test, isEnabled) {
+  const userId = useAuthStore((state) => state.userId);
+  return useQuery({
+    queryKey: liveTestKeys.start(test.id),
+    async queryFn() {
+      const data = { testId: test.id, deviceId: await getDeviceId() };
+      /** @type {Schemas['StartedAttempt']} */
+      const attempt = await sendTimedRequest({ method: 'post', url: '/attempts', data });
+      saveAttemptRecord(mergeStartedAttempt(getAttemptRecord(test.id), { userId, test, attempt }));
+      return attempt.id;
+    },
+    enabled: isEnabled,
+    ...ENTRY_OPTIONS,
+  });
+}
+
+export function useDecryptedPaper(test, decryptionKey) {
+  const { fileStore } = useServices();
+  return useQuery({
+    queryKey: liveTestKeys.paper(test.id),
+    async queryFn() {
+      const bytes = await loadEncryptedPaper(fileStore, test);
+      try {
+        return await decryptPaper(bytes, decryptionKey);
+      } catch (error) {
+        // The file is damaged, so the retry downloads it again.
+        await fileStore.remove(getPaperFileName(test));
+        throw error;
+      }
+    },
+    retry: 2,
+    ...SINGLE_RUN_OPTIONS,
+  });
+}
+
+/** Sends the queued answers, with the submit if one is queued. Calls may overlap, and never reject. */
+export async function syncAttempt(testId) {
+  const deviceId = await getDeviceId();
+  // Nothing is awaited between this read and the request, so both belong to the same account.
+  const sent = getAttemptRecord(testId);
+  if (!sent || !isSyncRequired(sent)) return;
+  const isSubmit = sent.status === AttemptStatus.SUBMIT_PENDING;
+
+  function applyOutcome(transition, ...parameters) {
+    if (getAttemptRecord(testId)?.attemptId === sent.attemptId)
+      updateAttemptRecord(testId, transition, ...parameters);
+  }
+
+  try {
+    /** @type {Schemas['AnswerSyncResponse']} */
+    const response = await sendTimedRequest({
+      method: isSubmit ? 'post' : 'put',
+      url: `/attempts/${sent.attemptId}/${isSubmit ? 'submit' : 'answers'}`,
+      data: { ...buildSyncBody(sent), deviceId },
+    });
+    useAttemptStore.setState({ hasSyncFailed: false });
+    applyOutcome(applySyncResponse, sent, response);
+  } catch (error) {
+    useAttemptStore.setState({ hasSyncFailed: error.status !== 409 });
+    applyOutcome(applySyncError, error.code);
+  }
+}
