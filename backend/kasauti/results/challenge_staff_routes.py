@@ -10,6 +10,7 @@ from kasauti.accounts.dependencies import Editor
 from kasauti.accounts.models import User
 from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination, fetch_page
+from kasauti.core.schemas import CountResponse
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.service import lock_paper, require_state
 from kasauti.results.challenges import IS_OPEN, resolve_challenges
@@ -19,7 +20,6 @@ from kasauti.results.models import ChallengeStatus, KeyChallenge
 from kasauti.results.schemas import ChallengeResponse, KeyCorrectionResponse
 from kasauti.results.staff_schemas import (
     ChallengeGroup,
-    ChallengeQueueSummary,
     ChallengeRejectionRequest,
     ChallengeRejectionResponse,
     CorrectionPreview,
@@ -67,8 +67,9 @@ async def list_challenge_groups(
     return Page(items=items, next_cursor=next_cursor)
 
 
-@router.get("/key-challenges/summary")
-async def get_challenge_queue_summary(_: Editor, session: DatabaseSession) -> ChallengeQueueSummary:
+@router.get("/key-challenges/count")
+async def count_challenged_questions(_: Editor, session: DatabaseSession) -> CountResponse:
+    """The questions with an open challenge."""
     questions = (
         select(KeyChallenge.exam_paper_id, KeyChallenge.question_id)
         .join(ExamPaper, ExamPaper.id == KeyChallenge.exam_paper_id)
@@ -76,7 +77,7 @@ async def get_challenge_queue_summary(_: Editor, session: DatabaseSession) -> Ch
         .distinct()
     )
     question_count = (await session.scalars(select(func.count()).select_from(questions.subquery()))).one()
-    return ChallengeQueueSummary(open_question_count=question_count)
+    return CountResponse(count=question_count)
 
 
 @router.get("/tests/{test_id}/challenges/{question_id}")

@@ -196,3 +196,7 @@ class BookmarkedQuestion(ApiModel):
     subject: str
     topic: str | None
     text: dict[str, Any] = Field(description="Language -> rich text, without the blocks that hold a figure.")
+
+
+class BookmarkedSubjects(ApiModel):
+    subjects: list[str]

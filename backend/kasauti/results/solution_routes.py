@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import and_, delete, select
+from sqlalchemy import Select, and_, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from kasauti.accounts.dependencies import CurrentUser
@@ -24,6 +24,7 @@ from kasauti.results.models import QuestionBookmark
 from kasauti.results.response_sheet import fetch_response_sheet
 from kasauti.results.schemas import (
     BookmarkedQuestion,
+    BookmarkedSubjects,
     ChallengeRequest,
     ChallengeResponse,
     QuestionSolution,
@@ -71,15 +72,10 @@ async def remove_question_bookmark(own: OwnAttempt, question_id: UUID, session: 
     )
 
 
-@router.get("/revision-list")
-async def list_bookmarked_questions(
-    user: CurrentUser,
-    page_request: Pagination,
-    session: DatabaseSession,
-    subject: Annotated[str | None, Query(max_length=100)] = None,
-) -> Page[BookmarkedQuestion]:
-    statement = (
+def select_bookmarks(user_id: UUID) -> Select[UUID, ExamPaper, FrozenQuestion]:
+    return (
         select(QuestionBookmark.attempt_id, ExamPaper, FrozenQuestion)
+        .select_from(QuestionBookmark)
         .join(Attempt, Attempt.id == QuestionBookmark.attempt_id)
         .join(ExamPaper, ExamPaper.id == Attempt.exam_paper_id)
         .join(
@@ -89,8 +85,24 @@ async def list_bookmarked_questions(
                 FrozenQuestion.question_id == QuestionBookmark.question_id,
             ),
         )
-        .where(QuestionBookmark.user_id == user.id)
+        .where(QuestionBookmark.user_id == user_id)
     )
+
+
+@router.get("/revision-list/subjects")
+async def list_bookmarked_subjects(user: CurrentUser, session: DatabaseSession) -> BookmarkedSubjects:
+    statement = select_bookmarks(user.id).with_only_columns(FrozenQuestion.subject).distinct()
+    return BookmarkedSubjects(subjects=sorted(await session.scalars(statement)))
+
+
+@router.get("/revision-list")
+async def list_bookmarked_questions(
+    user: CurrentUser,
+    page_request: Pagination,
+    session: DatabaseSession,
+    subject: Annotated[str | None, Query(max_length=100)] = None,
+) -> Page[BookmarkedQuestion]:
+    statement = select_bookmarks(user.id)
     if subject:
         statement = statement.where(FrozenQuestion.subject == subject)
     rows, next_cursor = await fetch_page(session, statement, page_request, [QuestionBookmark.id])

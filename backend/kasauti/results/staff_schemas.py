@@ -134,9 +134,5 @@ class ChallengeGroup(ApiModel):
     rejected_count: int
 
 
-class ChallengeQueueSummary(ApiModel):
-    open_question_count: int
-
-
 class StaffChallenge(ChallengeResponse):
     display_name: str | None

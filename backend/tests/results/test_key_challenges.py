@@ -54,7 +54,7 @@ async def test_queue_groups_challenges_by_question(editor, evaluated):
 
     counts = [(group["number"], group["openCount"], group["rejectedCount"]) for group in groups]
     assert counts == [(1, 2, 0), (2, 0, 1)]
-    assert read_json(await editor.get("/staff/key-challenges/summary")) == {"openQuestionCount": 1}
+    assert read_json(await editor.get("/staff/key-challenges/count")) == {"count": 1}
     assert (challenge["displayName"], challenge["reason"]) == ("Student 2", "Both A and B are right.")
 
 

@@ -158,6 +158,7 @@ async def test_revision_list_holds_bookmarks_across_tests_until_removed(backend,
     for path in (*bookmarks, bookmarks[0]):
         assert (await student.put(path)).status_code == 204
     assert await list_subjects() == ["Chemistry", "Physics"]
+    assert read_json(await student.get("/revision-list/subjects"))["subjects"] == ["Chemistry", "Physics"]
     assert await list_subjects(subject="Physics") == ["Physics"]
     assert (await attempted.participants[0].read("/response-sheet"))["rows"][0]["isBookmarked"]
 

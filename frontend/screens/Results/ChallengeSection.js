@@ -1,0 +1,78 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateChallenge } from '../../api/solutions';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import ContentCard from '../../components/ContentCard';
+import DiscardGuard from '../../components/DiscardGuard';
+import Divider from '../../components/Divider';
+import ErrorNotice from '../../components/ErrorNotice';
+import FormTextField from '../../components/FormTextField';
+import Row from '../../components/Row';
+import Sheet from '../../components/Sheet';
+import StatusTag from '../../components/StatusTag';
+import { CHALLENGE_TONES, getKeyLabel } from './answerLabels';
+
+const MIN_REASON_LENGTH = 10;
+const MAX_REASON_LENGTH = 1000;
+
+function ChallengeCard({ challenge }) {
+  const { t } = useTranslation('results');
+  return (
+    <ContentCard>
+      <Row>
+        <StatusTag tone={CHALLENGE_TONES[challenge.status]} icon="flag" label={t(`challenge.${challenge.status}`)} />
+      </Row>
+      <AppText color="foregroundSecondary">{challenge.reason}</AppText>
+      <Divider />
+      <AppText>
+        {challenge.resolution ? t('challenge.reply', { reply: challenge.resolution }) : t('challenge.awaitingReply')}
+      </AppText>
+    </ContentCard>
+  );
+}
+
+/** Holds the form outside the sheet, so that dismissing the sheet keeps the draft. */
+function ChallengeForm({ attemptId, row }) {
+  const { t } = useTranslation('results');
+  const [isOpen, setIsOpen] = useState(false);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
+  const createChallenge = useCreateChallenge(attemptId);
+
+  return (
+    <>
+      <ActionButton variant="secondary" icon="flag-outline" label={t('challenge.start')} onPress={() => setIsOpen(true)} />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty} />
+      <Sheet isOpen={isOpen} title={t('challenge.title', { number: row.number })} onClose={() => setIsOpen(false)}>
+        <AppText color="foregroundSecondary">{t('challenge.explanation', { key: getKeyLabel(row.key) })}</AppText>
+        <FormTextField
+          control={control}
+          name="reason"
+          rules={{
+            validate: (reason) =>
+              reason.trim().length >= MIN_REASON_LENGTH || t('challenge.tooShort', { length: MIN_REASON_LENGTH }),
+          }}
+          label={t('challenge.reasonLabel')}
+          placeholder={t('challenge.reasonPlaceholder')}
+          multiline
+          maxLength={MAX_REASON_LENGTH}
+          InputComponent={BottomSheetTextInput}
+        />
+        <ErrorNotice error={createChallenge.error} />
+        <ActionButton
+          label={t('challenge.submit')}
+          isLoading={createChallenge.isPending}
+          onPress={handleSubmit(({ reason }) => createChallenge.mutate({ questionId: row.questionId, reason }))}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+export default function ChallengeSection({ attemptId, row, isProvisional }) {
+  if (row.challenge) return <ChallengeCard challenge={row.challenge} />;
+  return isProvisional && !row.key.isVoided ? <ChallengeForm attemptId={attemptId} row={row} /> : null;
+}
