@@ -30,6 +30,7 @@ def build_publication_status(paper: ExamPaper, now: datetime) -> PublicationStat
         id=paper.id,
         state=paper.get_state(now),
         is_held=paper.is_results_held,
+        is_due=now >= paper.results_at,
         results_at=paper.results_at,
         published_at=paper.published_at,
     )

@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Query
 
 from kasauti.accounts.dependencies import CurrentUser
 from kasauti.attempts.answers import fetch_answers
@@ -32,9 +33,15 @@ router.include_router(solution_routes.router)
 
 @router.get("/attempts")
 async def list_attempts(
-    user: CurrentUser, page_request: Pagination, session: DatabaseSession, now: Now
+    user: CurrentUser,
+    page_request: Pagination,
+    session: DatabaseSession,
+    now: Now,
+    test_id: Annotated[UUID | None, Query(alias="testId")] = None,
 ) -> Page[AttemptSummary]:
     statement = select_attempt_summaries(user.id)
+    if test_id:
+        statement = statement.where(Attempt.exam_paper_id == test_id)
     rows, next_cursor = await fetch_page(session, statement, page_request, [Attempt.started_at, Attempt.id])
     return Page(items=[build_attempt_summary(*row, now=now) for row in rows], next_cursor=next_cursor)
 

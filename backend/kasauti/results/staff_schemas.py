@@ -69,6 +69,7 @@ class PublicationStatus(ApiModel):
     id: UUID
     state: ExamPaperState
     is_held: bool
+    is_due: bool = Field(description="Whether `resultsAt` has passed.")
     results_at: datetime
     published_at: datetime | None
 

@@ -120,6 +120,14 @@ async def test_attempt_list_pages_newest_first(backend, student):
     assert [(item["test"]["title"], item["rank"]) for item in items] == [("Second", 1), ("First", 1)]
 
 
+async def test_attempt_list_filters_by_test(backend, student):
+    first, _ = [await create_attempted_paper(backend, [[CORRECT]], students=[student]) for _ in range(2)]
+
+    page = read_json(await student.get("/attempts", params={"testId": str(first.paper.id)}))
+
+    assert [item["id"] for item in page["items"]] == [first.participants[0].attempt_id]
+
+
 async def test_published_sheet_shows_outcome_marks_and_share_correct(backend):
     attempted = await create_published_paper(backend, [[CORRECT, WRONG, SKIPPED], [CORRECT, CORRECT]])
 

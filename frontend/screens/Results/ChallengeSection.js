@@ -24,12 +24,18 @@ function ChallengeCard({ challenge }) {
   return (
     <ContentCard>
       <Row>
-        <StatusTag tone={CHALLENGE_TONES[challenge.status]} icon="flag" label={t(`challenge.${challenge.status}`)} />
+        <StatusTag
+          tone={CHALLENGE_TONES[challenge.status]}
+          icon="flag"
+          label={t(`challenge.${challenge.status}`)}
+        />
       </Row>
       <AppText color="foregroundSecondary">{challenge.reason}</AppText>
       <Divider />
       <AppText>
-        {challenge.resolution ? t('challenge.reply', { reply: challenge.resolution }) : t('challenge.awaitingReply')}
+        {challenge.resolution
+          ? t('challenge.reply', { reply: challenge.resolution })
+          : t('challenge.awaitingReply')}
       </AppText>
     </ContentCard>
   );
@@ -44,16 +50,28 @@ function ChallengeForm({ attemptId, row }) {
 
   return (
     <>
-      <ActionButton variant="secondary" icon="flag-outline" label={t('challenge.start')} onPress={() => setIsOpen(true)} />
+      <ActionButton
+        variant="secondary"
+        icon="flag-outline"
+        label={t('challenge.start')}
+        onPress={() => setIsOpen(true)}
+      />
       <DiscardGuard hasUnsavedChanges={formState.isDirty} />
-      <Sheet isOpen={isOpen} title={t('challenge.title', { number: row.number })} onClose={() => setIsOpen(false)}>
-        <AppText color="foregroundSecondary">{t('challenge.explanation', { key: getKeyLabel(row.key) })}</AppText>
+      <Sheet
+        isOpen={isOpen}
+        title={t('challenge.title', { number: row.number })}
+        onClose={() => setIsOpen(false)}
+      >
+        <AppText color="foregroundSecondary">
+          {t('challenge.explanation', { key: getKeyLabel(row.key) })}
+        </AppText>
         <FormTextField
           control={control}
           name="reason"
           rules={{
             validate: (reason) =>
-              reason.trim().length >= MIN_REASON_LENGTH || t('challenge.tooShort', { length: MIN_REASON_LENGTH }),
+              reason.trim().length >= MIN_REASON_LENGTH ||
+              t('challenge.tooShort', { length: MIN_REASON_LENGTH }),
           }}
           label={t('challenge.reasonLabel')}
           placeholder={t('challenge.reasonPlaceholder')}
@@ -65,7 +83,9 @@ function ChallengeForm({ attemptId, row }) {
         <ActionButton
           label={t('challenge.submit')}
           isLoading={createChallenge.isPending}
-          onPress={handleSubmit(({ reason }) => createChallenge.mutate({ questionId: row.questionId, reason }))}
+          onPress={handleSubmit(({ reason }) =>
+            createChallenge.mutate({ questionId: row.questionId, reason }),
+          )}
         />
       </Sheet>
     </>

@@ -35,7 +35,10 @@ function ScoreCard({ result, maxScore }) {
     <ContentCard style={styles.scoreCard}>
       <StatRow
         stats={[
-          { value: formatMarks(result.score), label: t('detail.ofScore', { maxScore: formatMarks(maxScore) }) },
+          {
+            value: formatMarks(result.score),
+            label: t('detail.ofScore', { maxScore: formatMarks(maxScore) }),
+          },
           { value: result.correctCount, label: t('outcomes.correct'), color: 'success' },
           { value: result.wrongCount, label: t('outcomes.wrong'), color: 'danger' },
           { value: result.skippedCount, label: t('outcomes.skipped'), color: 'foregroundSecondary' },
@@ -59,7 +62,11 @@ export default function PublishedResult({ attempt }) {
   const openScreen = (name, params) => navigation.navigate(name, { attemptId: attempt.id, ...params });
 
   const shareButton = query.data && (
-    <IconButton icon="share-social-outline" label={t('share.title')} onPress={() => setOpenSheetName('share')} />
+    <IconButton
+      icon="share-social-outline"
+      label={t('share.title')}
+      onPress={() => setOpenSheetName('share')}
+    />
   );
   const footer = (
     <Row>
@@ -104,13 +111,21 @@ export default function PublishedResult({ attempt }) {
                   subtitle={t('detail.sheetHint')}
                   onPress={() => openScreen('ResponseSheet')}
                 />
-                <ListRow icon="calculator" title={t('formula.title')} onPress={() => setOpenSheetName('formula')} />
+                <ListRow
+                  icon="calculator"
+                  title={t('formula.title')}
+                  onPress={() => setOpenSheetName('formula')}
+                />
               </RowGroup>
               <TimeChart
                 questions={result.questions}
                 onQuestionPress={(questionId) => openScreen('Solutions', { questionId })}
               />
-              <PercentileFormulaSheet isOpen={openSheetName === 'formula'} result={result} onClose={closeSheet} />
+              <PercentileFormulaSheet
+                isOpen={openSheetName === 'formula'}
+                result={result}
+                onClose={closeSheet}
+              />
               <ShareResultSheet
                 isOpen={openSheetName === 'share'}
                 test={attempt.test}

@@ -58,8 +58,14 @@ function QuestionFigures({ row }) {
   const { t } = useTranslation('results');
   const stats = [
     { value: formatSeconds(row.timeSpentSec), label: t('solutions.yourTime') },
-    row.medianTimeSec !== null && { value: formatSeconds(row.medianTimeSec), label: t('solutions.medianTime') },
-    row.correctShare !== null && { value: `${Math.round(row.correctShare * 100)}%`, label: t('solutions.gotItRight') },
+    row.medianTimeSec !== null && {
+      value: formatSeconds(row.medianTimeSec),
+      label: t('solutions.medianTime'),
+    },
+    row.correctShare !== null && {
+      value: `${Math.round(row.correctShare * 100)}%`,
+      label: t('solutions.gotItRight'),
+    },
   ].filter(Boolean);
   return (
     <ContentCard>
@@ -79,7 +85,9 @@ export default function QuestionReview({ attemptId, sheet, row, language, onLang
     const shownLanguage = selectLanguage(content, language);
     const otherLanguage = Object.keys(content).find((code) => code !== shownLanguage);
     const { text, options } = content[shownLanguage];
-    const workedSolution = [solution[shownLanguage], ...Object.values(solution)].find((nodes) => nodes?.length);
+    const workedSolution = [solution[shownLanguage], ...Object.values(solution)].find(
+      (nodes) => nodes?.length,
+    );
     return (
       <>
         <RichText value={text} fontSize={TEXT_VARIANTS.question.fontSize} onFigurePress={setFigure} />
@@ -110,7 +118,11 @@ export default function QuestionReview({ attemptId, sheet, row, language, onLang
   }
 
   function openForum() {
-    navigation.navigate('AskQuestion', { testId: sheet.test.id, questionId: row.questionId, subject: row.subject });
+    navigation.navigate('AskQuestion', {
+      testId: sheet.test.id,
+      questionId: row.questionId,
+      subject: row.subject,
+    });
   }
 
   return (
@@ -122,7 +134,12 @@ export default function QuestionReview({ attemptId, sheet, row, language, onLang
       <QuestionFigures row={row} />
       <ChallengeSection attemptId={attemptId} row={row} isProvisional={sheet.isProvisional} />
       {!sheet.isProvisional && (
-        <ActionButton variant="secondary" icon="chatbubbles-outline" label={t('solutions.discuss')} onPress={openForum} />
+        <ActionButton
+          variant="secondary"
+          icon="chatbubbles-outline"
+          label={t('solutions.discuss')}
+          onPress={openForum}
+        />
       )}
       {figure && <ImageViewer source={figure} onClose={() => setFigure(null)} />}
     </>

@@ -57,7 +57,11 @@ export default function QuestionStrip({ rows, selectedIndex, onSelect }) {
       style={styles.list}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
-        <QuestionCell row={item} isSelected={index === selectedIndex} onPress={() => onSelect(item.questionId)} />
+        <QuestionCell
+          row={item}
+          isSelected={index === selectedIndex}
+          onPress={() => onSelect(item.questionId)}
+        />
       )}
     />
   );

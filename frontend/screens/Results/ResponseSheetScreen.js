@@ -63,10 +63,17 @@ function SheetHeader({ sheet }) {
 function SheetRow({ row, onPress }) {
   const { t } = useTranslation('results');
   const { tone, icon } = OUTCOME_APPEARANCES[row.outcome];
-  const cells = { answer: getAnswerLabel(row), key: getKeyLabel(row.key), marks: formatSignedMarks(row.marks) };
+  const cells = {
+    answer: getAnswerLabel(row),
+    key: getKeyLabel(row.key),
+    marks: formatSignedMarks(row.marks),
+  };
   const tags = [
     row.corrections.length > 0 && { tone: 'primary', label: t('corrections.tag') },
-    row.challenge && { tone: CHALLENGE_TONES[row.challenge.status], label: t(`challenge.${row.challenge.status}`) },
+    row.challenge && {
+      tone: CHALLENGE_TONES[row.challenge.status],
+      label: t(`challenge.${row.challenge.status}`),
+    },
   ].filter(Boolean);
   const label = t('sheet.rowLabel', { ...cells, number: row.number, outcome: t(`outcomes.${row.outcome}`) });
 

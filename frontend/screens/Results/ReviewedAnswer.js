@@ -36,7 +36,12 @@ function ReviewedOption({ letter, value, mark, onFigurePress }) {
       style={[styles.option, mark && { borderColor: toneColors.color, backgroundColor: toneColors.tint }]}
     >
       <View style={styles.letter}>
-        <AppText variant="caption" weight={700} color={TONE_TOKENS[mark?.tone ?? 'neutral']} allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          weight={700}
+          color={TONE_TOKENS[mark?.tone ?? 'neutral']}
+          allowFontScaling={false}
+        >
           {letter}
         </AppText>
       </View>

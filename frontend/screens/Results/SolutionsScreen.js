@@ -35,7 +35,10 @@ function BookmarkButton({ attemptId, row }) {
     playSelectionHaptic();
     setBookmark.mutate(
       { questionId: row.questionId, isBookmarked },
-      { onSuccess: () => showToast(t(isBookmarked ? 'revision.added' : 'revision.removed')), onError: showErrorToast },
+      {
+        onSuccess: () => showToast(t(isBookmarked ? 'revision.added' : 'revision.removed')),
+        onError: showErrorToast,
+      },
     );
   }
 
@@ -59,7 +62,10 @@ export default function SolutionsScreen({ route }) {
 
   const sheet = query.data;
   const rows = sheet?.rows.filter(FILTERS[filter]) ?? [];
-  const index = Math.max(0, rows.findIndex(({ questionId }) => questionId === selectedId));
+  const index = Math.max(
+    0,
+    rows.findIndex(({ questionId }) => questionId === selectedId),
+  );
   const [previousRow, row, nextRow] = [rows[index - 1], rows[index], rows[index + 1]];
   // Loads the next question before the student moves to it.
   useSolution(attemptId, nextRow?.questionId);

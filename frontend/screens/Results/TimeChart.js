@@ -52,7 +52,10 @@ export default function TimeChart({ questions, onQuestionPress }) {
     { field: 'timeSpentSec', label: t('you'), color: colors.primary },
     { field: 'medianTimeSec', label: t('time.median'), color: withOpacity(colors.foregroundTertiary, 0.5) },
   ];
-  const maxTimeSec = Math.max(1, ...questions.flatMap((question) => series.map(({ field }) => question[field])));
+  const maxTimeSec = Math.max(
+    1,
+    ...questions.flatMap((question) => series.map(({ field }) => question[field])),
+  );
 
   return (
     <ContentCard title={t('time.title')} accessory={<ChartLegend series={series} />}>
@@ -84,6 +87,11 @@ const styles = StyleSheet.create({
   list: { marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.md },
   column: { width: MIN_TOUCH_SIZE, alignItems: 'center', gap: spacing.xs },
-  plot: { height: CHART_HEIGHT + TIME_LABEL_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
+  plot: {
+    height: CHART_HEIGHT + TIME_LABEL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
   bar: { width: 12, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
 });

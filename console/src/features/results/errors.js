@@ -1,0 +1,9 @@
+export default {
+  key_not_released: 'This test has not been evaluated yet.',
+  grace_period_not_over: 'Answers are still arriving. Evaluation starts two minutes after the test ends.',
+  open_challenges: ({ openChallengeCount }) =>
+    `Resolve the open challenges before publishing. Still open: ${openChallengeCount}.`,
+  no_open_challenge: 'These challenges have already been resolved.',
+  key_type_mismatch: 'That kind of key does not fit this question.',
+  key_unchanged: 'The question already has this key.',
+};
