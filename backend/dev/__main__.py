@@ -2,6 +2,7 @@
 
 import asyncio
 import contextlib
+import logging
 import os
 
 import click
@@ -55,6 +56,7 @@ async def serve_development_api(database_url: str) -> None:
 def main(scratch_database: bool) -> None:
     # A line per request would bury the sign-in codes.
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
+    logging.getLogger("apscheduler").setLevel(logging.ERROR)
     with contextlib.ExitStack() as stack:
         stack.enter_context(contextlib.suppress(KeyboardInterrupt))
         if scratch_database:

@@ -35,7 +35,7 @@ async def fetch_student_record(session: AsyncSession, user_id: UUID, exam: Targe
             func.avg(AttemptResult.percentile).filter(is_counted),
             func.count(),
         )
-        .join(ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
+        .join_from(AttemptResult, ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
         .where(AttemptResult.user_id == user_id, ExamPaper.stored_state != ExamPaperState.CANCELLED)
     )
     return StudentRecord(*result.one())

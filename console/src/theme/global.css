@@ -9,11 +9,11 @@ body {
   border-color: var(--outline);
 }
 
-:root .mantine-Input-wrapper:not([data-error]) {
-  --input-bd: var(--outline);
+:root .mantine-Input-input:not([data-error], :focus, :focus-within) {
+  border-color: var(--outline);
 }
-:root .mantine-Input-wrapper {
-  --input-bg: var(--insetBackground);
+:root .mantine-Input-input {
+  background: var(--insetBackground);
 }
 :root .mantine-InputWrapper-label {
   margin-bottom: 4px;
