@@ -1,0 +1,99 @@
+import { fileURLToPath } from 'node:url';
+
+import { expect, test } from '@playwright/test';
+
+import { createStudent } from '../support/api.js';
+import { createChat, sendMessage } from '../support/chat.js';
+import { getVisibleText, openApp } from '../support/pages.js';
+
+const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
+
+async function openSecondApp(browser, user, path) {
+  const page = await browser.newPage();
+  await openApp(page, user, path);
+  return page;
+}
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Returns the texts that match `pattern`, from the top of the screen to the bottom. */
+function listTextsByPosition(page, pattern) {
+  return getVisibleText(page, pattern).evaluateAll((elements) =>
+    elements
+      .sort((first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top)
+      .map((element) => element.textContent),
+  );
+}
+
+test('acceptance 11: only Connect is offered until the request is accepted', async ({ page, browser }) => {
+  const riya = await createStudent();
+  const arjun = await createStudent({ displayName: 'Arjun K.' });
+  await openApp(page, riya, `users/${arjun.userId}`);
+  await expect(getButton(page, 'Connect')).toBeVisible();
+  await expect(getButton(page, 'Message')).toHaveCount(0);
+  await expect(riya.post('/chats', { userId: arjun.userId })).rejects.toThrow('not_connected');
+
+  const arjunPage = await openSecondApp(browser, arjun, 'notifications');
+  await getButton(page, 'Connect').click();
+  await getVisibleText(arjunPage, 'Riya S. wants to connect').click();
+  await getButton(arjunPage, 'Accept').click();
+
+  await getButton(page, 'Message').click();
+  await sendMessage(page, 'Hello Arjun');
+  await getButton(arjunPage, 'Message').click();
+  await expect(page.getByLabel(/Hello Arjun.*Read$/)).toBeVisible();
+  await arjunPage.close();
+});
+
+test('a message whose ack was lost and three missed ones each appear once, in order', async ({ page, browser }) => {
+  const { riya, arjun, path } = await createChat();
+  let isLosingEvents = false;
+  await page.routeWebSocket(/\/ws$/, (socket) => {
+    socket.connectToServer().onMessage((frame) => isLosingEvents || socket.send(frame));
+  });
+  await openApp(page, riya, path);
+  const arjunPage = await openSecondApp(browser, arjun, path);
+  await expect(getVisibleText(page, 'Online')).toBeVisible();
+
+  isLosingEvents = true;
+  await sendMessage(page, 'Line 1');
+  await expect(getVisibleText(arjunPage, 'Line 1')).toBeVisible();
+  await page.context().setOffline(true);
+  for (const text of ['Line 2', 'Line 3', 'Line 4']) await sendMessage(arjunPage, text);
+  await expect(arjunPage.getByLabel(/Line 4.*Sent$/)).toBeVisible();
+  await sendMessage(page, 'Line 5');
+  await expect(page.getByLabel(/Sending$/)).toHaveCount(2);
+
+  await page.goto('about:blank');
+  isLosingEvents = false;
+  await page.context().setOffline(false);
+  await openApp(page, riya, path);
+
+  for (const eachPage of [page, arjunPage]) {
+    await expect.poll(() => listTextsByPosition(eachPage, /^Line [0-9]$/)).toEqual(['Line 1', 'Line 2', 'Line 3', 'Line 4', 'Line 5']);
+  }
+  await arjunPage.close();
+});
+
+test('a photo is delivered, and a block then closes the open chat', async ({ page, browser }) => {
+  const { riya, arjun, path } = await createChat();
+  await openApp(page, riya, path);
+  const arjunPage = await openSecondApp(browser, arjun, 'chats');
+
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Attach a photo').click();
+  await (await fileChooser).setFiles(IMAGE_PATH);
+  await getButton(page, 'Send').click();
+  await arjunPage.getByRole('button', { name: /Riya S\..*1 unread, Photo/ }).click();
+  await expect(arjunPage.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 1024);
+
+  await getButton(page, 'More options').click();
+  await page.getByRole('dialog').getByText('Block').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+
+  await expect(getVisibleText(arjunPage, 'This is no longer available.')).toBeVisible();
+  await expect(arjunPage.getByRole('textbox')).toHaveCount(0);
+  await arjunPage.close();
+});

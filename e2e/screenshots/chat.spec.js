@@ -1,0 +1,103 @@
+import { test } from '@playwright/test';
+
+import { createStudent, signIn } from '../support/api.js';
+import { createChat, sendMessage } from '../support/chat.js';
+import { getVisibleText, openApp } from '../support/pages.js';
+import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+
+const DEMO_EMAIL = 'student@kasauti.example';
+
+async function openAndWait(page, user, path, text) {
+  await openApp(page, user, path);
+  await getVisibleText(page, text).first().waitFor();
+}
+
+test('conversations', async ({ page }) => {
+  const student = await signIn(DEMO_EMAIL);
+  const [latestChat, , , photoChat] = (await student.get('/chats')).items;
+  await openAndWait(page, student, 'chats', 'Already registered!');
+  await captureVariants(page, 'chat/list');
+  await page.getByRole('button', { name: 'New chat' }).click();
+  await page.getByRole('dialog').getByText('Arjun').waitFor();
+  await captureScreenshot(page, 'chat/new-chat');
+
+  const friendPage = await page.context().browser().newPage();
+  await openApp(friendPage, await signIn('jee1@kasauti.example'), 'chats');
+  await openAndWait(page, student, `chats/${latestChat.id}`, 'Online');
+  await captureVariants(page, 'chat/thread');
+  await friendPage.close();
+  await getVisibleText(page, 'Already registered!').last().click({ delay: 700 });
+  await captureScreenshot(page, 'chat/message-menu');
+
+  await openAndWait(page, student, `chats/${photoChat.id}`, 'Which way');
+  await captureScreenshot(page, 'chat/thread.photo');
+});
+
+test('thread states', async ({ page }) => {
+  const { riya, arjun, path } = await createChat();
+  await openAndWait(page, riya, 'chats', 'No conversations yet');
+  await captureScreenshot(page, 'chat/list.empty');
+  await openAndWait(page, riya, path, 'Say hello');
+  await captureScreenshot(page, 'chat/thread.empty');
+
+  await page.context().setOffline(true);
+  await sendMessage(page, 'Did you finish the optics set?');
+  await captureScreenshot(page, 'chat/thread.sending');
+  await arjun.delete(`/connections/${(await arjun.get('/connections')).items[0].id}`);
+  await page.context().setOffline(false);
+  await getVisibleText(page, 'Not sent').waitFor();
+  await page.getByRole('button', { name: 'Connect', exact: true }).waitFor();
+  await captureScreenshot(page, 'chat/thread.failed');
+});
+
+test('people', async ({ page }) => {
+  const student = await signIn(DEMO_EMAIL);
+  await openAndWait(page, student, 'people', 'Also preparing');
+  await captureVariants(page, 'people/suggestions');
+  for (const name of ['Requests', 'Connections', 'Sent']) {
+    await page.getByRole('tab', { name }).click();
+    await captureScreenshot(page, `people/${name.toLowerCase()}`);
+  }
+
+  await openAndWait(page, student, `users/${(await signIn('jee1@kasauti.example')).userId}`, 'Joined');
+  await captureVariants(page, 'people/profile');
+  await page.getByRole('button', { name: 'More options' }).click();
+  await captureScreenshot(page, 'people/profile.menu');
+  await page.getByRole('dialog').getByText('Block').click();
+  await captureScreenshot(page, 'people/profile.block');
+  await openAndWait(page, student, `users/${(await signIn('jee8@kasauti.example')).userId}`, 'Joined');
+  await captureScreenshot(page, 'people/profile.request');
+
+  await openAndWait(page, student, 'blocked', 'Blocked on');
+  await captureVariants(page, 'people/blocked');
+});
+
+test('notifications', async ({ page }) => {
+  await openAndWait(page, await signIn(DEMO_EMAIL), 'notifications', 'wants to connect');
+  await captureVariants(page, 'notifications/inbox');
+  await page.getByRole('button', { name: 'Notification settings' }).click();
+  await captureVariants(page, 'notifications/settings');
+});
+
+test('empty states', async ({ page }) => {
+  const student = await createStudent();
+  await openAndWait(page, student, 'notifications', 'No notifications yet');
+  await captureScreenshot(page, 'notifications/inbox.empty');
+  await openAndWait(page, student, 'people?filter=accepted', 'No connections yet');
+  await captureScreenshot(page, 'people/connections.empty');
+  await openAndWait(page, student, 'blocked', 'not blocked anyone');
+  await captureScreenshot(page, 'people/blocked.empty');
+});
+
+test('query states', async ({ browser }) => {
+  const { riya, arjun, path } = await createChat();
+  const pathsByName = {
+    'chat/list': 'chats',
+    'chat/thread': path,
+    'people/suggestions': 'people',
+    'people/profile': `users/${arjun.userId}`,
+    'people/blocked': 'blocked',
+    'notifications/inbox': 'notifications',
+  };
+  for (const [name, screenPath] of Object.entries(pathsByName)) await captureQueryStates(browser, riya, screenPath, name);
+});

@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useOutboxStore } from '../../stores/outboxStore';
+import { buildPage } from '../../testing/builders';
+import { buildChat, buildConnection, buildMessage } from '../../testing/chatBuilders';
+import { FakeWebSocket } from '../../testing/fakeWebSocket';
+import { mockApi } from '../../testing/mockApi';
+import { renderScreen, renderWithProviders } from '../../testing/renderWithProviders';
+import ChatConnection from './ChatConnection';
+import ChatListScreen from './ChatListScreen';
+import ShareToChatSheet from './ShareToChatSheet';
+import UnreadBadge from './UnreadBadge';
+
+function ConnectedList(screenProps) {
+  return (
+    <>
+      <ChatConnection />
+      <UnreadBadge />
+      <ChatListScreen {...screenProps} />
+    </>
+  );
+}
+
+beforeEach(() => {
+  FakeWebSocket.install();
+  useOutboxStore.setState(useOutboxStore.getInitialState());
+  mockApi.onGet('/chats').reply(200, buildPage([buildChat()]));
+  mockApi.onGet('/connections').reply(200, buildPage([buildConnection({ status: 'accepted' })]));
+  mockApi.onPost('/chats', { userId: 'user-2' }).reply(200, buildChat());
+});
+
+it('updates the row and the tab badge, and shows an alert, when a message arrives', async () => {
+  mockApi.onGet('/chats/chat-1').reply(200, buildChat());
+  const { services, queryClient } = renderScreen(ConnectedList);
+  await services.pushNotifier.register();
+  await screen.findByText('Line 1');
+  const socket = FakeWebSocket.getLatest().completeHandshake();
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  mockApi.onGet('/chats/unread-count').reply(200, { unreadCount: 7 });
+
+  socket.emitEvent({ type: 'message.new', message: buildMessage(2) });
+
+  await screen.findByLabelText(/Arjun K., 1 unread, Line 2/);
+  await screen.findByText('7');
+  expect(services.pushNotifier.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Arjun K.', body: 'Line 2', path: 'chats/chat-1' }));
+});
+
+it('starts a chat with a connection from the empty state', async () => {
+  mockApi.onGet('/chats').reply(200, buildPage([]));
+  mockApi.onGet('/connections/counts').reply(200, { accepted: 1, incoming: 0, outgoing: 0 });
+  const { onNavigate } = renderScreen(ChatListScreen);
+
+  fireEvent.press(await screen.findByLabelText('New chat'));
+  fireEvent.press(await screen.findByText('Arjun K.'));
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith({ name: 'ChatThread', params: { chatId: 'chat-1' } }));
+});
+
+it('queues a shared post for the chosen connection', async () => {
+  renderWithProviders(<ShareToChatSheet isOpen postId="post-1" onClose={jest.fn()} />);
+
+  fireEvent.press(await screen.findByLabelText('Send to Arjun K.'));
+
+  await screen.findByLabelText('Sent to Arjun K.');
+  expect(useOutboxStore.getState().entries).toMatchObject([{ chatId: 'chat-1', postId: 'post-1' }]);
+});

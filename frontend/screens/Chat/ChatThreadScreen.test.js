@@ -1,0 +1,172 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { useOutboxStore } from '../../stores/outboxStore';
+import { buildErrorBody, buildPage } from '../../testing/builders';
+import { buildChat, buildMessage, buildPublicProfile } from '../../testing/chatBuilders';
+import { FakeWebSocket } from '../../testing/fakeWebSocket';
+import { mockApi } from '../../testing/mockApi';
+import { renderScreen } from '../../testing/renderWithProviders';
+import ChatConnection from './ChatConnection';
+import ChatThreadScreen from './ChatThreadScreen';
+
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+let storedMessages;
+
+function ConnectedThread(screenProps) {
+  return (
+    <>
+      <ChatConnection />
+      <ChatThreadScreen {...screenProps} />
+    </>
+  );
+}
+
+function replyWithMessages({ params: { after, before = Infinity, limit } }) {
+  const items =
+    after === undefined
+      ? storedMessages.filter(({ id }) => id < before).reverse()
+      : storedMessages.filter(({ id }) => id > after);
+  return [200, buildPage(items.slice(0, limit), items.length > limit ? 'cursor' : null)];
+}
+
+async function openThread(chat = buildChat()) {
+  mockApi.onGet('/chats/chat-1').reply(200, chat);
+  const rendered = renderScreen(ConnectedThread, { params: { chatId: 'chat-1' } });
+  await screen.findAllByText(/Line/);
+  await waitFor(() => expect(FakeWebSocket.getLatest()).toBeDefined());
+  const socket = FakeWebSocket.getLatest().completeHandshake();
+  await waitFor(() => expect(rendered.queryClient.isFetching()).toBe(0));
+  const listCachedIds = () => rendered.queryClient.getQueryData(['chats', 'messages', 'chat-1']).map(({ id }) => id);
+  return { ...rendered, socket, listCachedIds };
+}
+
+function sendText(socket, text) {
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  fireEvent.press(screen.getByLabelText('Send'));
+  return socket.getFrames('message.send').at(-1).clientId;
+}
+
+function buildMessages(count) {
+  return Array.from({ length: count }, (_, index) => buildMessage(index + 1));
+}
+
+beforeEach(() => {
+  FakeWebSocket.install();
+  useOutboxStore.setState(useOutboxStore.getInitialState());
+  storedMessages = buildMessages(1);
+  mockApi.onGet('/chats/chat-1/messages').reply(replyWithMessages);
+  mockApi.onPost('/chats/chat-1/read').reply(204);
+});
+
+it('shows a message as sending, then sent, then read', async () => {
+  const { socket } = await openThread();
+
+  const clientId = sendText(socket, 'Option C');
+  await screen.findByLabelText(/Option C.*Sending$/);
+  socket.emitEvent({ type: 'message.ack', clientId, message: buildMessage(2, { senderId: 'user-1', clientId, text: 'Option C' }) });
+  await screen.findByLabelText(/Option C.*Sent$/);
+  socket.emitEvent({ type: 'message.read', chatId: 'chat-1', userId: 'user-2', messageId: 2 });
+
+  expect(await screen.findByLabelText(/Option C.*Read$/)).toBeTruthy();
+});
+
+it('shows why a message was refused and resends it on Retry', async () => {
+  const { socket } = await openThread();
+  const clientId = sendText(socket, 'Option C');
+
+  socket.emitEvent({ type: 'error', clientId, code: 'not_connected', details: {} });
+  await screen.findByText('Not sent. You can chat only with your connections.');
+  fireEvent.press(screen.getByLabelText('Retry'));
+
+  expect(socket.getFrames('message.send').map((frame) => frame.clientId)).toEqual([clientId, clientId]);
+});
+
+it('shows a message with a lost ack and three missed ones once each', async () => {
+  const { socket, listCachedIds } = await openThread();
+  const clientId = sendText(socket, 'Line 2');
+  const message = buildMessage(2, { senderId: 'user-1', clientId });
+  storedMessages.push(message, buildMessage(3), buildMessage(4), buildMessage(5));
+
+  socket.dropConnection();
+  await waitFor(() => expect(FakeWebSocket.instances).toHaveLength(2));
+  FakeWebSocket.getLatest().completeHandshake().emitEvent({ type: 'message.ack', clientId, message });
+
+  await screen.findByText('Line 5');
+  expect(listCachedIds()).toEqual([1, 2, 3, 4, 5]);
+  expect(screen.getAllByText(/^Line [0-9]$/)).toHaveLength(5);
+});
+
+it('fetches every missing page when a message arrives after a gap', async () => {
+  const { socket, listCachedIds } = await openThread();
+  storedMessages = buildMessages(150);
+
+  socket.emitEvent({ type: 'message.new', message: storedMessages.at(-1) });
+
+  await waitFor(() => expect(listCachedIds()).toEqual(storedMessages.map(({ id }) => id)));
+});
+
+it('loads earlier messages', async () => {
+  storedMessages = buildMessages(40);
+  const { listCachedIds } = await openThread();
+
+  fireEvent(screen.UNSAFE_getAllByProps({ keyboardDismissMode: 'on-drag' })[0], 'startReached');
+
+  await waitFor(() => expect(listCachedIds()).toHaveLength(40));
+});
+
+it('marks a received message as read', async () => {
+  const { socket } = await openThread();
+
+  socket.emitEvent({ type: 'message.new', message: buildMessage(2) });
+
+  await waitFor(() => expect(mockApi.history.post.at(-1).data).toBe('{"messageId":2}'));
+});
+
+it('shows presence and typing', async () => {
+  const { socket } = await openThread();
+
+  socket.emitEvent({ type: 'typing', chatId: 'chat-1' });
+  await screen.findByText('Typing…');
+  socket.emitEvent({ type: 'presence', userId: 'user-2', isOnline: true });
+  socket.emitEvent({ type: 'message.new', message: buildMessage(2) });
+
+  expect(await screen.findByText('Online')).toBeTruthy();
+});
+
+it('links http addresses only', async () => {
+  storedMessages = [buildMessage(1, { text: 'Line javascript:alert(1) https://ncert.nic.in/book.' })];
+  const { services } = await openThread();
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(services.browser.openLink).toHaveBeenCalledWith('https://ncert.nic.in/book');
+});
+
+it('keeps an overlong draft and disables Send', async () => {
+  await openThread();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(2001));
+
+  expect(screen.getByText('Too long: 2,001 / 2,000')).toBeTruthy();
+  expect(screen.getByLabelText('Send')).toBeDisabled();
+});
+
+it('acceptance 11: offers Connect in place of the composer without a connection', async () => {
+  mockApi.onGet('/users/user-2').reply(200, buildPublicProfile());
+
+  await openThread(buildChat({ isConnected: false }));
+
+  expect(await screen.findByLabelText('Connect')).toBeTruthy();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+it('hides the thread when a block arrives', async () => {
+  const { socket } = await openThread();
+  mockApi.onGet('/chats/chat-1').reply(404, buildErrorBody('not_found'));
+
+  socket.emitEvent({ type: 'connection.changed' });
+
+  await screen.findByText('This is no longer available.');
+  expect(screen.queryByText('Line 1')).toBeNull();
+});
