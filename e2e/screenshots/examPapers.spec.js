@@ -84,3 +84,10 @@ test('scheduled test', async ({ page }) => {
     await captureDialog(page, page.getByRole('menuitem', { name: action }), name);
   }
 });
+
+test('sample question with a figure', async ({ page }) => {
+  await openSeededTest(page, 'Full');
+  await page.getByRole('list', { name: 'Questions' }).getByRole('link').first().click();
+  await page.getByRole('img', { name: 'Velocity rises' }).waitFor();
+  await captureScreenshot(page, 'examPapers/sampleQuestion');
+});
