@@ -46,6 +46,12 @@ class Question(Base):
             postgresql_using="gin",
             postgresql_ops={"search_text": "gin_trgm_ops"},
         ),
+        Index(
+            "ix_questions_excerpt_trigram",
+            "excerpt",
+            postgresql_using="gin",
+            postgresql_ops={"excerpt": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -16,7 +16,6 @@ from kasauti.questions.drafts import (
     MAX_SUBJECT_LENGTH,
     MAX_TOPIC_LENGTH,
     QuestionDraft,
-    build_search_text,
     calculate_fingerprint,
     normalize_search_text,
 )
@@ -77,19 +76,19 @@ def select_question_summaries() -> Select[Question]:
 
 
 async def find_similar_questions(
-    session: AsyncSession, draft: QuestionDraft, excluded_id: UUID | None
+    session: AsyncSession, draft: QuestionDraft, excerpt: str, excluded_id: UUID | None
 ) -> Sequence[Question]:
-    search_text = build_search_text(draft)
+    """Compare excerpts, since trigram matching on whole texts is too slow for a live preview."""
     # The `%` operator uses the trigram index, and reads its threshold from this transaction's setting.
     await session.execute(
         select(func.set_config("pg_trgm.similarity_threshold", str(MIN_DUPLICATE_SIMILARITY), True))
     )
-    is_similar = Question.search_text.bool_op("%")(search_text)
+    is_similar = Question.excerpt.bool_op("%")(excerpt)
     statement = (
         select_question_summaries()
         .where(Question.exam == draft.exam, Question.id.is_distinct_from(excluded_id))
         .where(or_(Question.fingerprint == calculate_fingerprint(draft), is_similar))
-        .order_by(func.similarity(Question.search_text, search_text).desc(), Question.number)
+        .order_by(func.similarity(Question.excerpt, excerpt).desc(), Question.number)
     )
     return (await session.scalars(statement.limit(MAX_DUPLICATE_COUNT))).all()
 

@@ -22,7 +22,12 @@ from kasauti.questions.export import (
 )
 from kasauti.questions.imports.staff_routes import router as imports_router
 from kasauti.questions.models import Question, QuestionReview, QuestionRevision, ReviewStatus
-from kasauti.questions.rendering import embed_content_figures, embed_solution_figures, render_drafts
+from kasauti.questions.rendering import (
+    build_excerpt,
+    embed_content_figures,
+    embed_solution_figures,
+    render_drafts,
+)
 from kasauti.questions.review import build_awaits_review_condition, record_review
 from kasauti.questions.schemas import (
     QuestionBankOverview,
@@ -117,7 +122,10 @@ async def preview_question(
     """Render an unsaved question, however incomplete, with all that saving it would report."""
     draft = normalize_draft(body.draft)
     [rendered] = await render_drafts(session, [draft])
-    duplicates = await find_similar_questions(session, draft, body.question_id)
+    excerpt = build_excerpt(rendered.content)
+    duplicates = (
+        await find_similar_questions(session, draft, excerpt, body.question_id) if draft.source else []
+    )
     return QuestionPreview(
         content=await embed_content_figures(session, runtime.settings, rendered.content),
         solution=await embed_solution_figures(session, runtime.settings, rendered.solution),
