@@ -1,4 +1,4 @@
-import { Button, Card, Group, SimpleGrid, Stack, Text, Textarea, Title } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Text, Textarea } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
 import { useDisclosure } from '@mantine/hooks';
 import { IoMegaphoneOutline } from 'react-icons/io5';
@@ -6,6 +6,7 @@ import { IoMegaphoneOutline } from 'react-icons/io5';
 import ConfirmModal from '../../components/ConfirmModal';
 import IconTile from '../../components/IconTile';
 import { formatDateTime } from '../../utils/dates';
+import SectionCard from '../examPapers/SectionCard';
 import { useCreateAnnouncement } from './api';
 
 const TEXTAREA_PROPS = { autosize: true, minRows: 2, maxLength: 500 };
@@ -82,21 +83,16 @@ function AnnouncementForm({ testId }) {
 
 export default function AnnouncementsCard({ testId, announcements, isOpen }) {
   return (
-    <Card>
-      <Stack>
-        <Title order={2} size="h5">
-          Announcements
-        </Title>
-        {isOpen && <AnnouncementForm testId={testId} />}
-        {announcements.map((announcement) => (
-          <Announcement key={announcement.number} {...announcement} />
-        ))}
-        {!isOpen && announcements.length === 0 && (
-          <Text size="sm" c="dimmed">
-            None were sent.
-          </Text>
-        )}
-      </Stack>
-    </Card>
+    <SectionCard title="Announcements">
+      {isOpen && <AnnouncementForm testId={testId} />}
+      {announcements.map((announcement) => (
+        <Announcement key={announcement.number} {...announcement} />
+      ))}
+      {!isOpen && announcements.length === 0 && (
+        <Text size="sm" c="dimmed">
+          None were sent.
+        </Text>
+      )}
+    </SectionCard>
   );
 }

@@ -13,7 +13,7 @@ const COLUMNS = [
     align: 'right',
     render: (attempt) => formatCountdown(attempt.backgroundSec * 1000),
   },
-  { title: 'Times left', align: 'right', render: (attempt) => attempt.backgroundCount },
+  { title: 'Times outside', align: 'right', render: (attempt) => attempt.backgroundCount },
   { title: 'Phone changes', align: 'right', render: (attempt) => attempt.deviceChangeCount },
 ];
 
@@ -22,9 +22,7 @@ export default function FlaggedAttemptsTable({ testId }) {
   return (
     <>
       <div>
-        <Title order={2} size="h5">
-          Left the app or changed phone
-        </Title>
+        <Title order={2}>Left the app or changed phone</Title>
         <Text size="sm" c="dimmed">
           Reported by each phone. A call or a locked screen counts too, so this is not proof of cheating.
         </Text>

@@ -1,0 +1,135 @@
+import { test } from '@playwright/test';
+
+import { advanceClockTo, createStudent } from '../support/api.js';
+import {
+  answerQuestion,
+  createRegistration,
+  expectQuestion,
+  goToNextQuestion,
+  openPlayer,
+  startAttempt,
+  submitInPlayer,
+} from '../support/attempts.js';
+import { buildQuestionRow, SAMPLE_QUESTION_ROWS } from '../support/examPapers.js';
+import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+
+const ROLLING_SPHERE_ROW = buildQuestionRow({
+  question:
+    'A solid sphere of mass $m$ and radius $R$ rolls without slipping down a plane inclined at $\\theta$. ' +
+    'Its moment of inertia is $$I=\\tfrac{2}{5}mR^2$$ The acceleration of its centre is',
+  question_hi:
+    'द्रव्यमान $m$ और त्रिज्या $R$ का एक ठोस गोला, कोण $\\theta$ वाले नत तल पर बिना फिसले लुढ़कता है। इसका त्वरण है',
+  options: ['', '\\tfrac{2}{3}', '\\tfrac{5}{7}', '\\tfrac{1}{2}'].map(
+    (factor) => `$${factor}g\\sin\\theta$`,
+  ),
+  answer: 'C',
+});
+const TEST_OPTIONS = {
+  title: 'Full Syllabus Test 7',
+  titleHi: 'पूर्ण पाठ्यक्रम टेस्ट 7',
+  durationMin: 180,
+  rows: ['Physics', 'Chemistry', 'Mathematics'].flatMap((subject) =>
+    Array.from({ length: 25 }, (_, index) => ({
+      ...(index < 20 ? ROLLING_SPHERE_ROW : SAMPLE_QUESTION_ROWS[3]),
+      subject,
+      topic: '',
+    })),
+  ),
+};
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
+}
+
+test('waiting room', async ({ page, browser }) => {
+  const { liveTest, student } = await createRegistration({
+    title: TEST_OPTIONS.title,
+    titleHi: TEST_OPTIONS.titleHi,
+  });
+  const path = `tests/${liveTest.id}/waiting-room`;
+  await captureQueryStates(browser, student, path, 'live-test/waiting-room');
+  await openApp(page, student, path);
+  await getVisibleText(page, 'Remind me').waitFor();
+  await captureScreenshot(page, 'live-test/waiting-room.early');
+
+  await advanceClockTo(liveTest.startAt, -250);
+  await page.reload();
+  await getVisibleText(page, 'Paper downloaded').waitFor();
+  await captureVariants(page, 'live-test/waiting-room');
+
+  await advanceClockTo(liveTest.endAt);
+  await page.reload();
+  await getVisibleText(page, 'This test has ended.').waitFor();
+  await captureScreenshot(page, 'live-test/waiting-room.ended');
+});
+
+test('player, submit and live monitor', async ({ page, context, browser }) => {
+  const { liveTest, student } = await createRegistration(TEST_OPTIONS);
+  await openPlayer(page, student, liveTest);
+  for (let number = 1; number <= 8; number += 1) {
+    if (number % 3 !== 0) await answerQuestion(page, number % 4);
+    if (number === 5 || number === 6) await page.getByRole('checkbox', { name: 'Mark for review' }).click();
+    await goToNextQuestion(page);
+  }
+  await answerQuestion(page, 2);
+  await captureVariants(page, 'live-test/player');
+
+  await clickButton(page, 'All questions');
+  await captureVariants(page, 'live-test/palette');
+  await clickButton(page, 'Question 21,');
+  await expectQuestion(page, 21);
+  await answerQuestion(page, '-7.5');
+  await captureVariants(page, 'live-test/numeric');
+
+  await clickButton(page, /^Submit$/);
+  await captureVariants(page, 'live-test/submit');
+  await clickButton(page, 'Keep answering');
+  await clickButton(page, 'All questions');
+  await clickButton(page, 'Leave');
+  await captureScreenshot(page, 'live-test/leave');
+  await clickButton(page, 'Stay in the test');
+
+  await liveTest.editor.post(`/staff/tests/${liveTest.id}/announcements`, {
+    text: 'In the rolling sphere question, take g as 10 m/s².',
+    textHi: 'लुढ़कते गोले वाले प्रश्न में g का मान 10 m/s² लें।',
+  });
+  const { id: attemptId } = await startAttempt(student, liveTest.id);
+  await student.put(`/attempts/${attemptId}/answers`, { backgroundCount: 2, backgroundSec: 74 });
+  await advanceClockTo(liveTest.endAt, -615);
+  await openApp(page, student);
+  await getVisibleText(page, 'Your test is still running').waitFor();
+  await captureScreenshot(page, 'live-test/resume');
+  await clickButton(page, 'Resume test');
+  await getVisibleText(page, '10 minutes left').waitFor();
+  await captureScreenshot(page, 'live-test/player.warning');
+
+  const consolePage = await browser.newPage();
+  await openConsole(consolePage, liveTest.editor, `tests/${liveTest.id}/live`);
+  await consolePage.getByRole('cell', { name: 'Riya S.' }).waitFor();
+  await captureScreenshot(consolePage, 'live-test/console-monitor', { fullPage: true });
+  await consolePage.close();
+
+  await context.setOffline(true);
+  await answerQuestion(page, '2');
+  await captureScreenshot(page, 'live-test/player.offline');
+  await submitInPlayer(page);
+  await captureScreenshot(page, 'live-test/submitted.queued');
+  await context.setOffline(false);
+  await getVisibleText(page, 'Test submitted').waitFor();
+  await captureVariants(page, 'live-test/submitted');
+});
+
+test('another phone, and no registration', async ({ page }) => {
+  const { liveTest, student } = await createRegistration();
+  await openPlayer(page, student, liveTest);
+  await answerQuestion(page, 1);
+  await startAttempt(student, liveTest.id, 'second-phone');
+  await page.reload();
+  await getVisibleText(page, 'Test moved to another phone').waitFor();
+  await captureScreenshot(page, 'live-test/submitted.superseded');
+
+  await openApp(page, await createStudent(), `tests/${liveTest.id}/waiting-room`);
+  await getVisibleText(page, 'You are not registered').waitFor();
+  await captureScreenshot(page, 'live-test/waiting-room.unregistered');
+});

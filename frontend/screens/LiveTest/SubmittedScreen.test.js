@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
+import { buildErrorBody } from '../../testing/builders';
+import {
+  buildAttemptRecord,
+  clearAttemptMemory,
+  createFakeLiveTestServer,
+} from '../../testing/liveTestBuilders';
+import { renderLiveTestScreen, storeAttemptRecord } from '../../testing/renderLiveTest';
+import SubmittedScreen from './SubmittedScreen';
+
+jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.useFakeTimers();
+
+let server;
+
+beforeEach(async () => {
+  clearAttemptMemory();
+  server = createFakeLiveTestServer();
+  await storeAttemptRecord(queueSubmit(changeAnswer(buildAttemptRecord(), 'q1', { choice: 1 })));
+});
+
+it('gives the time of the results and links to the prediction', async () => {
+  const { onNavigate } = await renderLiveTestScreen(SubmittedScreen);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See my result prediction' }));
+
+  expect(screen.getByText(/^Results on Sunday 10 Jan/)).toBeOnTheScreen();
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'Prediction', params: { attemptId: 'attempt-1' } });
+});
+
+it('says that a submit is queued until the server has it', async () => {
+  server.isReachable = false;
+  await renderLiveTestScreen(SubmittedScreen);
+  await screen.findByText('Submission queued');
+
+  server.isReachable = true;
+  fireEvent.press(screen.getByRole('button', { name: 'Send now' }));
+
+  expect(await screen.findByText('Test submitted')).toBeOnTheScreen();
+});
+
+it('tells the first phone why it stopped, and lets it continue', async () => {
+  server.response = { state: 'in_progress', isActiveDevice: false };
+  const { onNavigate } = await renderLiveTestScreen(SubmittedScreen);
+  await screen.findByText('Test moved to another phone');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue on this phone' }));
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'WaitingRoom', params: { testId: 'test-1' } });
+});
+
+it('says when the test was cancelled', async () => {
+  server.refusal = [409, buildErrorBody('test_cancelled')];
+
+  await renderLiveTestScreen(SubmittedScreen);
+
+  expect(await screen.findByText('Test cancelled')).toBeOnTheScreen();
+});

@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildErrorBody } from '../../testing/builders';
+import { clearAttemptMemory, createFakeLiveTestServer, START_AT } from '../../testing/liveTestBuilders';
+import { mockApi } from '../../testing/mockApi';
+import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../testing/renderLiveTest';
+import WaitingRoomScreen from './WaitingRoomScreen';
+
+jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.useFakeTimers();
+
+const PLAYER_ROUTE = { name: 'TestPlayer', params: { testId: 'test-1' } };
+
+let server;
+
+function countPaperDownloads() {
+  return mockApi.history.get.filter(({ url }) => url.endsWith('/paper')).length;
+}
+
+beforeEach(() => {
+  clearAttemptMemory();
+  server = createFakeLiveTestServer();
+});
+
+it('acceptance 3: downloads the paper early and opens the player at the start', async () => {
+  server.setTime(START_AT, -30);
+  const { onNavigate } = await renderLiveTestScreen(WaitingRoomScreen);
+  await screen.findByText('Paper downloaded');
+  expect(screen.getByText('+2 for a correct answer, −2/3 for a wrong one.')).toBeOnTheScreen();
+
+  await advanceTime(28_000);
+  expect(mockApi.history.post).toEqual([]);
+  await advanceTime(2000);
+  await advanceTime(0);
+
+  expect(onNavigate).toHaveBeenCalledWith(PLAYER_ROUTE);
+  expect(countPaperDownloads()).toBe(1);
+});
+
+it('keeps trying to start while the server is busy', async () => {
+  let isBusy = true;
+  const replyWhenAvailable = mockApi.handlers.post.find(({ url }) => url === '/attempts').response;
+  mockApi
+    .onPost('/attempts')
+    .reply((config) => (isBusy ? [503, buildErrorBody('service_unavailable')] : replyWhenAvailable(config)));
+  const { onNavigate } = await renderLiveTestScreen(WaitingRoomScreen);
+  await screen.findByText(/Still trying to open your test/);
+
+  isBusy = false;
+  await advanceTime(15_000);
+
+  expect(onNavigate).toHaveBeenCalledWith(PLAYER_ROUTE);
+});
+
+it('resumes a running attempt without the network', async () => {
+  await storeAttemptRecord();
+  mockApi.reset();
+
+  const { onNavigate } = await renderLiveTestScreen(WaitingRoomScreen);
+
+  expect(onNavigate).toHaveBeenCalledWith(PLAYER_ROUTE);
+});
+
+it('says why entry is refused', async () => {
+  mockApi.onPost('/attempts').reply(409, buildErrorBody('test_ended'));
+
+  await renderLiveTestScreen(WaitingRoomScreen);
+
+  expect(await screen.findByText('This test has ended.')).toBeOnTheScreen();
+});
+
+it('explains reminders before asking for permission, and then schedules them', async () => {
+  server.setTime(START_AT, -7200);
+  const { services } = await renderLiveTestScreen(WaitingRoomScreen);
+  await screen.findByText(/Allow notifications and we will tell you/);
+  expect(await services.pushNotifier.getPermissionStatus()).toBe('undetermined');
+  expect(countPaperDownloads()).toBe(0);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Remind me' }));
+  await screen.findByText('Reminder set');
+
+  const reminders = services.pushNotifier.schedule.mock.calls.map(([{ path }, delayMs]) => [
+    path,
+    Math.round(delayMs / 60_000),
+  ]);
+  expect(reminders).toEqual([
+    ['tests/test-1', 60],
+    ['tests/test-1/waiting-room', 110],
+  ]);
+});

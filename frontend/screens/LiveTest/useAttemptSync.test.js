@@ -1,0 +1,191 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { trackAppState } from '../../services/serverClock';
+import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
+import { getAttemptRecord, updateAttemptRecord } from '../../stores/attemptStore';
+import { clearCredentials, useAuthStore } from '../../stores/authStore';
+import { useToastStore } from '../../stores/toastStore';
+import { buildErrorBody } from '../../testing/builders';
+import { clearAttemptMemory, createFakeLiveTestServer, END_AT } from '../../testing/liveTestBuilders';
+import { mockApi } from '../../testing/mockApi';
+import {
+  advanceTime,
+  mockAppState,
+  renderLiveTestScreen,
+  storeAttemptRecord,
+} from '../../testing/renderLiveTest';
+import { renderWithProviders } from '../../testing/renderWithProviders';
+import LiveTestBackground from './LiveTestBackground';
+
+jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.useFakeTimers();
+
+const MAX_SYNC_INTERVAL_MS = 18_000;
+
+let server;
+let emitAppState;
+
+function launchApp() {
+  return renderLiveTestScreen(() => null);
+}
+
+function killApp() {
+  screen.unmount();
+  clearAttemptMemory();
+}
+
+function chooseOption(questionId, choice) {
+  act(() => updateAttemptRecord('test-1', changeAnswer, questionId, { choice }));
+}
+
+function setOnline(isOnline) {
+  server.isReachable = isOnline;
+  return act(async () => onlineManager.setOnline(isOnline));
+}
+
+function getStatus() {
+  return getAttemptRecord('test-1').status;
+}
+
+beforeEach(async () => {
+  clearAttemptMemory();
+  emitAppState = mockAppState();
+  server = createFakeLiveTestServer();
+  await storeAttemptRecord();
+  await launchApp();
+});
+
+it('syncs every 12 to 18 seconds, on any screen', async () => {
+  chooseOption('q1', 2);
+  await advanceTime(180_000);
+
+  expect(server.listChoices()).toEqual([2]);
+  expect(mockApi.history.put.length).toBeGreaterThanOrEqual(10);
+  expect(mockApi.history.put.length).toBeLessThanOrEqual(16);
+});
+
+it('sends answers given offline before a kill once the network returns, without a tap', async () => {
+  await setOnline(false);
+  ['q1', 'q2', 'q3'].forEach(chooseOption);
+  await advanceTime(0);
+  killApp();
+  await launchApp();
+  expect(server.listChoices()).toEqual([]);
+
+  await setOnline(true);
+  await advanceTime(0);
+
+  expect(server.listChoices()).toEqual([0, 1, 2]);
+});
+
+it('offers a running attempt on launch', async () => {
+  killApp();
+  const { onNavigate } = renderWithProviders(<LiveTestBackground />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Resume test' }));
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'TestPlayer', params: { testId: 'test-1' } });
+});
+
+it('syncs on background and reports the time outside the app', async () => {
+  chooseOption('q1', 2);
+  await emitAppState('background');
+  expect(server.listChoices()).toEqual([2]);
+
+  await advanceTime(40_000);
+  await emitAppState('active');
+
+  expect(JSON.parse(mockApi.history.put.at(-1).data)).toMatchObject({
+    backgroundCount: 1,
+    backgroundSec: 40,
+  });
+});
+
+it('makes one transition when the deadline, a sync and a submit coincide', async () => {
+  chooseOption('q1', 2);
+
+  await act(async () => {
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+    updateAttemptRecord('test-1', queueSubmit);
+    server.setTime(END_AT);
+  });
+  await advanceTime(0);
+
+  expect([getStatus(), server.listChoices()]).toEqual(['auto_submitted', [2]]);
+  expect(useToastStore.getState().toast).toBeNull();
+});
+
+it('locks at the deadline while offline and sends the last answers within the grace period', async () => {
+  act(() => server.setTime(END_AT, -2));
+  await setOnline(false);
+  chooseOption('q1', 2);
+  await advanceTime(3000);
+  chooseOption('q2', 1);
+  expect(getStatus()).toBe('final_sync_pending');
+
+  server.isReachable = true;
+  await advanceTime(6000);
+
+  expect([getStatus(), server.listChoices()]).toEqual(['auto_submitted', [2]]);
+});
+
+it('does not lock when the device clock is set past the end', async () => {
+  const stopTracking = trackAppState();
+  await setOnline(false);
+  await emitAppState('background');
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await emitAppState('active');
+  await advanceTime(MAX_SYNC_INTERVAL_MS);
+  stopTracking();
+
+  expect(getStatus()).toBe('active');
+});
+
+it('silently drops answers that the server refuses as late, and stops syncing', async () => {
+  server.refusal = [409, buildErrorBody('answer_window_closed')];
+  chooseOption('q1', 2);
+
+  await advanceTime(5 * MAX_SYNC_INTERVAL_MS);
+
+  expect([getStatus(), mockApi.history.put.length]).toEqual(['auto_submitted', 1]);
+  expect(useToastStore.getState().toast).toBeNull();
+});
+
+it.each([
+  ['an expired token', () => (server.refusal = [401, buildErrorBody('unauthenticated')])],
+  ['a sign-out', () => act(clearCredentials)],
+])(
+  'keeps unsynced answers through %s and sends them under their own account only',
+  async (_name, endSession) => {
+    chooseOption('q1', 2);
+    await endSession();
+    await advanceTime(MAX_SYNC_INTERVAL_MS);
+    expect(useAuthStore.getState().token).toBeNull();
+    server.refusal = null;
+    mockApi.resetHistory();
+
+    await act(async () => useAuthStore.setState({ token: 'other-token', userId: 'user-2' }));
+    await advanceTime(2 * MAX_SYNC_INTERVAL_MS);
+    expect(mockApi.history.put).toEqual([]);
+
+    await act(async () => useAuthStore.setState({ token: 'new-token', userId: 'user-1' }));
+    await advanceTime(0);
+    expect(server.listChoices()).toEqual([2]);
+    expect(mockApi.history.put.map(({ headers }) => headers.Authorization)).toEqual(['Bearer new-token']);
+  },
+);
+
+it('loads the other records when one is damaged, and deletes those past retention', async () => {
+  await AsyncStorage.setItem('attempt:user-1:test-2', '{');
+  killApp();
+  await launchApp();
+  expect(getStatus()).toBe('active');
+
+  killApp();
+  server.setTime(END_AT, 8 * 24 * 3600);
+  await launchApp();
+  expect(await AsyncStorage.getItem('attempt:user-1:test-1')).toBeNull();
+});
