@@ -72,8 +72,9 @@ class ChatHub:
             self.has_presence_changes.set()
 
     async def listen_for_events(self) -> None:
+        settings = self.runtime.settings
         url = psycopg.conninfo.make_conninfo(
-            self.runtime.settings.database_url,
+            settings.database_listener_url or settings.database_url,
             application_name=f"chat-listener-{self.process_id}",
             **LISTENER_OPTIONS,
         )

@@ -4,8 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Select, bindparam, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.errors import AccountSuspendedError
@@ -34,29 +33,19 @@ SELECT_RECIPIENT = (
     .where(ChatMember.user_id == bindparam("sender_id"), ChatMember.chat_id == bindparam("chat_id"))
 )
 LOCK_CHAT = SELECT_RECIPIENT.with_for_update(of=Chat, key_share=True)
-MESSAGE_COLUMNS = (
-    "chat_id",
-    "previous_id",
-    "sender_id",
-    "client_id",
-    "text",
-    "image_id",
-    "post_id",
-    "created_at",
-)
-INSERTED_MESSAGE = (
-    insert(ChatMessage)
-    .values({name: bindparam(f"new_{name}") for name in MESSAGE_COLUMNS})
-    .on_conflict_do_nothing()
-    .returning(ChatMessage.id, ChatMessage.chat_id)
-    .cte()
-)
-APPEND_MESSAGE = select(
-    update(Chat)
-    .where(Chat.id == INSERTED_MESSAGE.c.chat_id)
-    .values(last_message_id=INSERTED_MESSAGE.c.id)
-    .returning(Chat.last_message_id)
-    .cte()
+# Textual, because SQLAlchemy recompiles an ON CONFLICT construct on every execution.
+APPEND_MESSAGE = text(
+    """
+    WITH message AS (
+        INSERT INTO chat_messages
+            (chat_id, previous_id, sender_id, client_id, text, image_id, post_id, created_at)
+        VALUES (:chat_id, :previous_id, :sender_id, :client_id, :text, :image_id, :post_id, :created_at)
+        ON CONFLICT (sender_id, chat_id, client_id) DO NOTHING
+        RETURNING id
+    )
+    UPDATE chats SET last_message_id = message.id FROM message WHERE chats.id = :chat_id
+    RETURNING last_message_id
+    """
 )
 
 
@@ -81,26 +70,24 @@ async def send_message(
     """Store and publish a message. A repeated `client_id` only returns the stored message."""
     await enforce_rate_limit(session, MESSAGE_RATE_LIMIT, sender_id, now)
     recipient_id, last_message_id = await authorize_sender(session, sender_id, frame.chat_id, LOCK_CHAT)
-    message = ChatMessage(
-        chat_id=frame.chat_id,
-        previous_id=last_message_id,
-        sender_id=sender_id,
-        client_id=frame.client_id,
-        text=frame.text or None,
-        image_id=await resolve_image_id(session, sender_id, frame.image_url) if frame.image_url else None,
-        post_id=frame.post_id,
-        created_at=now,
-    )
-    parameters = {f"new_{name}": getattr(message, name) for name in MESSAGE_COLUMNS}
-    message_id = await session.scalar(APPEND_MESSAGE, parameters)
+    columns = {
+        "chat_id": frame.chat_id,
+        "previous_id": last_message_id,
+        "sender_id": sender_id,
+        "client_id": frame.client_id,
+        "text": frame.text or None,
+        "image_id": await resolve_image_id(session, sender_id, frame.image_url) if frame.image_url else None,
+        "post_id": frame.post_id,
+        "created_at": now,
+    }
+    message_id = await session.scalar(APPEND_MESSAGE, columns)
     if message_id is None:
         stored = select(ChatMessage).filter_by(
             sender_id=sender_id, chat_id=frame.chat_id, client_id=frame.client_id
         )
         return MessageResponse.from_message((await session.scalars(stored)).one())
 
-    message.id = message_id
-    response = MessageResponse.from_message(message)
+    response = MessageResponse.from_message(ChatMessage(id=message_id, **columns))
     await publish_event(session, [sender_id, recipient_id], MessageNewEvent(message=response))
     return response
 

@@ -16,7 +16,7 @@ from kasauti.core.schemas import ApiModel
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
 from kasauti.results.models import AttemptResult, PaperEvaluation
 
-RECENT_RESULT_COUNT = 5
+RECENT_RESULT_COUNT = 3
 
 
 class PublicResult(ApiModel):
