@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.accounts import SeedAccounts
 from kasauti.accounts.models import User
 from kasauti.core.settings import Settings
+from kasauti.wallet.history import IS_PRIZE
 from kasauti.wallet.ledger import get_balance
 from kasauti.wallet.models import Wallet, WalletTransaction
 from kasauti.withdrawals import transitions
@@ -37,7 +38,7 @@ def build_sample_request(user: User, index: int, amount_inr: int) -> WithdrawalR
     else:
         fields = {
             "destType": "bank",
-            "accountNumber": SHARED_ACCOUNT_NUMBER if is_shared else f"{4821 + 379 * index:012d}",
+            "accountNumber": SHARED_ACCOUNT_NUMBER if is_shared else f"{1207 + 379 * index:012d}",
             "ifsc": SAMPLE_IFSCS[0 if is_shared else index % len(SAMPLE_IFSCS)],
             "holderName": str(user.display_name),
         }
@@ -48,8 +49,10 @@ async def seed_withdrawals(
     session: AsyncSession, settings: Settings, accounts: SeedAccounts, now: datetime
 ) -> None:
     # Every event follows the last prize, so that no statement shows a negative running balance.
-    last_entry_time = await session.scalar(select(func.max(WalletTransaction.created_at))) or now
-    start_time = max(min(last_entry_time, now), now - timedelta(days=4))
+    last_prize_time = (
+        await session.scalar(select(func.max(WalletTransaction.created_at)).where(IS_PRIZE)) or now
+    )
+    start_time = max(min(last_prize_time, now), now - timedelta(days=4))
     times = (start_time + (now - start_time) * step / 100 for step in itertools.count(1))
 
     winners = await session.scalars(

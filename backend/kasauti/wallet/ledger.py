@@ -102,7 +102,7 @@ async def post_transaction(
 async def post_credits(
     session: AsyncSession,
     type: TransactionType,
-    credits: Select[Any],
+    credits: Select[*tuple[Any, ...]],
     now: datetime,
     *,
     exam_paper: TitledExamPaper,

@@ -58,7 +58,7 @@ async def select_winnings(
     return statement
 
 
-WinningsQuery = Annotated[Select[Any], Depends(select_winnings)]
+WinningsQuery = Annotated[Select[*tuple[Any, ...]], Depends(select_winnings)]
 
 
 @router.get("/students/{user_id}/prizes")

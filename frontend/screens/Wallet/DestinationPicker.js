@@ -13,11 +13,19 @@ import { describeDestination } from './descriptions';
 import NewDestinationFields from './NewDestinationFields';
 import { NEW_DESTINATION } from './withdrawalRules';
 
+function describeSavedDestination(destination) {
+  const description = describeDestination(destination);
+  return {
+    ...description,
+    subtitle: [description.subtitle, destination.holderName].filter(Boolean).join(' · '),
+  };
+}
+
 function RemoveDestinationButton({ destination }) {
   const { t } = useTranslation('wallet');
   const deleteDestination = useDeleteSavedDestination();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { title, subtitle } = describeDestination(destination);
+  const { title, subtitle } = describeSavedDestination(destination);
   return (
     <>
       <ActionButton
@@ -63,7 +71,7 @@ export default function DestinationPicker({ form, options }) {
       {savedDestinations.map((destination) => (
         <ChoiceRow
           key={destination.id}
-          {...describeDestination(destination)}
+          {...describeSavedDestination(destination)}
           isSelected={destination === selectedDestination}
           onPress={() => selectDestination(destination.id)}
         />

@@ -5,9 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import FormTextField from '../../components/FormTextField';
+import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
+import { spacing } from '../../theme/metrics';
 import { DESTINATION_ICONS } from './descriptions';
 import { findBankName } from './withdrawalRules';
 
@@ -18,6 +20,7 @@ const MAX_HOLDER_NAME_LENGTH = 100;
 function BankFields({ form, bankNames }) {
   const { t } = useTranslation('wallet');
   const ifsc = useWatch({ control: form.control, name: 'ifsc' });
+  const bankName = findBankName(bankNames, ifsc);
 
   function getFieldProps(name, nextName) {
     return {
@@ -39,7 +42,8 @@ function BankFields({ form, bankNames }) {
       <FormTextField
         {...getFieldProps('ifsc', 'holderName')}
         autoCapitalize="characters"
-        hint={findBankName(bankNames, ifsc) ?? t('destination.ifscHint')}
+        hint={bankName ?? t('destination.ifscHint')}
+        trailing={bankName && <Icon name="business" size={18} color="primaryForeground" />}
       />
       <FormTextField
         {...getFieldProps('holderName')}
@@ -61,7 +65,7 @@ function MobileWalletFields({ control, providerNames }) {
         <AppText variant="caption" weight={600} color="foregroundSecondary">
           {t('destination.fields.walletProvider')}
         </AppText>
-        <Row wraps style={styles.providers}>
+        <Row wraps gap={0} style={styles.providers}>
           {Object.entries(providerNames).map(([provider, name]) => (
             <Chip
               key={provider}
@@ -117,5 +121,5 @@ export default function NewDestinationFields({ form, options }) {
 }
 
 const styles = StyleSheet.create({
-  providers: { rowGap: 0 },
+  providers: { columnGap: spacing.sm },
 });

@@ -95,10 +95,8 @@ export default function WithdrawalDrawer({ withdrawalId, onReview, onClose }) {
   return (
     <Drawer
       opened
-      position="right"
       size={620}
       title="Withdrawal"
-      closeButtonProps={{ 'aria-label': 'Close' }}
       onClose={onClose}
     >
       <QueryContent query={detailQuery}>
