@@ -70,8 +70,3 @@ async def set_charge_outcome(
 @router.post("/payments/{payment_id}/refund-failure", status_code=204)
 async def fail_next_refund(payment_id: UUID, processor: Processor) -> None:
     processor.refund_failure_payment_ids.add(payment_id)
-
-
-class FakeCheckoutGateway(FakeCardProcessor):
-    def __init__(self, _settings: object, api_url: str) -> None:
-        super().__init__(api_url)

@@ -7,11 +7,12 @@ import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import Sheet from '../../components/Sheet';
 import { playSuccessHaptic } from '../../services/haptics';
-import { useServerTime } from '../../services/serverClock';
 import { spacing } from '../../theme/metrics';
 import { getTestTitle } from '../../utils/labels';
+import ReminderPrompt from '../LiveTest/ReminderPrompt';
 import TestCountdown from '../Tests/TestCountdown';
-import { getTestPhase, isRegistered, isRegistrationOpen } from '../Tests/testState';
+import { isRegistered, isRegistrationOpen } from '../Tests/testState';
+import useTestPhase from '../Tests/useTestPhase';
 import PaymentForm from './PaymentForm';
 import PaymentNotice from './PaymentNotice';
 
@@ -33,7 +34,7 @@ function Confirmation({ test, onClose }) {
   const { t } = useTranslation('payments');
   const { payment } = test.registration;
   const title = getTestTitle(test);
-  useEffect(playSuccessHaptic, []);
+  useEffect(() => playSuccessHaptic(), []);
   return (
     <>
       <Outcome
@@ -43,6 +44,7 @@ function Confirmation({ test, onClose }) {
         message={payment ? t(`sheet.paid.${payment.method}`, { amountInr: payment.amountInr, title }) : title}
       />
       <TestCountdown test={test} align="center" />
+      <ReminderPrompt test={test} />
       <ActionButton label={t('actions.done')} onPress={onClose} />
     </>
   );
@@ -50,7 +52,7 @@ function Confirmation({ test, onClose }) {
 
 function SheetContent({ test, onClose }) {
   const { t } = useTranslation('payments');
-  const phase = getTestPhase(test, useServerTime());
+  const phase = useTestPhase(test);
   if (isRegistered(test)) return <Confirmation test={test} onClose={onClose} />;
   if (isRegistrationOpen(phase)) return <PaymentForm test={test} />;
   return (

@@ -8,11 +8,13 @@ import { formatDate } from '../../utils/dates';
 import PaymentNotice from '../Payments/PaymentNotice';
 import { getPaymentDisplay } from '../Payments/paymentState';
 import { isRegistered } from './testState';
+import useTestPhase from './useTestPhase';
 
 /** Where the student stands with `test`, and what became of their money. */
 export default function RegistrationStatus({ test }) {
   const { t } = useTranslation('tests');
   const navigation = useNavigation();
+  const phase = useTestPhase(test);
   const payment = test.registration?.payment;
   const openReceipt = payment
     ? () => navigation.navigate('PaymentReceipt', { paymentId: payment.id })
@@ -28,7 +30,7 @@ export default function RegistrationStatus({ test }) {
           icon="checkmark-circle"
           tone="success"
           title={t('tags.registered')}
-          subtitle={test.state === 'scheduled' ? subtitle : payment && t('payments:sheet.viewReceipt')}
+          subtitle={phase === 'upcoming' ? subtitle : payment && t('payments:sheet.viewReceipt')}
           onPress={openReceipt}
         />
       </RowGroup>

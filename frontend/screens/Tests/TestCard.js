@@ -6,18 +6,15 @@ import ContentCard from '../../components/ContentCard';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';
-import { useServerTime } from '../../services/serverClock';
 import { spacing } from '../../theme/metrics';
 import { formatFee } from './formatters';
 import TestRow from './TestRow';
-import { getTestPhase } from './testState';
 import TestTag from './TestTag';
-
-const PHASE_INTERVAL_MS = 5000;
+import useTestPhase from './useTestPhase';
 
 export default function TestCard({ test, onPress }) {
   const { t } = useTranslation('tests');
-  const phase = getTestPhase(test, useServerTime(PHASE_INTERVAL_MS));
+  const phase = useTestPhase(test);
   const fee = (
     <AppText variant="section" weight={800} isTabular>
       {formatFee(test.feeInr)}

@@ -69,6 +69,16 @@ it('says how many students a prize band needs', async () => {
   expect(await screen.findByText('needs 100 students')).toBeOnTheScreen();
 });
 
+it('counts only the scholarships that are open when the results publish', async () => {
+  const offer = { id: 'offer-1', minPercentile: 90, minTests: 3, closesAt: '2999-01-01T00:00:00Z' };
+  const closingOffer = { ...offer, id: 'offer-2', minPercentile: 50, closesAt: buildCatalogTest().startAt };
+  mockApi.onGet('/scholarships').reply(200, buildPage([offer, closingOffer]));
+  renderDetail();
+
+  expect(await screen.findByText('Counts toward 1 scholarship')).toBeOnTheScreen();
+  expect(screen.getByText('From 90 percentile and 3 tests')).toBeOnTheScreen();
+});
+
 it('shows fractional marks exactly', async () => {
   renderDetail({ marking: { correct: 2, wrong: -2 / 3, correctText: '2', wrongText: '-2/3' } });
 

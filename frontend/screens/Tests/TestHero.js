@@ -9,7 +9,8 @@ import Touchable from '../../components/Touchable';
 import { spacing } from '../../theme/metrics';
 import { formatDate, formatDuration } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
-import { formatFee, formatMarking } from './formatters';
+import { getMarkingLabels } from '../LiveTest/markingLabels';
+import { formatFee } from './formatters';
 import TestCountdown from './TestCountdown';
 import { isRegistered } from './testState';
 import TestTag from './TestTag';
@@ -23,10 +24,11 @@ export default function TestHero({ test, onOpen }) {
   const openLabel = isRegistered(test)
     ? t('actions.viewDetails')
     : t('actions.register', { fee: formatFee(test.feeInr) });
+  const marks = getMarkingLabels(test.marking);
   const facts = [
     t('questionCount', { count: test.questionCount }),
     formatDuration(test.durationMin),
-    formatMarking(test.marking).join(' / '),
+    `${marks.correct} / ${marks.wrong}`,
   ];
   return (
     <ContentCard variant="hero">

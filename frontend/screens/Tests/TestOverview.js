@@ -14,15 +14,16 @@ import { spacing } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle, getUserName } from '../../utils/labels';
 import { formatCount, formatMarks } from '../../utils/numbers';
+import { getMarkingLabels } from '../LiveTest/markingLabels';
 import CoverageCard from './CoverageCard';
-import { formatMarking } from './formatters';
 import PrizesCard from './PrizesCard';
 import RegistrationStatus from './RegistrationStatus';
+import ScholarshipNote from './ScholarshipNote';
 
 const MINUTES_PER_HOUR = 60;
 
 function buildStats({ questionCount, durationMin, marking }, t) {
-  const [correctMarks, wrongMarks] = formatMarking(marking);
+  const marks = getMarkingLabels(marking);
   const duration =
     durationMin % MINUTES_PER_HOUR === 0
       ? { value: t('detail.hours', { count: durationMin / MINUTES_PER_HOUR }), label: t('detail.duration') }
@@ -30,8 +31,8 @@ function buildStats({ questionCount, durationMin, marking }, t) {
   return [
     { value: questionCount, label: t('detail.questions') },
     duration,
-    { value: correctMarks, label: t('detail.correct'), color: 'success' },
-    { value: wrongMarks, label: t('detail.wrong'), color: marking.wrong < 0 ? 'danger' : undefined },
+    { value: marks.correct, label: t('detail.correct'), color: 'success' },
+    { value: marks.wrong, label: t('detail.wrong'), color: marking.wrong < 0 ? 'danger' : undefined },
   ];
 }
 
@@ -55,17 +56,7 @@ export default function TestOverview({ test }) {
       </ContentCard>
       {test.state !== 'cancelled' && <PrizesCard test={test} />}
       <CoverageCard coverage={test.coverage} />
-      {test.state !== 'cancelled' && (
-        <RowGroup>
-          <ListRow
-            icon="school"
-            tone="insight"
-            title={t('detail.scholarships.title')}
-            subtitle={t('detail.scholarships.message', { exam: test.exam })}
-            onPress={() => navigation.navigate('Scholarships')}
-          />
-        </RowGroup>
-      )}
+      {test.state !== 'cancelled' && <ScholarshipNote test={test} />}
       {test.experts.length > 0 && (
         <RowGroup label={t('detail.writtenBy')}>
           {test.experts.map((expert) => (
@@ -73,7 +64,7 @@ export default function TestOverview({ test }) {
               key={expert.id}
               leading={<Avatar user={expert} />}
               title={getUserName(expert)}
-              subtitle={[expert.credentials, t('questionCount', { count: expert.questionCount })]
+              subtitle={[t('questionCount', { count: expert.questionCount }), expert.credentials]
                 .filter(Boolean)
                 .join(' · ')}
               onPress={() => navigation.navigate('ExpertProfile', { expertId: expert.id })}

@@ -10,6 +10,7 @@ import { TabHeader } from '../../components/ScreenHeader';
 import Skeleton from '../../components/Skeleton';
 import { useServerTime } from '../../services/serverClock';
 import { useProfile } from '../../stores/authStore';
+import NotificationBell from '../Notifications/NotificationBell';
 import TestCard from './TestCard';
 import TestHero from './TestHero';
 import { getTestPhase, isRegistrationOpen } from './testState';
@@ -60,6 +61,7 @@ export default function TestsScreen({ navigation }) {
       actions={
         <>
           <WalletPill />
+          <NotificationBell />
         </>
       }
     />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useAttemptOfTest } from '../../api/tests';
-import { useServerTime } from '../../services/serverClock';
-import { getTestAction, getTestPhase, isRegistered } from './testState';
+import { getTestAction, isRegistered } from './testState';
+import useTestPhase from './useTestPhase';
 
 /** Follows the clock and the student's attempt. `onRegister` handles the actions that open the Payment sheet. */
 export default function useTestAction(test, onRegister) {
   const navigation = useNavigation();
-  const phase = getTestPhase(test, useServerTime());
+  const phase = useTestPhase(test);
   const canHaveAttempt = isRegistered(test) && (phase === 'live' || phase === 'ended');
   const attemptQuery = useAttemptOfTest(test.id, { enabled: canHaveAttempt });
   const action = getTestAction(test, phase, attemptQuery.data);

@@ -65,7 +65,7 @@ function RetryButton({ refundId }) {
 /** `getRecord` returns the payment or the refund whose time and reference a row shows. */
 function buildColumns(getRecord) {
   return [
-    { title: 'Time (IST)', width: 180, render: (payment) => formatDateTime(getRecord(payment).createdAt) },
+    { title: 'Time (IST)', width: 200, render: (payment) => formatDateTime(getRecord(payment).createdAt) },
     {
       title: 'Student',
       render: ({ user }) => (
