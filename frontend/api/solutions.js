@@ -5,8 +5,6 @@ import { usePagedQuery } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const SOLUTION_CACHE_LIFETIME_MS = 30 * 60 * 1000;
-
 export const solutionKeys = {
   sheet: (attemptId) => ['attempts', 'response-sheet', attemptId],
   solution: (attemptId, questionId) => ['solutions', attemptId, questionId],
@@ -33,7 +31,6 @@ export function useSolution(attemptId, questionId) {
     queryFn: () => apiClient.get(`/attempts/${attemptId}/solutions/${questionId}`),
     enabled: questionId !== undefined,
     staleTime: Infinity,
-    gcTime: SOLUTION_CACHE_LIFETIME_MS,
     meta: { persist: false },
   });
 }

@@ -1,0 +1,37 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { buildPage } from '../../testing/builders';
+import { mockApi } from '../../testing/mockApi';
+import { renderScreen } from '../../testing/renderWithProviders';
+import { buildParagraph } from '../../testing/resultBuilders';
+import RevisionListScreen from './RevisionListScreen';
+
+const SUBJECTS = ['Chemistry', 'Physics'];
+const BOOKMARKS = SUBJECTS.map((subject, index) => ({
+  attemptId: 'attempt-1',
+  questionId: `question-${index + 1}`,
+  testTitle: 'Mock Test 1',
+  number: index + 1,
+  subject,
+  text: { en: buildParagraph(`${subject} question`) },
+}));
+
+it('filters by subject and opens the solution of a bookmark', async () => {
+  mockApi.onGet('/revision-list/subjects').reply(200, { subjects: SUBJECTS });
+  mockApi
+    .onGet('/revision-list')
+    .reply(({ params }) => [
+      200,
+      buildPage(BOOKMARKS.filter(({ subject }) => subject === (params.subject ?? subject))),
+    ]);
+  const { onNavigate } = renderScreen(RevisionListScreen);
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Physics' }));
+  await userEvent.press(await screen.findByText('Physics question'));
+
+  expect(screen.queryByText('Chemistry question')).toBeNull();
+  expect(onNavigate).toHaveBeenCalledWith({
+    name: 'Solutions',
+    params: { attemptId: 'attempt-1', questionId: 'question-2' },
+  });
+});

@@ -1,0 +1,162 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { useToastStore } from '../../stores/toastStore';
+import { buildErrorBody } from '../../testing/builders';
+import { mockApi } from '../../testing/mockApi';
+import { renderScreen } from '../../testing/renderWithProviders';
+import {
+  buildAnswerKey,
+  buildParagraph,
+  buildResponseSheet,
+  buildSheetRow,
+} from '../../testing/resultBuilders';
+import ResponseSheetScreen from './ResponseSheetScreen';
+import SolutionsScreen from './SolutionsScreen';
+
+const REASON = 'Option A is correct too.';
+
+function renderSheet(Component, sheetOverrides, params) {
+  const options = ['Joule', 'Newton', 'Watt', 'Pascal'].map(buildParagraph);
+  mockApi.onGet('/attempts/attempt-1/response-sheet').reply(200, buildResponseSheet(sheetOverrides));
+  mockApi.onGet(/solutions/).reply(({ url }) => [
+    200,
+    {
+      content: {
+        en: { text: buildParagraph(`Text of ${url.split('/').at(-1)}`), options },
+        hi: { text: buildParagraph('बल का मात्रक'), options },
+      },
+      solution: { en: buildParagraph('By definition.'), hi: [] },
+    },
+  ]);
+  return renderScreen(Component, { params: { attemptId: 'attempt-1', ...params } });
+}
+
+function pressButton(name) {
+  return screen.findByRole('button', { name }).then((button) => userEvent.press(button));
+}
+
+async function sendChallenge(reason) {
+  await pressButton('Challenge this key');
+  await userEvent.paste(screen.getByLabelText('Why is the key wrong?'), reason);
+  await pressButton('Send challenge');
+}
+
+it('opens a question from the response sheet', async () => {
+  const { onNavigate } = renderSheet(ResponseSheetScreen, { isProvisional: true });
+
+  await pressButton('Question 2, Wrong, your answer A, key B, marks −1');
+
+  expect(screen.getByText('Provisional key')).toBeVisible();
+  expect(onNavigate).toHaveBeenCalledWith({
+    name: 'Solutions',
+    params: { attemptId: 'attempt-1', questionId: 'question-2' },
+  });
+});
+
+it('shows the answer, the key, the solution and the share correct', async () => {
+  renderSheet(SolutionsScreen, {}, { questionId: 'question-2' });
+
+  expect(await screen.findByText('Text of question-2')).toBeVisible();
+  for (const text of ['Your answer', 'Correct answer', 'By definition.', '42%']) {
+    expect(screen.getByText(text)).toBeVisible();
+  }
+  expect(screen.queryByText('Challenge this key')).toBeNull();
+});
+
+it('filters questions, and leaves an empty filter', async () => {
+  renderSheet(SolutionsScreen);
+
+  await userEvent.press(await screen.findByRole('tab', { name: 'Skipped 1' }));
+  expect(await screen.findByText('Text of question-3')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+
+  await userEvent.press(screen.getByRole('tab', { name: 'Marked 0' }));
+  await pressButton('Show all questions');
+  await pressButton('Next');
+  expect(await screen.findByText('Text of question-2')).toBeVisible();
+});
+
+it('keeps the English solution when the Hindi version has none', async () => {
+  renderSheet(SolutionsScreen);
+
+  await pressButton('हिन्दी');
+
+  expect(screen.getByText('बल का मात्रक')).toBeVisible();
+  expect(screen.getByText('By definition.')).toBeVisible();
+});
+
+it('shows a numeric answer of 0 and a corrected range', async () => {
+  const [previousKey, key] = [
+    { numericMin: '7', numericMax: '7' },
+    { numericMin: '-0.5', numericMax: '0.5' },
+  ].map(buildAnswerKey);
+  const corrections = [{ previousKey, correctedKey: key, reason: 'A typing error.' }];
+  renderSheet(SolutionsScreen, {
+    rows: [buildSheetRow(1, { type: 'numeric', numericValue: '0', key, corrections })],
+  });
+
+  expect(await screen.findByText('The key changed from 7 to -0.5 – 0.5. A typing error.')).toBeVisible();
+  expect(screen.getByText('0')).toBeVisible();
+});
+
+it('opens the forum for a published question', async () => {
+  const { onNavigate } = renderSheet(SolutionsScreen);
+
+  await pressButton('Discuss this question');
+
+  expect(onNavigate).toHaveBeenCalledWith({
+    name: 'AskQuestion',
+    params: { testId: 'test-1', questionId: 'question-1', subject: 'Physics' },
+  });
+});
+
+it('bookmarks a question', async () => {
+  mockApi.onPut('/attempts/attempt-1/bookmarks/question-1').reply(204);
+  renderSheet(SolutionsScreen);
+
+  await pressButton('Add to revision list');
+
+  await waitFor(() => expect(useToastStore.getState().toast?.tone).toBe('success'));
+  expect(screen.getByRole('button', { name: 'Remove from revision list' })).toBeVisible();
+});
+
+it('reverts a bookmark that fails to save', async () => {
+  mockApi.onPut(/bookmarks/).networkError();
+  renderSheet(SolutionsScreen);
+
+  await pressButton('Add to revision list');
+
+  await waitFor(() => expect(useToastStore.getState().toast?.tone).toBe('danger'));
+  expect(screen.getByRole('button', { name: 'Add to revision list' })).toBeVisible();
+});
+
+it('sends a challenge and shows it as sent', async () => {
+  mockApi
+    .onPost('/attempts/attempt-1/challenges')
+    .reply(201, { status: 'open', reason: REASON, resolution: null });
+  renderSheet(SolutionsScreen, { isProvisional: true });
+
+  await sendChallenge(REASON);
+
+  expect(await screen.findByText('Challenge sent')).toBeVisible();
+  expect(JSON.parse(mockApi.history.post[0].data)).toEqual({ questionId: 'question-1', reason: REASON });
+});
+
+it('refuses a challenge whose reason is too short', async () => {
+  renderSheet(SolutionsScreen, { isProvisional: true });
+
+  await sendChallenge('  wrong     ');
+
+  expect(await screen.findByText('Explain in at least 10 characters.')).toBeVisible();
+  expect(mockApi.history.post).toHaveLength(0);
+});
+
+it('keeps the reason when a challenge is refused', async () => {
+  mockApi.onPost(/challenges/).reply(409, buildErrorBody('challenges_closed'));
+  renderSheet(SolutionsScreen, { isProvisional: true });
+
+  await sendChallenge(REASON);
+
+  expect(await screen.findByText(/can no longer be challenged/)).toBeVisible();
+  expect(screen.getByDisplayValue(REASON)).toBeVisible();
+});
