@@ -131,3 +131,21 @@ test('a test with a registration is renamed, rescheduled, cancelled and duplicat
   await expect(page.getByRole('heading', { name: 'Sunday Mock (copy)' })).toBeVisible();
   await expect(getQuestionRows(page)).toHaveCount(4);
 });
+
+test('saving the form keeps a field that a colleague changed meanwhile', async ({ page }) => {
+  const editor = await createStaff('editor');
+  const { id } = await createDraftTest(editor);
+  await openConsole(page, editor, `tests/${id}/edit`);
+
+  await page.getByRole('button', { name: 'Remove band 2' }).click();
+  await page.getByLabel('Marks for a wrong answer').fill('-4/3');
+  await editor.patch(`/staff/tests/${id}`, { feeInr: 99 });
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByText('Test saved.')).toBeVisible();
+  expect(await editor.get(`/staff/tests/${id}`)).toMatchObject({
+    feeInr: 99,
+    marking: { wrongText: '-4/3' },
+    prizeBands: [{ minPercentile: 90, prizeInr: 500 }],
+  });
+});

@@ -43,16 +43,17 @@ export default function ReviewCard({ testId, questions }) {
       title="Your review"
       description={`${formatNounCount(reviewable.length, 'question')} by colleagues to check.`}
     >
-      <Group gap="xs" grow>
+      <Group gap="xs">
         <Button
           component={Link}
           to={`/tests/${testId}/questions/${reviewable[0].id}`}
           variant="light"
           px="xs"
+          flex="1 0 auto"
         >
           Start review
         </Button>
-        <Button variant="default" px="xs" onClick={() => setIsConfirming(true)}>
+        <Button variant="default" px="xs" flex="1 0 auto" onClick={() => setIsConfirming(true)}>
           Approve all
         </Button>
       </Group>

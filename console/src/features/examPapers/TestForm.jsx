@@ -128,11 +128,17 @@ export default function TestForm({ test, presets }) {
     initialValues: test ? buildExistingTestValues(test) : buildNewTestValues(presets[0]),
     validate: TEST_FORM_RULES,
   });
+  // `form.isDirty` reads per-field flags, which `form.setValues` leaves stale.
+  const changedNames = Object.keys(form.values).filter(
+    (name) => JSON.stringify(form.values[name]) !== JSON.stringify(form.getInitialValues()[name]),
+  );
   const parentLink = test ? { label: test.title, to: `/tests/${test.id}` } : null;
 
   function submit(values) {
     // An update sends only its own changes, so that it keeps what a colleague changed meanwhile.
-    const entries = Object.entries(buildTestRequest(values)).filter(([name]) => !test || form.isDirty(name));
+    const entries = Object.entries(buildTestRequest(values)).filter(
+      ([name]) => !test || changedNames.includes(name),
+    );
     saveTest.mutate(Object.fromEntries(entries));
   }
 
@@ -143,7 +149,7 @@ export default function TestForm({ test, presets }) {
       noValidate
       onSubmit={form.onSubmit(submit, (errors) => form.getInputNode(Object.keys(errors)[0])?.focus())}
     >
-      <UnsavedChangesGuard isDirty={form.isDirty()} />
+      <UnsavedChangesGuard isDirty={changedNames.length > 0} />
       <PageHeader
         title={test ? 'Edit test' : 'New test'}
         breadcrumbs={[{ label: 'Tests', to: '/tests' }, parentLink].filter(Boolean)}
