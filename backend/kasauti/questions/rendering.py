@@ -85,7 +85,7 @@ async def render_drafts(session: AsyncSession, drafts: Sequence[QuestionDraft]) 
 
 def build_excerpt(content: dict[str, Any]) -> str:
     """Return the start of the question as plain text, in English where it exists."""
-    text = next((content[language]["text"] for language in Language if language in content), [])
+    text: RichText = next((content[language]["text"] for language in Language if language in content), [])
     return " ".join(extract_plain_text(text).split())[:EXCERPT_LENGTH] or "(Figure)"
 
 

@@ -28,14 +28,6 @@ export function useRevisions(questionId) {
   return usePagedQuery(`/staff/questions/${questionId}/revisions`, { placeholderData: undefined });
 }
 
-export function useTest(testId) {
-  return useApiQuery(`/staff/tests/${testId}`, { enabled: Boolean(testId) });
-}
-
-export function useTestQuestions(testId) {
-  return useApiQuery(`/staff/tests/${testId}/questions`, { select: (page) => page.items });
-}
-
 /** @param {Schemas['QuestionPreviewRequest']} body */
 export function useQuestionPreview(body) {
   return useQuery({

@@ -1,7 +1,7 @@
 import { IoLibraryOutline } from 'react-icons/io5';
 
 import { BankQuestionPage, TestQuestionPage } from './editor/QuestionPages';
-import ImportPage from './import/ImportPage';
+import { BankImportPage, TestImportPage } from './import/ImportPages';
 import QuestionBankPage from './QuestionBankPage';
 
 export default {
@@ -16,9 +16,9 @@ export default {
   ],
   routes: [
     { path: '/questions', Component: QuestionBankPage, role: 'expert' },
-    { path: '/questions/import', Component: ImportPage, role: 'expert' },
+    { path: '/questions/import', Component: BankImportPage, role: 'expert' },
     { path: '/questions/:questionId', Component: BankQuestionPage, role: 'expert' },
-    { path: '/tests/:testId/import', Component: ImportPage, role: 'expert' },
+    { path: '/tests/:testId/import', Component: TestImportPage, role: 'expert' },
     { path: '/tests/:testId/questions/:questionId', Component: TestQuestionPage, role: 'expert' },
   ],
 };

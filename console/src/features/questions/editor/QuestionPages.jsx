@@ -5,7 +5,8 @@ import { Link, useNavigate, useParams } from 'react-router';
 import { useStaffProfile } from '../../../api/staffProfile';
 import Notice from '../../../components/Notice';
 import QueryContent from '../../../components/QueryContent';
-import { useAddQuestionToTest, useBankQuestions, useQuestion, useTest, useTestQuestions } from '../api';
+import { useTest, useTestQuestions } from '../../examPapers/api';
+import { useAddQuestionToTest, useBankQuestions, useQuestion } from '../api';
 import PaperProgress from './PaperProgress';
 import QuestionEditor from './QuestionEditor';
 

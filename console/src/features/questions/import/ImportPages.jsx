@@ -11,7 +11,8 @@ import { Link, useParams, useSearchParams } from 'react-router';
 import EmptyPlaceholder from '../../../components/EmptyPlaceholder';
 import PageHeader from '../../../components/PageHeader';
 import QueryContent from '../../../components/QueryContent';
-import { useAnswerImport, useQuestionImport, useTest } from '../api';
+import { useTest } from '../../examPapers/api';
+import { useAnswerImport, useQuestionImport } from '../api';
 import { buildBreadcrumbs } from '../breadcrumbs';
 import { formatNounCount } from '../labels';
 import { KeyFormatStep, SheetStep, SubjectStep } from './ChoiceSteps';
@@ -188,12 +189,12 @@ function ImportWizard({ test }) {
   );
 }
 
-export default function ImportPage() {
-  const { testId } = useParams();
-  const testQuery = useTest(testId);
-  return testId ? (
-    <QueryContent query={testQuery}>{(test) => <ImportWizard test={test} />}</QueryContent>
-  ) : (
-    <ImportWizard />
+export function BankImportPage() {
+  return <ImportWizard />;
+}
+
+export function TestImportPage() {
+  return (
+    <QueryContent query={useTest(useParams().testId)}>{(test) => <ImportWizard test={test} />}</QueryContent>
   );
 }
