@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from '@playwright/test';
 
 import { createStudent } from '../support/api.js';
-import { createChat, sendMessage } from '../support/chat.js';
+import { createChat, sendMessage, storeMessages } from '../support/chat.js';
 import { getVisibleText, openApp } from '../support/pages.js';
 
 const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
@@ -96,4 +96,25 @@ test('a photo is delivered, and a block then closes the open chat', async ({ pag
   await expect(getVisibleText(arjunPage, 'This is no longer available.')).toBeVisible();
   await expect(arjunPage.getByRole('textbox')).toHaveCount(0);
   await arjunPage.close();
+});
+
+test('a long thread opens at its end, follows new messages and pages back to its start', async ({ page }) => {
+  const { riya, arjun, chatId, path } = await createChat();
+  const getLine = (number) => getVisibleText(page, `Line ${number}`, { exact: true });
+  await openApp(page, riya, 'chats');
+  await storeMessages(page, arjun, chatId, Array.from({ length: 70 }, (_, index) => `Line ${index + 1}`));
+  await openApp(page, riya, path);
+  await expect(getLine(70)).toBeInViewport();
+
+  await storeMessages(page, arjun, chatId, ['Line 71']);
+  await expect(getLine(71)).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(getLine(1)).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await sendMessage(page, 'Line 72');
+  await expect(getLine(72)).toBeInViewport();
 });

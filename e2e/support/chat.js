@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { createStudent } from './api.js';
+import { API_URL } from './environment.js';
 
 export async function connectStudents(student, other) {
   const connection = await student.post('/connections', { toId: other.userId });
@@ -11,10 +14,27 @@ export async function createChat() {
   const arjun = await createStudent({ displayName: 'Arjun K.' });
   await connectStudents(riya, arjun);
   const { id } = await riya.post('/chats', { userId: arjun.userId });
-  return { riya, arjun, path: `chats/${id}` };
+  return { riya, arjun, chatId: id, path: `chats/${id}` };
 }
 
 export async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** Sends `texts` as `user` over a socket of their own, which the browser of `page` provides. */
+export function storeMessages(page, user, chatId, texts) {
+  function sendAll({ url, token, frames }) {
+    const socket = new WebSocket(url);
+    socket.onopen = () => socket.send(JSON.stringify({ type: 'connect', token }));
+    return new Promise((resolve) => {
+      socket.onmessage = ({ data }) => {
+        if (!['ready', 'message.ack'].includes(JSON.parse(data).type)) return;
+        if (frames.length > 0) socket.send(JSON.stringify(frames.shift()));
+        else resolve(socket.close());
+      };
+    });
+  }
+  const frames = texts.map((text) => ({ type: 'message.send', chatId, clientId: randomUUID(), text }));
+  return page.evaluate(sendAll, { url: `${API_URL.replace('http', 'ws')}/ws`, token: user.token, frames });
 }

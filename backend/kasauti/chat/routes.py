@@ -45,7 +45,7 @@ async def list_chats(
 @router.get("/chats/unread-count")
 async def count_unread_messages(user: CurrentUser, session: DatabaseSession) -> UnreadMessageCount:
     unread_count = await session.scalar(
-        select(func.sum(service.select_unread_count())).where(
+        select(func.sum(service.UNREAD_COUNT)).where(
             ChatMember.user_id == user.id, service.IS_VISIBLE_TO_MEMBER
         )
     )

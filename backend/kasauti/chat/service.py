@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, and_, func, select, update
+from sqlalchemy import Select, and_, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -22,6 +22,37 @@ from kasauti.notifications.events import publish_event
 
 MAX_UNREAD_COUNT_PER_CHAT = 100
 IS_VISIBLE_TO_MEMBER = is_unblocked(ChatMember.user_id, ChatMember.other_id)
+UnreadMessage = aliased(ChatMessage)
+OtherMember = aliased(ChatMember)
+UNREAD_MESSAGE_IDS = (
+    select(UnreadMessage.id)
+    .where(
+        UnreadMessage.chat_id == ChatMember.chat_id,
+        UnreadMessage.sender_id == ChatMember.other_id,
+        UnreadMessage.id > ChatMember.last_read_message_id,
+    )
+    .limit(MAX_UNREAD_COUNT_PER_CHAT)
+    .correlate(ChatMember)
+    .subquery()
+)
+# Correlated with the enclosing query's `ChatMember`.
+UNREAD_COUNT = select(func.count()).select_from(UNREAD_MESSAGE_IDS).scalar_subquery()
+VISIBLE_CHATS = (
+    select(
+        Chat.id,
+        User,
+        ChatMessage,
+        UNREAD_COUNT.label("unread_count"),
+        OtherMember.last_read_message_id,
+        is_connected(ChatMember.user_id, ChatMember.other_id).label("is_connected"),
+    )
+    .select_from(ChatMember)
+    .join(Chat, Chat.id == ChatMember.chat_id)
+    .join(User, User.id == ChatMember.other_id)
+    .join(OtherMember, and_(OtherMember.user_id == User.id, OtherMember.chat_id == Chat.id))
+    .outerjoin(ChatMessage, ChatMessage.id == Chat.last_message_id)
+    .where(IS_VISIBLE_TO_MEMBER)
+)
 
 
 async def get_or_create_chat(session: AsyncSession, user_id: UUID, other_id: UUID, now: datetime) -> UUID:
@@ -51,42 +82,10 @@ async def get_membership(session: AsyncSession, user_id: UUID, chat_id: UUID) ->
     return member
 
 
-def select_unread_count() -> ScalarSelect[int]:
-    """Count the unread messages of the enclosing query's `ChatMember`, up to the maximum."""
-    unread_message = aliased(ChatMessage)
-    unread_ids = (
-        select(unread_message.id)
-        .where(
-            unread_message.chat_id == ChatMember.chat_id,
-            unread_message.sender_id == ChatMember.other_id,
-            unread_message.id > ChatMember.last_read_message_id,
-        )
-        .limit(MAX_UNREAD_COUNT_PER_CHAT)
-        .correlate(ChatMember)
-        .subquery()
-    )
-    return select(func.count()).select_from(unread_ids).scalar_subquery()
-
-
 def select_chats(user_id: UUID, now: datetime) -> Select[*tuple[Any, ...]]:
     """Select the arguments of `build_chat_response` for each chat that the user can see."""
-    other_member = aliased(ChatMember)
-    return (
-        select(
-            Chat.id,
-            User,
-            ChatMessage,
-            is_connected(user_id, User.id).label("is_connected"),
-            is_online(User.id, now).label("is_online"),
-            select_unread_count().label("unread_count"),
-            other_member.last_read_message_id,
-        )
-        .select_from(ChatMember)
-        .join(Chat, Chat.id == ChatMember.chat_id)
-        .join(User, User.id == ChatMember.other_id)
-        .join(other_member, and_(other_member.user_id == User.id, other_member.chat_id == Chat.id))
-        .outerjoin(ChatMessage, ChatMessage.id == Chat.last_message_id)
-        .where(ChatMember.user_id == user_id, IS_VISIBLE_TO_MEMBER)
+    return VISIBLE_CHATS.add_columns(is_online(User.id, now).label("is_online")).where(
+        ChatMember.user_id == user_id
     )
 
 
@@ -94,10 +93,10 @@ def build_chat_response(
     chat_id: UUID,
     other: User,
     last_message: ChatMessage | None,
-    is_other_connected: bool,
-    is_other_online: bool,
     unread_count: int,
     other_last_read_message_id: int,
+    is_other_connected: bool,
+    is_other_online: bool,
 ) -> ChatResponse:
     return ChatResponse(
         id=chat_id,
