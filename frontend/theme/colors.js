@@ -74,5 +74,5 @@ export function withOpacity(hexColor, opacity) {
 /** Returns the colour of `tone` and the tint that goes behind it. */
 export function getToneColors(colors, tone) {
   const color = colors[TONE_TOKENS[tone]];
-  return { color, tint: withOpacity(color, colors.isDark ? 0.14 : 0.1) };
+  return { color, tint: withOpacity(color, colors.isDark ? 0.14 : 0.09) };
 }

@@ -429,6 +429,14 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_questions_exam_subject_topic"), "questions", ["exam", "subject", "topic"], unique=False
     )
+    op.create_index(
+        "ix_questions_excerpt_trigram",
+        "questions",
+        ["excerpt"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"excerpt": "gin_trgm_ops"},
+    )
     op.create_index(op.f("ix_questions_fingerprint"), "questions", ["fingerprint"], unique=False)
     op.create_index(
         "ix_questions_search_text_trigram",

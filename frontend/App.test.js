@@ -1,0 +1,64 @@
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+
+import App from './App';
+import { buildErrorBody, buildPage, buildProfile } from './testing/builders';
+import { createFakeServices } from './testing/fakeServices';
+import { mockApi } from './testing/mockApi';
+
+const SIGN_IN_HEADLINE = 'Know your rank before exam day';
+
+// Node 20 has no WebSocket. This one never connects.
+global.WebSocket = jest.fn(() => ({ close: jest.fn(), addEventListener: jest.fn() }));
+
+// Fake timers discard the cache's week-long garbage-collection timers when a test ends.
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function renderApp(credentials) {
+  const services = createFakeServices();
+  services.tokenStorage.load.mockResolvedValue(credentials);
+  render(<App services={services} />);
+  return services;
+}
+
+function renderSignedInApp() {
+  return renderApp({ token: 'token', userId: 'user-1' });
+}
+
+it('opens sign-in without a stored token', async () => {
+  renderApp(null);
+
+  expect(await screen.findByText(SIGN_IN_HEADLINE)).toBeOnTheScreen();
+});
+
+it('stores the token in the secure store and opens onboarding after the first sign-in', async () => {
+  const credentials = { token: 'new-token', userId: 'user-2' };
+  mockApi.onPost('/auth/request-code').reply(200, {});
+  mockApi.onPost('/auth/verify').reply(200, credentials);
+  mockApi.onGet('/me').reply(200, buildProfile({ id: 'user-2', isOnboarded: false }));
+  const services = renderApp(null);
+
+  await userEvent.paste(await screen.findByLabelText('Mobile number'), '9876543210');
+  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123 456');
+
+  await screen.findByText('Set up your profile');
+  expect(services.tokenStorage.save).toHaveBeenCalledWith(credentials);
+});
+
+it('opens the tabs with the stored profile when the server is unreachable', async () => {
+  mockApi.onAny().networkError();
+
+  renderSignedInApp();
+
+  expect(await screen.findByText('JEE tests')).toBeOnTheScreen();
+});
+
+it('returns to sign-in when the server rejects the token', async () => {
+  mockApi.onGet('/me').reply(401, buildErrorBody('unauthenticated'));
+  mockApi.onGet('/tests').reply(200, buildPage([]));
+
+  renderSignedInApp();
+
+  expect(await screen.findByText(SIGN_IN_HEADLINE)).toBeOnTheScreen();
+});
