@@ -80,8 +80,8 @@ export default function SubjectChart({ subjects, hasStatistics }) {
   const { t } = useTranslation('results');
   const colors = useColors();
   const comparisons = [
-    { field: 'meanScore', label: t('subjects.average'), color: withOpacity(colors.foregroundTertiary, 0.5) },
-    { field: 'topMeanScore', label: t('subjects.top'), color: colors.gold },
+    { field: 'meanScore', label: t('subjects.average'), color: withOpacity(colors.foregroundTertiary, 0.4) },
+    { field: 'topMeanScore', label: t('subjects.top'), color: colors.foregroundSecondary },
   ];
   const series = [
     { field: 'score', label: t('you'), color: colors.primary },
