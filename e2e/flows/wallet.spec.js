@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
 import { advanceClock, createStaff, readLatestCode } from '../support/api.js';
@@ -40,7 +40,7 @@ test('acceptance 8: an amount above the balance is blocked', async ({ page }) =>
   await expect(page.getByText('Check your request')).toBeHidden();
 });
 
-test('acceptance 9: a rejection restores the balance and shows its reason', async ({ page, browser }) => {
+test('acceptance 9: a rejection restores the balance and shows its reason', async ({ page, context }) => {
   const student = winners.pop();
   await openApp(page, student, 'wallet');
   await clickButton(page, 'Withdraw');
@@ -51,7 +51,7 @@ test('acceptance 9: a rejection restores the balance and shows its reason', asyn
   await expect(page.getByRole('button', { name: 'Cancel request' })).toBeVisible();
   const [{ reference }] = (await student.get('/withdrawals')).items;
 
-  const consolePage = await browser.newPage();
+  const consolePage = await context.newPage();
   await openConsole(consolePage, await createStaff('finance'), 'withdrawals');
   const row = consolePage.getByRole('row', { name: reference });
   await row.waitFor();
@@ -119,4 +119,14 @@ test('a new destination needs a code a day after sign-in, and the request can be
 
   await expect(page.getByText('₹100 is back in your wallet.')).toBeVisible();
   expect((await student.get('/wallet')).balanceInr).toBe(300);
+});
+
+test('the finance reports have no serious accessibility issue', async ({ page }) => {
+  const reviewer = await createStaff('finance');
+  for (const path of ['payout-batches', 'reconciliation', 'winnings']) {
+    await openConsole(page, reviewer, path);
+    await page.getByRole('heading', { level: 1 }).waitFor();
+    await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+    await expectNoSeriousAccessibilityIssue(page);
+  }
 });

@@ -4,7 +4,9 @@ import io
 
 import pytest
 from openpyxl import load_workbook
+from sqlalchemy import select
 
+from kasauti.accounts.models import AuditEntry
 from tests.support.backend import read_error, read_json
 from tests.support.wallet import read_balance
 from tests.support.withdrawals import (
@@ -86,6 +88,13 @@ async def test_exports_keep_leading_zeros_and_a_formula_as_text(backend, student
     ]
     assert [cell.value for cell in sheet[3][:2]] == ["Total", 300]
     assert (csv_row["Holder name"], csv_row["Account number"]) == ("'=1+1", "001234567890123456")
+
+
+async def test_export_is_audited(backend, reviewer, batch_path):
+    await export_csv_rows(reviewer, batch_path)
+
+    assert "export_payout_batch" in await backend.fetch_all(select(AuditEntry.action))
+    assert read_json(await reviewer.get(batch_path))["lastExportedAt"] is not None
 
 
 async def test_later_export_omits_withdrawals_that_have_a_result(backend, reviewer, withdrawal):

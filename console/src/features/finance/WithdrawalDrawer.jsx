@@ -93,12 +93,7 @@ function WithdrawalDetails({ withdrawal, onReview }) {
 export default function WithdrawalDrawer({ withdrawalId, onReview, onClose }) {
   const detailQuery = useWithdrawalDetail(withdrawalId);
   return (
-    <Drawer
-      opened
-      size={620}
-      title="Withdrawal"
-      onClose={onClose}
-    >
+    <Drawer opened size={620} title="Withdrawal" onClose={onClose}>
       <QueryContent query={detailQuery}>
         {(withdrawal) => <WithdrawalDetails withdrawal={withdrawal} onReview={onReview} />}
       </QueryContent>
