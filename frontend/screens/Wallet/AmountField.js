@@ -29,7 +29,7 @@ export default function AmountField({ form, wallet }) {
         maxLength={MAX_AMOUNT_LENGTH}
         inputStyle={styles.input}
       />
-      <Row wraps gap={0} style={styles.chips}>
+      <Row wraps>
         {listQuickAmounts(wallet.balanceInr).map((amountInr) => (
           <Chip
             key={amountInr}
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     fontSize: TEXT_VARIANTS.title.fontSize,
     fontFamily: getFontFamily('', TEXT_VARIANTS.title.weight),
   },
-  chips: { columnGap: 6 },
 });

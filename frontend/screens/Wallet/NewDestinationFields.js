@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
@@ -9,7 +9,6 @@ import Icon from '../../components/Icon';
 import Row from '../../components/Row';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
-import { spacing } from '../../theme/metrics';
 import { DESTINATION_ICONS } from './descriptions';
 import { findBankName } from './withdrawalRules';
 
@@ -65,7 +64,7 @@ function MobileWalletFields({ control, providerNames }) {
         <AppText variant="caption" weight={600} color="foregroundSecondary">
           {t('destination.fields.walletProvider')}
         </AppText>
-        <Row wraps gap={0} style={styles.providers}>
+        <Row wraps>
           {Object.entries(providerNames).map(([provider, name]) => (
             <Chip
               key={provider}
@@ -119,7 +118,3 @@ export default function NewDestinationFields({ form, options }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  providers: { columnGap: spacing.sm },
-});
