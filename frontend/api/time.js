@@ -6,9 +6,12 @@ import { apiClient } from './client';
 
 /** Sends a request whose response has `now`, and anchors the server clock to it. */
 export async function sendTimedRequest(config) {
-  const sentAtMs = performance.now();
+  const sentAt = { monotonicMs: performance.now(), wallMs: Date.now() };
   const response = await apiClient.request(config);
-  anchorServerClock(response.now, performance.now() - sentAtMs);
+  const roundTripMs = performance.now() - sentAt.monotonicMs;
+  // A response that outlived the timeout waited while the app was suspended, so its time is stale.
+  const isFresh = Math.max(roundTripMs, Date.now() - sentAt.wallMs) <= apiClient.defaults.timeout;
+  if (isFresh) anchorServerClock(response.now, roundTripMs);
   return response;
 }
 

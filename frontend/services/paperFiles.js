@@ -12,7 +12,8 @@ export function getPaperFileName(test) {
 export async function decryptPaper(bytes, decryptionKey) {
   const key = await AESEncryptionKey.import(decryptionKey, 'base64');
   const compressed = await aesDecryptAsync(AESSealedData.fromCombined(bytes), key);
-  return JSON.parse(strFromU8(gunzipSync(compressed)));
+  // The JSON is ASCII, so the Latin-1 decoder applies. It copies in chunks instead of decoding each byte.
+  return JSON.parse(strFromU8(gunzipSync(compressed), true));
 }
 
 export async function removeEndedPapers(fileStore, nowMs) {

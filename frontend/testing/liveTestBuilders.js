@@ -8,6 +8,7 @@ import { buildPage } from './builders';
 import { mockApi } from './mockApi';
 
 const PAPER_KEY = Buffer.alloc(32, 7);
+const FIGURE = { type: 'figure', alt: 'Circuit', uri: 'data:image/webp;base64,', width: 200, height: 100 };
 
 export const START_AT = '2027-01-10T03:30:00.000Z';
 export const END_AT = '2027-01-10T04:00:00.000Z';
@@ -34,7 +35,7 @@ function buildRichText(text) {
   return [{ type: 'paragraph', children: [{ type: 'text', text }] }];
 }
 
-/** The first half is Physics and the rest Chemistry. The last question is numeric. */
+/** The first half is Physics and the rest Chemistry. The second question has a figure, and the last is numeric. */
 export function buildPaper(questionCount = 4, overrides = {}) {
   const questions = Array.from({ length: questionCount }, (_, index) => {
     const isNumeric = index === questionCount - 1;
@@ -44,7 +45,7 @@ export function buildPaper(questionCount = 4, overrides = {}) {
       subject: index < questionCount / 2 ? 'Physics' : 'Chemistry',
       type: isNumeric ? 'numeric' : 'single',
       content: {
-        en: { text: buildRichText(`Stem ${index + 1}`), options },
+        en: { text: [...buildRichText(`Stem ${index + 1}`), ...(index === 1 ? [FIGURE] : [])], options },
         hi: { text: buildRichText(`कथन ${index + 1}`), options },
       },
     };
@@ -52,10 +53,15 @@ export function buildPaper(questionCount = 4, overrides = {}) {
   return { version: 1, isShuffled: false, questions, ...overrides };
 }
 
+function serializeAsAscii(value) {
+  const escapeCharacter = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+  return JSON.stringify(value).replace(/[^ -~]/g, escapeCharacter);
+}
+
 function encryptPaper(paper) {
   const nonce = randomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', PAPER_KEY, nonce);
-  const ciphertext = [cipher.update(gzipSync(JSON.stringify(paper))), cipher.final()];
+  const ciphertext = [cipher.update(gzipSync(serializeAsAscii(paper))), cipher.final()];
   return Uint8Array.from(Buffer.concat([nonce, ...ciphertext, cipher.getAuthTag()])).buffer;
 }
 

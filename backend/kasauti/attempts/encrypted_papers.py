@@ -24,7 +24,8 @@ def derive_paper_key(settings: Settings, paper_id: UUID) -> bytes:
 
 def encrypt_paper(content: PaperContent, key: bytes) -> bytes:
     nonce = os.urandom(NONCE_LENGTH)
-    compressed = gzip.compress(content.model_dump_json(by_alias=True).encode())
+    # ASCII spares a phone the UTF-8 decoding of several megabytes at the start of the test.
+    compressed = gzip.compress(content.model_dump_json(by_alias=True, ensure_ascii=True).encode())
     return nonce + AESGCM(key).encrypt(nonce, compressed, None)
 
 

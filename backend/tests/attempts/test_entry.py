@@ -137,7 +137,7 @@ async def test_start_after_a_submit_reports_it_and_keeps_the_device(student, pap
 
 async def test_figures_are_embedded_in_the_paper(backend, student, paper, participant):
     upload = await upload_image(await backend.create_staff("expert"))
-    figure = [{"type": "figure", "uploadId": upload["id"], "alt": "Circuit"}]
+    figure = [{"type": "figure", "uploadId": upload["id"], "alt": "परिपथ"}]
     content = {"hi": {"text": figure, "options": [figure]}}
     async with backend.begin_transaction() as session:
         await session.execute(update(FrozenQuestion).values(content=content))

@@ -65,4 +65,4 @@ async def insert_attempt(backend, student, paper, values=None, *, time_spent_sec
 def decrypt_paper(encrypted_paper, decryption_key):
     nonce, ciphertext = encrypted_paper[:12], encrypted_paper[12:]
     compressed = AESGCM(base64.b64decode(decryption_key)).decrypt(nonce, ciphertext, None)
-    return json.loads(gzip.decompress(compressed))
+    return json.loads(gzip.decompress(compressed).decode("ascii"))

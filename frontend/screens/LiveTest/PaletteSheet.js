@@ -18,7 +18,7 @@ import PaletteTile, { isRoundStatus } from './PaletteTile';
 import { AnnouncementNotice } from './PlayerNotices';
 import { countStatuses, getQuestionStatus, QUESTION_STATUSES } from './questionStatus';
 
-const MAX_SEGMENT_COUNT = 3;
+const MIN_SEGMENT_WIDTH = 110;
 const MIN_CELL_SIZE = 54;
 const CELL_INSET = 5;
 
@@ -28,13 +28,15 @@ export default function PaletteSheet({ testId, sections, currentQuestion, onSele
   const navigation = useNavigation();
   const { answers = {}, announcements = [] } = useAttemptRecord(testId) ?? {};
   const [subject, setSubject] = useState(currentQuestion.subject);
-  const gridWidth = useWindowDimensions().width - 2 * (spacing.xl - CELL_INSET);
+  const { width, fontScale } = useWindowDimensions();
+  const gridWidth = width - 2 * (spacing.xl - CELL_INSET);
   const cellWidth = Math.floor(gridWidth / Math.floor(gridWidth / MIN_CELL_SIZE));
   const counts = countStatuses(
     sections.flatMap((section) => section.questions),
     answers,
   );
-  const SubjectPicker = sections.length > MAX_SEGMENT_COUNT ? FilterChips : SegmentedControl;
+  const SubjectPicker =
+    gridWidth / sections.length < MIN_SEGMENT_WIDTH * fontScale ? FilterChips : SegmentedControl;
 
   function renderCell(question) {
     const status = getQuestionStatus(answers[question.id]);

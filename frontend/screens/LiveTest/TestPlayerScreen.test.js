@@ -48,7 +48,7 @@ it('saves a choice on the device at once, and shows when it is synced', async ()
   const { server } = await renderPlayer();
 
   press(/Beta/, 'radio');
-  expect(screen.getByText('On phone')).toBeVisible();
+  expect(screen.getByText('Saving')).toBeVisible();
   expect(JSON.parse(await AsyncStorage.getItem('attempt:user-1:test-1')).answers.q1.choice).toBe(1);
 
   await advanceTime(MAX_SYNC_INTERVAL_MS);
@@ -99,6 +99,15 @@ it('switches the language of one question only', async () => {
   expect(screen.getByText('Stem 2')).toBeOnTheScreen();
   press('Previous question');
   expect(screen.getByText('कथन 1')).toBeOnTheScreen();
+});
+
+it('zooms a figure', async () => {
+  await renderPlayer();
+  press('Next');
+
+  fireEvent.press(screen.getByLabelText(/Circuit/));
+
+  expect(screen.getByRole('button', { name: 'Zoom in' })).toBeOnTheScreen();
 });
 
 it('changes question on a swipe', async () => {

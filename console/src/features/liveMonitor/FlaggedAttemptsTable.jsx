@@ -13,7 +13,7 @@ const COLUMNS = [
     align: 'right',
     render: (attempt) => formatCountdown(attempt.backgroundSec * 1000),
   },
-  { title: 'Times outside', align: 'right', render: (attempt) => attempt.backgroundCount },
+  { title: 'App exits', align: 'right', render: (attempt) => attempt.backgroundCount },
   { title: 'Phone changes', align: 'right', render: (attempt) => attempt.deviceChangeCount },
 ];
 

@@ -13,7 +13,6 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import StatCard from '../../components/StatCard';
-import StatusTag from '../../components/StatusTag';
 import { formatDateTime } from '../../utils/dates';
 import AnnouncementsCard from './AnnouncementsCard';
 import { MONITOR_REFRESH_INTERVAL_SEC, useLiveMonitor } from './api';
@@ -21,27 +20,15 @@ import FlaggedAttemptsTable from './FlaggedAttemptsTable';
 
 const MINUTE_MS = 60_000;
 
+/** `isOpen` tells whether announcements can still be sent. */
 function describePhase(test, now) {
   const getMinutesUntil = (time) => Math.ceil((Date.parse(time) - Date.parse(now)) / MINUTE_MS);
-  if (test.state === 'cancelled')
-    return { tone: 'danger', label: 'Cancelled', detail: 'No answers are accepted.' };
-  if (getMinutesUntil(test.startAt) > 0) {
-    return {
-      tone: 'primary',
-      label: 'Not started',
-      detail: `Starts ${formatDateTime(test.startAt)} IST`,
-      isOpen: true,
-    };
-  }
-  if (getMinutesUntil(test.endAt) > 0) {
-    return {
-      tone: 'success',
-      label: 'Live',
-      detail: `${getMinutesUntil(test.endAt)} min left`,
-      isOpen: true,
-    };
-  }
-  return { tone: 'neutral', label: 'Ended', detail: `Ended ${formatDateTime(test.endAt)} IST` };
+  if (test.state === 'cancelled') return { label: 'Cancelled: no answers are accepted', isOpen: false };
+  if (getMinutesUntil(test.startAt) > 0)
+    return { label: `Starts ${formatDateTime(test.startAt)} IST`, isOpen: true };
+  if (getMinutesUntil(test.endAt) > 0)
+    return { label: `${getMinutesUntil(test.endAt)} min left`, isOpen: true };
+  return { label: `Ended ${formatDateTime(test.endAt)} IST`, isOpen: false };
 }
 
 function Monitor({ test, monitor, isStale }) {
@@ -67,10 +54,7 @@ function Monitor({ test, monitor, isStale }) {
       )}
       <Card>
         <Group justify="space-between" mb="sm">
-          <Group gap="sm">
-            <StatusTag tone={phase.tone}>{phase.label}</StatusTag>
-            <Text fw={600}>{phase.detail}</Text>
-          </Group>
+          <Text fw={700}>{phase.label}</Text>
           <Text size="sm" c="dimmed">
             Updates every {MONITOR_REFRESH_INTERVAL_SEC} seconds
           </Text>
