@@ -109,7 +109,7 @@ it('shares a link to the test', async () => {
 it('opens the profile of an author', async () => {
   const { onNavigate } = renderDetail({ experts: [EXPERT] });
 
-  await userEvent.press(await screen.findByText('MSc Physics · 25 questions'));
+  await userEvent.press(await screen.findByText('25 questions · MSc Physics'));
 
   expect(onNavigate).toHaveBeenCalledWith({ name: 'ExpertProfile', params: { expertId: 'expert-1' } });
 });
