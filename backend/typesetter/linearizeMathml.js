@@ -6,6 +6,7 @@ const INVISIBLE_OPERATORS = /[\u2061-\u2064]/g;
 const MHCHEM_GLYPHS = /[\ue000-\uf8ff]/g;
 const MHCHEM_EQUILIBRIUM_ARROWS = /[\ue408-\ue40a]/g;
 const MHCHEM_BONDS = /[\ue410-\ue416]/g;
+const COMBINING_ACCENTS = { '^': '\u0302', '~': '\u0303', '¯': '\u0304', '―': '\u0304', '˙': '\u0307' };
 
 function groupOperand(text) {
   return /^([\d.]+|.|\(.*\))?$/u.test(text) ? text : `(${text})`;
@@ -24,7 +25,8 @@ const formatBoth = ([base, lower, upper]) => base + formatSubscript(lower) + for
 
 const FORMATTERS = {
   mfrac: (operands) => operands.map(groupOperand).join('/'),
-  mover: formatUpper,
+  mover: ([base, mark]) =>
+    COMBINING_ACCENTS[mark] ? base + COMBINING_ACCENTS[mark] : formatUpper([base, mark]),
   mphantom: () => '',
   mroot: ([radicand, index]) => `${formatSuperscript(index)}√${groupOperand(radicand)}`,
   mspace: () => ' ',

@@ -4,23 +4,14 @@ import pytest
 from click.testing import CliRunner
 from sqlalchemy import select
 
+from dev.processes import build_environment
 from kasauti.accounts.models import User
 from kasauti.cli import main
-
-STRONG_SECRET = "k3J9xQ2mV7pL5sD8fG1hZ4cB6nR0tYwE"
 
 
 @pytest.fixture
 def environment(settings):
-    return {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": STRONG_SECRET,
-        "DATA_ENCRYPTION_KEY": STRONG_SECRET[::-1],
-        "UPLOAD_DIRECTORY": str(settings.upload_directory),
-        "SUPPORT_EMAIL": "support@example.com",
-        "SMTP_HOST": "127.0.0.1",
-        "SMTP_SENDER": "no-reply@example.com",
-    }
+    return build_environment(settings)
 
 
 @pytest.mark.parametrize("command", ["api", "worker"])
