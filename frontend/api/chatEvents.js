@@ -15,9 +15,11 @@ function isOwnId(userId) {
 
 /** Applies `getChanges` to every cached chat that `isMatch` accepts. */
 function updateChats(queryClient, isMatch, getChanges) {
-  const updateChat = (chat) => (chat && isMatch(chat) ? { ...chat, ...getChanges(chat) } : chat);
+  const updateChat = (chat) => (isMatch(chat) ? { ...chat, ...getChanges(chat) } : chat);
   queryClient.setQueryData(chatKeys.list, (data) => mapPagedItems(data, (chats) => chats.map(updateChat)));
-  queryClient.setQueriesData({ queryKey: chatKeys.details }, updateChat);
+  // Writing to a query clears its error, which would reveal a chat that a block has hidden.
+  const predicate = ({ state }) => state.status === 'success' && isMatch(state.data);
+  queryClient.setQueriesData({ queryKey: chatKeys.details, predicate }, updateChat);
   // A response that is on its way may be older than this event.
   queryClient.invalidateQueries({ queryKey: chatKeys.list, fetchStatus: 'fetching' });
 }

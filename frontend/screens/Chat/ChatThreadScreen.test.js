@@ -162,11 +162,13 @@ it('acceptance 11: offers Connect in place of the composer without a connection'
 });
 
 it('hides the thread when a block arrives', async () => {
-  const { socket } = await openThread();
+  const { socket, queryClient } = await openThread();
   mockApi.onGet('/chats/chat-1').reply(404, buildErrorBody('not_found'));
 
   socket.emitEvent({ type: 'connection.changed' });
 
   await screen.findByText('This is no longer available.');
+  socket.emitEvent({ type: 'presence', userId: 'user-3', isOnline: true });
+  expect(queryClient.getQueryState(['chats', 'detail', 'chat-1']).status).toBe('error');
   expect(screen.queryByText('Line 1')).toBeNull();
 });
