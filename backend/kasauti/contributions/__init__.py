@@ -1,0 +1,1 @@
+"""What posts, comments, forum questions and answers have in common."""

@@ -1,0 +1,88 @@
+from datetime import datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, StringConstraints, model_validator
+
+from kasauti.accounts.schemas import UserSummary
+from kasauti.chat.schemas import MAX_MESSAGE_ID
+from kasauti.core.schemas import ApiModel
+from kasauti.moderation.models import CaseStatus, ReportReason, TargetType
+from kasauti.rich_text.service import RichText
+
+Explanation = Annotated[str, StringConstraints(strip_whitespace=True, max_length=500)]
+
+
+class AbuseReportRequest(ApiModel):
+    target_type: TargetType
+    target_id: UUID | Annotated[int, Field(ge=1, le=MAX_MESSAGE_ID)]
+    reason: ReportReason
+    details: Explanation = ""
+
+    @model_validator(mode="after")
+    def check_target_id_type(self) -> Self:
+        if isinstance(self.target_id, int) != (self.target_type == TargetType.MESSAGE):
+            raise ValueError("targetId is an integer for a message and a UUID for any other targetType")
+        return self
+
+
+class ContextEntry(ApiModel):
+    """The parent of a reply, a message before a reported one, or a recent post of a reported user."""
+
+    author_id: UUID
+    text: str
+    created_at: datetime
+
+
+class TargetSnapshot(ApiModel):
+    # The title of a question, or the display name of a profile.
+    title: str | None = None
+    body: RichText = []
+    excerpt: str = ""
+    link_url: str | None = None
+    created_at: datetime
+    context: list[ContextEntry] = []
+
+
+class ModeratedUser(UserSummary):
+    is_suspended: bool
+    roles: list[str]
+    created_at: datetime
+
+
+class CaseSummary(ApiModel):
+    id: UUID
+    target_type: TargetType
+    status: CaseStatus
+    status_changed_at: datetime
+    report_count: int
+    author: ModeratedUser
+    snapshot: TargetSnapshot
+
+
+class AbuseReportResponse(ApiModel):
+    reporter: UserSummary
+    reason: ReportReason
+    details: str
+    created_at: datetime
+
+
+class CaseDetail(CaseSummary):
+    image_url: str | None
+    # The newest reports.
+    reports: list[AbuseReportResponse]
+    # How many other cases about this author ended in hiding.
+    author_hidden_count: int
+    # The users whom `snapshot.context` names.
+    context_users: list[UserSummary]
+
+
+class SuspensionRequest(ApiModel):
+    reason: Annotated[Explanation, StringConstraints(min_length=1)]
+
+
+class SuspensionResponse(ApiModel):
+    user: ModeratedUser
+    editor: UserSummary
+    reason: str
+    created_at: datetime
