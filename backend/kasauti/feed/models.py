@@ -52,7 +52,7 @@ class Post(Contribution):
     link_url: Mapped[str | None]
     comment_count: Mapped[int] = mapped_column(server_default="0")
     search_vector: Mapped[str] = mapped_column(
-        TSVECTOR, Computed(build_search_vector_sql("plain_text")), deferred=True
+        TSVECTOR, Computed(build_search_vector_sql("plain_text"), persisted=True), deferred=True
     )
 
     @classmethod

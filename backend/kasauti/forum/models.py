@@ -41,7 +41,9 @@ class ForumQuestion(Contribution):
     has_expert_answer: Mapped[bool] = mapped_column(server_default=false())
     is_solved: Mapped[bool] = mapped_column(server_default=false())
     accepted_answer_text: Mapped[str] = mapped_column(server_default="", deferred=True)
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, Computed(SEARCH_VECTOR_SQL), deferred=True)
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True
+    )
 
 
 class ForumAnswer(Contribution):

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import SegmentedControl from '../../components/SegmentedControl';
+import { useProfile } from '../../stores/authStore';
+import { spacing } from '../../theme/metrics';
+import ForumPanel from '../Forum/ForumPanel';
+import PeoplePanel from '../People/PeoplePanel';
+import FeedPanel from './FeedPanel';
+
+const SECTIONS = [
+  { name: 'feed', Panel: FeedPanel, collection: 'posts' },
+  { name: 'forum', Panel: ForumPanel, collection: 'questions' },
+  { name: 'people', Panel: PeoplePanel, collection: 'people' },
+];
+
+export default function CommunityScreen({ navigation, route }) {
+  const { t } = useTranslation('community');
+  const { isSuspended } = useProfile();
+  const { name, Panel, collection } =
+    SECTIONS.find((section) => section.name === route.params?.section) ?? SECTIONS[0];
+  const searchButton = (
+    <IconButton
+      icon="search-outline"
+      size={24}
+      label={t('search.title')}
+      onPress={() => navigation.navigate('Search', { collection })}
+    />
+  );
+
+  return (
+    <Screen header={<TabHeader title={t('tabs.Community')} actions={searchButton} />}>
+      <View style={styles.controls}>
+        <SegmentedControl
+          options={SECTIONS.map((section) => ({ value: section.name, label: t(`sections.${section.name}`) }))}
+          value={name}
+          onChange={(section) => navigation.setParams({ section })}
+        />
+        {isSuspended && <Notice tone="warning" message={t('errors.account_suspended')} />}
+      </View>
+      <Panel />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, gap: spacing.md },
+});

@@ -1,0 +1,51 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import ActionButton from '../../components/ActionButton';
+import Row from '../../components/Row';
+import { useServices } from '../../services/ServicesContext';
+import { showErrorToast, showToast } from '../../stores/toastStore';
+import { buildAppLink } from '../../utils/links';
+import ShareToChatSheet from '../Chat/ShareToChatSheet';
+import { CountButton } from './ActionBar';
+
+export default function SharePostButton({ post }) {
+  const { t } = useTranslation('community');
+  const { sharing } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const link = buildAppLink(`posts/${post.id}`);
+
+  function copyLink() {
+    setIsOpen(false);
+    setStringAsync(link).then(() => showToast(t('share.copied')), showErrorToast);
+  }
+
+  function shareLink() {
+    setIsOpen(false);
+    sharing.shareText(`${post.excerpt}\n${link}`.trim()).catch(showErrorToast);
+  }
+
+  const buttonProps = { isCompact: true, variant: 'secondary', style: styles.button };
+  return (
+    <>
+      <CountButton icon="paper-plane" label={t('actions.share')} onPress={() => setIsOpen(true)} />
+      <ShareToChatSheet isOpen={isOpen} postId={post.id} onClose={() => setIsOpen(false)}>
+        <Row align="stretch">
+          <ActionButton {...buttonProps} icon="link" label={t('share.copy')} onPress={copyLink} />
+          <ActionButton
+            {...buttonProps}
+            icon="share-outline"
+            label={t('share.otherApps')}
+            onPress={shareLink}
+          />
+        </Row>
+      </ShareToChatSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import AppText from '../../components/AppText';
+import PagedList from '../../components/PagedList';
+import QueryContent from '../../components/QueryContent';
+import ScrollBody from '../../components/ScrollBody';
+import Skeleton from '../../components/Skeleton';
+
+/** Returns the data of `query`, unless the server now reports it as hidden, deleted or blocked. */
+export function getAvailableData(query) {
+  return query.error?.status === 404 ? undefined : query.data;
+}
+
+/** A post or question above the list of its replies. A refresh refetches both. */
+export default function ThreadList({ parentQuery, replyQuery, renderParent, renderHeading, ...listProps }) {
+  const parent = getAvailableData(parentQuery);
+  if (!parent) {
+    return (
+      <ScrollBody query={parentQuery}>
+        <QueryContent query={parentQuery} skeleton={<Skeleton cardCount={3} lineCount={3} />} />
+      </ScrollBody>
+    );
+  }
+
+  function refetchThread(options) {
+    parentQuery.refetch(options);
+    return replyQuery.refetch(options);
+  }
+
+  return (
+    <PagedList
+      query={{ ...replyQuery, refetch: refetchThread }}
+      skeleton={<Skeleton cardCount={2} lineCount={1} />}
+      header={
+        <>
+          {renderParent(parent)}
+          <AppText variant="label" color="foregroundTertiary" role="heading">
+            {renderHeading(parent)}
+          </AppText>
+        </>
+      }
+      {...listProps}
+    />
+  );
+}
