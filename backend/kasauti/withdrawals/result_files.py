@@ -133,7 +133,7 @@ def parse_row(row_number: int, values: dict[str, str]) -> ResultRow | None:
         result = PayoutResult.model_validate({"status": status, **fields})
     except ValidationError:
         raise ValueError(
-            f"A paid row needs a Bank reference of 4 to 64 letters and digits, not {bank_reference or 'a blank'}"
+            f"A paid row needs a Bank reference of 4-64 letters or digits, not {bank_reference or 'a blank'}"
             if status == WithdrawalStatus.PAID
             else "A returned row needs a Reason of up to 500 characters"
         ) from None

@@ -18,16 +18,14 @@ const BANK_FIELDS = {
 
 function renderWithdrawScreen({ wallet, savedDestinations = [], params } = {}) {
   mockApi.onGet('/wallet').reply(200, buildWallet(wallet));
-  mockApi
-    .onGet('/withdrawals/options')
-    .reply(() => [
-      200,
-      {
-        savedDestinations: [...savedDestinations],
-        bankNames: { HDFC: 'HDFC Bank' },
-        walletProviderNames: { paytm: 'Paytm' },
-      },
-    ]);
+  mockApi.onGet('/withdrawals/options').reply(() => [
+    200,
+    {
+      savedDestinations: [...savedDestinations],
+      bankNames: { HDFC: 'HDFC Bank' },
+      walletProviderNames: { paytm: 'Paytm' },
+    },
+  ]);
   return renderScreen(WithdrawScreen, { params });
 }
 
