@@ -144,3 +144,11 @@ it('closes registration when the test starts before the payment', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Registration is closed' })).toBeOnTheScreen();
 });
+
+it('offers reminders after registering', async () => {
+  renderDetail({ balanceInr: 49, created: buildRegistration('registered', { method: 'wallet' }) });
+
+  await submitPayment();
+
+  expect(await screen.findByRole('button', { name: 'Remind me' })).toBeOnTheScreen();
+});
