@@ -47,7 +47,10 @@ test('acceptance 11: only Connect is offered until the request is accepted', asy
   await arjunPage.close();
 });
 
-test('a message whose ack was lost and three missed ones each appear once, in order', async ({ page, browser }) => {
+test('a message whose ack was lost and three missed ones each appear once, in order', async ({
+  page,
+  browser,
+}) => {
   const { riya, arjun, path } = await createChat();
   let isLosingEvents = false;
   await page.routeWebSocket(/\/ws$/, (socket) => {
@@ -72,7 +75,9 @@ test('a message whose ack was lost and three missed ones each appear once, in or
   await openApp(page, riya, path);
 
   for (const eachPage of [page, arjunPage]) {
-    await expect.poll(() => listTextsByPosition(eachPage, /^Line [0-9]$/)).toEqual(['Line 1', 'Line 2', 'Line 3', 'Line 4', 'Line 5']);
+    await expect
+      .poll(() => listTextsByPosition(eachPage, /^Line [0-9]$/))
+      .toEqual(['Line 1', 'Line 2', 'Line 3', 'Line 4', 'Line 5']);
   }
   await arjunPage.close();
 });
@@ -98,11 +103,41 @@ test('a photo is delivered, and a block then closes the open chat', async ({ pag
   await arjunPage.close();
 });
 
+test('a received message and a profile can be reported', async ({ page }) => {
+  const { riya, arjun, chatId, path } = await createChat();
+  await openApp(page, riya, path);
+  await storeMessages(page, arjun, chatId, ['Buy my answer key']);
+
+  async function submitReport(menuItem) {
+    await getVisibleText(page, menuItem).click();
+    await page.getByRole('radio').first().click();
+    const response = page.waitForResponse((candidate) =>
+      candidate.request().postData()?.includes('targetType'),
+    );
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /report/i })
+      .click();
+    expect((await response).ok()).toBe(true);
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
+
+  await getVisibleText(page, 'Buy my answer key').last().click({ delay: 1000 });
+  await submitReport('Report message');
+  await getButton(page, 'More options').click();
+  await submitReport('Report profile');
+});
+
 test('a long thread opens at its end, follows new messages and pages back to its start', async ({ page }) => {
   const { riya, arjun, chatId, path } = await createChat();
   const getLine = (number) => getVisibleText(page, `Line ${number}`, { exact: true });
   await openApp(page, riya, 'chats');
-  await storeMessages(page, arjun, chatId, Array.from({ length: 70 }, (_, index) => `Line ${index + 1}`));
+  await storeMessages(
+    page,
+    arjun,
+    chatId,
+    Array.from({ length: 70 }, (_, index) => `Line ${index + 1}`),
+  );
   await openApp(page, riya, path);
   await expect(getLine(70)).toBeInViewport();
 

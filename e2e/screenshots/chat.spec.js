@@ -99,5 +99,6 @@ test('query states', async ({ browser }) => {
     'people/blocked': 'blocked',
     'notifications/inbox': 'notifications',
   };
-  for (const [name, screenPath] of Object.entries(pathsByName)) await captureQueryStates(browser, riya, screenPath, name);
+  for (const [name, screenPath] of Object.entries(pathsByName))
+    await captureQueryStates(browser, riya, screenPath, name);
 });

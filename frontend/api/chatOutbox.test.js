@@ -50,7 +50,9 @@ it('authenticates in the first frame and not in the URL', () => {
 });
 
 it('doubles the reconnect delay up to 30 s', () => {
-  expect([0, 1, 2, 20].map((count) => calculateReconnectDelayMs(count, 1))).toEqual([1000, 2000, 4000, 30_000]);
+  expect([0, 1, 2, 20].map((count) => calculateReconnectDelayMs(count, 1))).toEqual([
+    1000, 2000, 4000, 30_000,
+  ]);
 });
 
 it('replaces a connection that does not answer a ping', () => {

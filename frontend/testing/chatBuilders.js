@@ -34,7 +34,15 @@ export function buildChat(overrides) {
 
 /** An incoming request by default. */
 export function buildConnection(overrides) {
-  return { id: 'connection-1', fromId: 'user-2', toId: 'user-1', status: 'requested', user: buildOtherUser(), targetExam: 'JEE', ...overrides };
+  return {
+    id: 'connection-1',
+    fromId: 'user-2',
+    toId: 'user-1',
+    status: 'requested',
+    user: buildOtherUser(),
+    targetExam: 'JEE',
+    ...overrides,
+  };
 }
 
 export function buildPublicProfile(overrides) {

@@ -7,7 +7,7 @@ from enum import Enum, auto
 from uuid import UUID, uuid4
 
 from PIL import Image, ImageDraw
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
@@ -17,6 +17,7 @@ from kasauti.chat.sending import send_message
 from kasauti.chat.service import advance_read_position, get_membership, get_or_create_chat
 from kasauti.connections.service import insert_block, request_connection
 from kasauti.core.settings import Settings
+from kasauti.feed.models import Post, PostKind
 from kasauti.notifications.models import Notification
 from kasauti.uploads.schemas import UploadResponse
 from kasauti.uploads.service import create_upload
@@ -31,6 +32,7 @@ UNREAD_NOTIFICATION_PERIOD = timedelta(days=2)
 
 class Attachment(Enum):
     DIAGRAM = auto()
+    POST = auto()
 
 
 @dataclass(frozen=True)
@@ -87,6 +89,7 @@ CONVERSATIONS = [
             (False, "What did you get for the rolling sphere?"),
             (True, "Option C. I used energy instead of torque."),
             (False, "I took the disc formula by mistake."),
+            (True, Attachment.POST),
             (True, "Read this one. Sitting the next test on Sunday?"),
             (False, "Already registered!"),
         ],
@@ -120,6 +123,13 @@ async def build_frame(
     if content is Attachment.DIAGRAM:
         upload = await create_upload(session, settings, sender, draw_incline_diagram(), now)
         frame.image_url = UploadResponse.model_validate(upload).url
+    elif content is Attachment.POST:
+        frame.post_id = await session.scalar(
+            select(Post.id)
+            .filter_by(kind=PostKind.CURATED, exam=sender.target_exam, language=sender.language)
+            .order_by(Post.plain_text.icontains("rolling").desc())
+            .limit(1)
+        )
     else:
         frame.text = content
     return frame
@@ -140,7 +150,8 @@ async def seed_conversation(
         sender = student if is_from_student else other
         sent_at = started_at + timedelta(minutes=index)
         frame = await build_frame(session, settings, sender, chat_id, content, sent_at)
-        message_ids.append((await send_message(session, sender.id, frame, sent_at)).id)
+        if frame.text or frame.image_url or frame.post_id:
+            message_ids.append((await send_message(session, sender.id, frame, sent_at)).id)
     for reader, unread_count in ((student, conversation.unread_count), (other, 0)):
         member = await get_membership(session, reader.id, chat_id)
         await advance_read_position(session, member, message_ids[-1 - unread_count])

@@ -18,7 +18,9 @@ from tests.support.notifications import list_notification_kinds, list_notificati
 PRIZE_PARAMETERS = {"test_title": "Full Syllabus Test 7", "amount_inr": 500}
 
 
-async def notify(backend, user, kind=NotificationKind.PRIZE_CREDITED, parameters=PRIZE_PARAMETERS, **options):
+async def send_notification(
+    backend, user, kind=NotificationKind.PRIZE_CREDITED, parameters=PRIZE_PARAMETERS, **options
+):
     async with backend.begin_transaction() as session:
         await notify_user(session, user.id, kind, parameters, backend.clock.now(), **options)
 
@@ -34,7 +36,7 @@ def test_every_kind_has_a_definition_with_typed_parameters():
 
 
 async def test_inbox_returns_kind_and_parameters_to_the_recipient_only(backend, student):
-    await notify(backend, student)
+    await send_notification(backend, student)
 
     [notification] = await list_notifications(student)
     assert notification["kind"] == "prize_credited"
@@ -46,20 +48,22 @@ async def test_inbox_returns_kind_and_parameters_to_the_recipient_only(backend, 
 
 async def test_missing_parameter_is_rejected(backend, student):
     with pytest.raises(ValueError, match="requires parameters"):
-        await notify(backend, student, parameters={"amount_inr": 500})
+        await send_notification(backend, student, parameters={"amount_inr": 500})
 
 
 async def test_muted_category_creates_no_notification(backend):
     student = await backend.create_student(muted_notification_categories=["wallet"])
 
-    await notify(backend, student)
-    await notify(backend, student, NotificationKind.POST_COMMENTED, {"post_id": uuid4()})
+    await send_notification(backend, student)
+    await send_notification(backend, student, NotificationKind.POST_COMMENTED, {"post_id": uuid4()})
 
     assert await list_notification_kinds(student) == ["post_commented"]
 
 
 async def test_own_action_creates_no_notification(backend, student):
-    await notify(backend, student, NotificationKind.POST_COMMENTED, {"post_id": uuid4()}, actor_id=student.id)
+    await send_notification(
+        backend, student, NotificationKind.POST_COMMENTED, {"post_id": uuid4()}, actor_id=student.id
+    )
 
     assert await list_notifications(student) == []
 
@@ -84,7 +88,7 @@ async def test_set_based_notification_skips_muted_users(backend, student):
 async def test_marking_a_range_read_leaves_newer_and_foreign_notifications_unread(backend, student):
     other = await backend.create_student()
     for user in (other, student, student, student):
-        await notify(backend, user)
+        await send_notification(backend, user)
     _newest, middle, _oldest = await list_notifications(student)
 
     await student.post("/notifications/read", json={"lastId": middle["id"]})

@@ -42,7 +42,9 @@ it('updates the row and the tab badge, and shows an alert, when a message arrive
 
   await screen.findByLabelText(/Arjun K., 1 unread, Line 2/);
   await screen.findByText('7');
-  expect(services.pushNotifier.show).toHaveBeenCalledWith(expect.objectContaining({ title: 'Arjun K.', body: 'Line 2', path: 'chats/chat-1' }));
+  expect(services.pushNotifier.show).toHaveBeenCalledWith(
+    expect.objectContaining({ title: 'Arjun K.', body: 'Line 2', path: 'chats/chat-1' }),
+  );
 });
 
 it('starts a chat with a connection from the empty state', async () => {
@@ -53,7 +55,9 @@ it('starts a chat with a connection from the empty state', async () => {
   fireEvent.press(await screen.findByLabelText('New chat'));
   fireEvent.press(await screen.findByText('Arjun K.'));
 
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith({ name: 'ChatThread', params: { chatId: 'chat-1' } }));
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith({ name: 'ChatThread', params: { chatId: 'chat-1' } }),
+  );
 });
 
 it('queues a shared post for the chosen connection', async () => {

@@ -37,7 +37,8 @@ async function openThread(chat = buildChat()) {
   await waitFor(() => expect(FakeWebSocket.getLatest()).toBeDefined());
   const socket = FakeWebSocket.getLatest().completeHandshake();
   await waitFor(() => expect(rendered.queryClient.isFetching()).toBe(0));
-  const listCachedIds = () => rendered.queryClient.getQueryData(['chats', 'messages', 'chat-1']).map(({ id }) => id);
+  const listCachedIds = () =>
+    rendered.queryClient.getQueryData(['chats', 'messages', 'chat-1']).map(({ id }) => id);
   return { ...rendered, socket, listCachedIds };
 }
 
@@ -64,7 +65,11 @@ it('shows a message as sending, then sent, then read', async () => {
 
   const clientId = sendText(socket, 'Option C');
   await screen.findByLabelText(/Option C.*Sending$/);
-  socket.emitEvent({ type: 'message.ack', clientId, message: buildMessage(2, { senderId: 'user-1', clientId, text: 'Option C' }) });
+  socket.emitEvent({
+    type: 'message.ack',
+    clientId,
+    message: buildMessage(2, { senderId: 'user-1', clientId, text: 'Option C' }),
+  });
   await screen.findByLabelText(/Option C.*Sent$/);
   socket.emitEvent({ type: 'message.read', chatId: 'chat-1', userId: 'user-2', messageId: 2 });
 
@@ -141,6 +146,20 @@ it('links http addresses only', async () => {
   fireEvent.press(screen.getByRole('link'));
 
   expect(services.browser.openLink).toHaveBeenCalledWith('https://ncert.nic.in/book');
+});
+
+it('previews a shared post, and says when one is unavailable', async () => {
+  storedMessages.push(
+    buildMessage(2, { text: null, postId: 'post-1' }),
+    buildMessage(3, { text: null, postId: 'hidden' }),
+  );
+  mockApi.onGet('/posts/post-1').reply(200, { id: 'post-1', author: null, excerpt: 'Rolling on an incline' });
+  const { onNavigate } = await openThread();
+
+  fireEvent.press(await screen.findByText('Post by Kasauti editors'));
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'PostDetail', params: { postId: 'post-1' } });
+  expect(screen.getByText('No longer available')).toBeTruthy();
 });
 
 it('keeps an overlong draft and disables Send', async () => {

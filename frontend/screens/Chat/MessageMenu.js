@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,11 +9,13 @@ import Sheet from '../../components/Sheet';
 import { removeOutboxEntry } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { formatDate } from '../../utils/dates';
+import ReportSheet from '../Community/ReportSheet';
 import summarizeMessage from './summarizeMessage';
 
 /** The actions on one message or outbox entry. */
 export default function MessageMenu({ message, status, onClose }) {
   const { t } = useTranslation('chat');
+  const [isReporting, setIsReporting] = useState(false);
 
   function copyText() {
     onClose();
@@ -24,6 +27,7 @@ export default function MessageMenu({ message, status, onClose }) {
     removeOutboxEntry(message.clientId);
   }
 
+  if (isReporting) return <ReportSheet target={{ type: 'message', id: message.id }} onClose={onClose} />;
   return (
     <Sheet isOpen onClose={onClose}>
       <View>
@@ -38,6 +42,9 @@ export default function MessageMenu({ message, status, onClose }) {
       </View>
       <View>
         {message.text ? <ListRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
+        {status === null && (
+          <ListRow icon="flag" tone="warning" title={t('menu.report')} onPress={() => setIsReporting(true)} />
+        )}
         {status === 'failed' && (
           <ListRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />
         )}

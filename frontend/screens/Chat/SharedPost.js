@@ -1,19 +1,29 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { usePost } from '../../api/posts';
 import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
 import Row from '../../components/Row';
 import { spacing } from '../../theme/metrics';
+import { getAuthorName } from '../Community/authors';
 
-export default function SharedPost() {
+/** Loads the post as the reader, so one that is hidden from them shows no excerpt. */
+export default function SharedPost({ postId }) {
   const { t } = useTranslation('chat');
+  const { data, error } = usePost(postId);
+  const isUnavailable = error?.status === 404;
+  const post = isUnavailable ? undefined : data;
+
   return (
     <Row gap={spacing.md} style={styles.post}>
-      <IconTile icon="newspaper" />
+      <IconTile icon={isUnavailable ? 'eye-off' : 'newspaper'} tone={isUnavailable ? 'neutral' : 'primary'} />
       <View style={styles.text}>
         <AppText variant="strong" numberOfLines={1}>
-          {t('message.sharedPost')}
+          {post ? t('message.postBy', { name: getAuthorName(post.author) }) : t('message.sharedPost')}
+        </AppText>
+        <AppText variant="caption" color="foregroundSecondary" numberOfLines={1}>
+          {post?.excerpt || t(isUnavailable ? 'message.postUnavailable' : 'message.openPost')}
         </AppText>
       </View>
     </Row>

@@ -63,7 +63,9 @@ describe('inbox', () => {
 
   it('marks all as read at once and rolls back on failure', async () => {
     let rejectRequest;
-    mockApi.onPost('/notifications/read').reply(() => new Promise((resolve) => (rejectRequest = () => resolve([503]))));
+    mockApi
+      .onPost('/notifications/read')
+      .reply(() => new Promise((resolve) => (rejectRequest = () => resolve([503]))));
     renderScreen(NotificationsScreen);
 
     fireEvent.press(await screen.findByLabelText('Mark all as read'));
@@ -91,7 +93,10 @@ describe('inbox', () => {
     FakeWebSocket.install();
     chatSocket.start(services.apiUrl, 'token');
 
-    FakeWebSocket.getLatest().emitEvent({ type: 'notification.new', notification: buildNotification({ id: 9 }) });
+    FakeWebSocket.getLatest().emitEvent({
+      type: 'notification.new',
+      notification: buildNotification({ id: 9 }),
+    });
 
     await screen.findByLabelText('Notifications, 2 unread');
     expect(services.pushNotifier.show.mock.calls).toEqual(expectedCalls);

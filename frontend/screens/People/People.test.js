@@ -9,7 +9,13 @@ import BlockedUsersScreen from './BlockedUsersScreen';
 import PeopleScreen from './PeopleScreen';
 import UserProfileScreen from './UserProfileScreen';
 
-const SUGGESTION = { user: buildOtherUser(), sharedTestCount: 2, sharedExam: 'JEE', sharedInterests: ['Physics'], sharedLanguage: 'en' };
+const SUGGESTION = {
+  user: buildOtherUser(),
+  sharedTestCount: 2,
+  sharedExam: 'JEE',
+  sharedInterests: ['Physics'],
+  sharedLanguage: 'en',
+};
 
 function renderProfile(overrides) {
   mockApi.onGet('/users/user-2').reply(200, buildPublicProfile(overrides));
@@ -20,7 +26,9 @@ describe('People', () => {
   beforeEach(() => mockApi.onGet('/people/suggestions').reply(200, buildPage([SUGGESTION])));
 
   it('gives the reasons for a suggestion and keeps its row after Connect', async () => {
-    mockApi.onPost('/connections', { toId: 'user-2' }).reply(200, buildConnection({ fromId: 'user-1', toId: 'user-2' }));
+    mockApi
+      .onPost('/connections', { toId: 'user-2' })
+      .reply(200, buildConnection({ fromId: 'user-1', toId: 'user-2' }));
     renderScreen(PeopleScreen);
 
     fireEvent.press(await screen.findByLabelText('Connect'));
@@ -68,8 +76,18 @@ describe('UserProfile', () => {
   });
 
   it('offers Message for a connection and shows public results', async () => {
-    const result = { testId: 'test-1', title: 'Test 7', startAt: '2027-01-03T04:30:00Z', percentile: 92.5, rank: 9, participantCount: 1200 };
-    renderProfile({ connection: buildConnection({ status: 'accepted' }), results: { testCount: 1, bestPercentile: 92.5, recent: [result] } });
+    const result = {
+      testId: 'test-1',
+      title: 'Test 7',
+      startAt: '2027-01-03T04:30:00Z',
+      percentile: 92.5,
+      rank: 9,
+      participantCount: 1200,
+    };
+    renderProfile({
+      connection: buildConnection({ status: 'accepted' }),
+      results: { testCount: 1, bestPercentile: 92.5, recent: [result] },
+    });
 
     await screen.findByLabelText('Message');
 
@@ -90,7 +108,9 @@ describe('UserProfile', () => {
 });
 
 it('removes an unblocked user from the blocked list', async () => {
-  mockApi.onGet('/blocks').reply(200, buildPage([{ user: buildOtherUser(), createdAt: '2027-01-02T10:00:00Z' }]));
+  mockApi
+    .onGet('/blocks')
+    .reply(200, buildPage([{ user: buildOtherUser(), createdAt: '2027-01-02T10:00:00Z' }]));
   mockApi.onDelete('/blocks/user-2').reply(204);
   renderScreen(BlockedUsersScreen);
   const unblockButton = await screen.findByLabelText('Unblock');

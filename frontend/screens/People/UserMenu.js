@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { getUserName } from '../../utils/labels';
+import ReportSheet from '../Community/ReportSheet';
 
 /** The overflow menu of a profile or a chat. `connection` adds Remove, and `onViewProfile` adds View profile. */
 export default function UserMenu({ user, connection, onViewProfile }) {
@@ -72,9 +73,19 @@ export default function UserMenu({ user, connection, onViewProfile }) {
               onPress={() => setOpenPanel('remove')}
             />
           )}
+          <ListRow
+            icon="flag"
+            tone="warning"
+            title={t('menu.report')}
+            onPress={() => setOpenPanel('report')}
+          />
           <ListRow icon="ban" tone="danger" title={t('block.action')} onPress={() => setOpenPanel('block')} />
         </View>
       </Sheet>
+      <ReportSheet
+        target={openPanel === 'report' ? { type: 'profile', id: user.id } : null}
+        onClose={closePanel}
+      />
       {renderConfirmation('remove', 'person-remove', change.isPending, removeConnection)}
       {renderConfirmation('block', 'ban', block.isPending, blockUser)}
     </>

@@ -6,6 +6,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
 import { useProfile } from '../../stores/authStore';
+import ContributionList from '../Community/ContributionList';
 import ConnectionFooter from './ConnectionFooter';
 import ProfileSummary from './ProfileSummary';
 import PublicResults from './PublicResults';
@@ -16,24 +17,32 @@ export default function UserProfileScreen({ route }) {
   const { userId } = route.params;
   const isOwn = useProfile().id === userId;
   const query = usePublicProfile(userId);
-  const otherProfile = isOwn || query.error?.status === 404 ? undefined : query.data;
+  const profile = query.error?.status === 404 ? undefined : query.data;
 
+  if (!profile) {
+    return (
+      <Screen title={t('profile.title')}>
+        <ScrollBody query={query}>
+          <QueryContent query={query} skeleton={<Skeleton heroHeight={300} cardCount={2} />} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('profile.title')}
-      actions={otherProfile && <UserMenu user={otherProfile.user} connection={otherProfile.connection} />}
-      footer={otherProfile && !otherProfile.isStaff && <ConnectionFooter profile={otherProfile} />}
+      actions={!isOwn && <UserMenu user={profile.user} connection={profile.connection} />}
+      footer={!isOwn && !profile.isStaff && <ConnectionFooter profile={profile} />}
     >
-      <ScrollBody query={query}>
-        <QueryContent query={query} skeleton={<Skeleton heroHeight={300} cardCount={2} />}>
-          {(profile) => (
-            <>
-              <ProfileSummary profile={profile} isOwn={isOwn} />
-              {!profile.isStaff && <PublicResults results={profile.results} />}
-            </>
-          )}
-        </QueryContent>
-      </ScrollBody>
+      <ContributionList
+        userId={userId}
+        header={
+          <>
+            <ProfileSummary profile={profile} isOwn={isOwn} />
+            {!profile.isStaff && <PublicResults results={profile.results} />}
+          </>
+        }
+      />
     </Screen>
   );
 }
