@@ -20,6 +20,7 @@ from kasauti.results.models import AttemptResult, ChallengeStatus, KeyCorrection
 from kasauti.results.schemas import AnswerKey
 from kasauti.results.scoring import build_answer_counts, build_key_match, select_ranking
 from kasauti.results.staff_schemas import CorrectionPreview, KeyChange, KeyCorrectionRequest
+from kasauti.results.statistics import lock_evaluation
 
 
 def build_corrected_key(question: FrozenQuestion, change: KeyChange) -> AnswerKey:
@@ -95,6 +96,8 @@ async def correct_key(
     session: AsyncSession, paper_id: UUID, request: KeyCorrectionRequest, editor_id: UUID, now: datetime
 ) -> KeyCorrection:
     """Change one key, evaluate the paper again, and accept the open challenges to that question."""
+    # Waiting for statistics while holding the paper's lock would block every challenge for that time.
+    await lock_evaluation(session, paper_id)
     paper = await lock_paper(session, paper_id)
     require_state(paper, now, ExamPaperState.EVALUATED)
     question = await get_frozen_question(session, paper.id, request.question_id)

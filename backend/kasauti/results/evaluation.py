@@ -13,7 +13,7 @@ from kasauti.results.bulk_queries import insert_selected_rows, materialize_query
 from kasauti.results.errors import GracePeriodNotOverError
 from kasauti.results.models import AttemptResult, PaperEvaluation
 from kasauti.results.scoring import build_scored_counts, select_answer_counts, select_ranking
-from kasauti.results.statistics import delete_statistics
+from kasauti.results.statistics import delete_statistics, lock_evaluation
 
 
 async def store_attempt_results(session: AsyncSession, paper: ExamPaper) -> None:
@@ -59,10 +59,7 @@ async def evaluate_paper(session: AsyncSession, paper: ExamPaper, now: datetime)
             f"test id={paper.id} accepts answers until {paper.grace_period_ends_at}"
         )
 
-    # This lock waits for a statistics job that is reading the previous results.
-    evaluation = await session.get(
-        PaperEvaluation, paper.id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    evaluation = await lock_evaluation(session, paper.id)
     if evaluation:
         await delete_statistics(session, paper.id)
         await session.execute(delete(AttemptResult).where(AttemptResult.exam_paper_id == paper.id))

@@ -155,12 +155,17 @@ async def delete_statistics(session: AsyncSession, exam_paper_id: UUID) -> None:
         await session.execute(delete(model).where(model.exam_paper_id == exam_paper_id))
 
 
+async def lock_evaluation(session: AsyncSession, exam_paper_id: UUID) -> PaperEvaluation | None:
+    """Wait for a statistics job that is reading the paper's results, and keep the next one from starting."""
+    return await session.get(
+        PaperEvaluation, exam_paper_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
 async def compute_statistics(session: AsyncSession, paper: ExamPaper) -> None:
     """Store the statistics of the latest evaluation of `paper`, unless they exist. `paper` is not locked."""
-    evaluation = await session.get_one(
-        PaperEvaluation, paper.id, with_for_update={"key_share": True}, populate_existing=True
-    )
-    if evaluation.has_statistics:
+    evaluation = await lock_evaluation(session, paper.id)
+    if evaluation is None or evaluation.has_statistics:
         return
     await prepare_paper_scan(session, AttemptResult)
     await store_subject_results(session, paper)

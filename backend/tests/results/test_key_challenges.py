@@ -30,7 +30,7 @@ async def test_open_challenge_defers_publishing_until_it_is_rejected(backend, ed
     assert await evaluated.read_field("rank") == [1, 2]
 
 
-async def test_challenger_is_told_of_the_rejection(editor, evaluated):
+async def test_challenger_is_notified_of_the_rejection(editor, evaluated):
     challenger = evaluated.participants[0]
     await challenger.challenge(evaluated.question_ids[0])
 

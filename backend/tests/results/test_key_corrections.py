@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from tests.support.backend import read_error, read_json
@@ -119,6 +121,18 @@ async def test_correction_accepts_the_challenges_and_appears_on_the_sheet(editor
 )
 async def test_invalid_correction_is_refused(editor, evaluated, change, expected_error):
     assert read_error(await post_correction(editor, evaluated, change)) == expected_error
+
+
+async def test_correction_racing_publication_is_either_paid_or_refused(backend, editor, evaluated):
+    correction, publication = await asyncio.gather(
+        post_correction(editor, evaluated, {"acceptedChoices": [1]}),
+        editor.post(f"{evaluated.staff_path}/publish"),
+    )
+
+    assert read_json(publication)["state"] == "published"
+    balances = [await read_balance(backend, participant.student) for participant in evaluated.participants]
+    assert balances == ([0, 100, 0, 10] if correction.is_success else [100, 0, 0, 10])
+    assert balances == await evaluated.read_field("prizeInr")
 
 
 async def test_published_results_are_final(backend, editor, evaluated):

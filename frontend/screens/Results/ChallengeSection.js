@@ -1,6 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateChallenge } from '../../api/solutions';
@@ -41,11 +41,12 @@ function ChallengeCard({ challenge }) {
   );
 }
 
-/** Holds the form outside the sheet, so that dismissing the sheet keeps the draft. */
-function ChallengeForm({ attemptId, row }) {
+/** `drafts` maps question ids to unsent reasons, which outlive the sheet and a move to another question. */
+function ChallengeForm({ attemptId, row, drafts }) {
   const { t } = useTranslation('results');
   const [isOpen, setIsOpen] = useState(false);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { reason: '' } });
+  const { control, handleSubmit } = useForm({ defaultValues: { reason: drafts.get(row.questionId) ?? '' } });
+  const hasDraft = useWatch({ control, name: 'reason' }) !== '';
   const createChallenge = useCreateChallenge(attemptId);
 
   return (
@@ -56,7 +57,7 @@ function ChallengeForm({ attemptId, row }) {
         label={t('challenge.start')}
         onPress={() => setIsOpen(true)}
       />
-      <DiscardGuard hasUnsavedChanges={formState.isDirty} />
+      <DiscardGuard hasUnsavedChanges={hasDraft} />
       <Sheet
         isOpen={isOpen}
         title={t('challenge.title', { number: row.number })}
@@ -69,6 +70,7 @@ function ChallengeForm({ attemptId, row }) {
           control={control}
           name="reason"
           rules={{
+            onChange: ({ target }) => drafts.set(row.questionId, target.value),
             validate: (reason) =>
               reason.trim().length >= MIN_REASON_LENGTH ||
               t('challenge.tooShort', { length: MIN_REASON_LENGTH }),
@@ -92,7 +94,9 @@ function ChallengeForm({ attemptId, row }) {
   );
 }
 
-export default function ChallengeSection({ attemptId, row, isProvisional }) {
+export default function ChallengeSection({ attemptId, row, drafts, isProvisional }) {
   if (row.challenge) return <ChallengeCard challenge={row.challenge} />;
-  return isProvisional && !row.key.isVoided ? <ChallengeForm attemptId={attemptId} row={row} /> : null;
+  return isProvisional && !row.key.isVoided ? (
+    <ChallengeForm attemptId={attemptId} row={row} drafts={drafts} />
+  ) : null;
 }

@@ -8,11 +8,11 @@ import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ContentCard from '../../components/ContentCard';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import FilterChips from '../../components/FilterChips';
 import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import SegmentedControl from '../../components/SegmentedControl';
 import Skeleton from '../../components/Skeleton';
 import SwitchRow from '../../components/SwitchRow';
 import { useProfile } from '../../stores/authStore';
@@ -90,7 +90,7 @@ export default function LeaderboardScreen({ navigation, route }) {
   return (
     <Screen title={t('leaderboard.title')} footer={<NameVisibilitySwitch />}>
       <View style={styles.scopes}>
-        <SegmentedControl
+        <FilterChips
           value={scope}
           onChange={setScope}
           options={SCOPES.map((value) => ({ value, label: t(`leaderboard.scopes.${value}`) }))}

@@ -75,7 +75,14 @@ function QuestionFigures({ row }) {
 }
 
 /** One question with the student's answer, the key and the worked solution. */
-export default function QuestionReview({ attemptId, sheet, row, language, onLanguageChange }) {
+export default function QuestionReview({
+  attemptId,
+  sheet,
+  row,
+  challengeDrafts,
+  language,
+  onLanguageChange,
+}) {
   const { t } = useTranslation('results');
   const navigation = useNavigation();
   const query = useSolution(attemptId, row.questionId);
@@ -132,7 +139,12 @@ export default function QuestionReview({ attemptId, sheet, row, language, onLang
         {renderQuestion}
       </QueryContent>
       <QuestionFigures row={row} />
-      <ChallengeSection attemptId={attemptId} row={row} isProvisional={sheet.isProvisional} />
+      <ChallengeSection
+        attemptId={attemptId}
+        row={row}
+        drafts={challengeDrafts}
+        isProvisional={sheet.isProvisional}
+      />
       {!sheet.isProvisional && (
         <ActionButton
           variant="secondary"

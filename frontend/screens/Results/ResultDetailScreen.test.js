@@ -7,13 +7,19 @@ import ResultDetailScreen from './ResultDetailScreen';
 
 const params = { attemptId: 'attempt-1' };
 
+jest.mock('./useCountUp', () => ({
+  __esModule: true,
+  default: (target) => target,
+  COUNT_UP_DURATION_MS: 200,
+}));
+
 function renderDetail(attempt, resultOverrides) {
   mockApi.onGet('/attempts/attempt-1').reply(200, attempt);
   mockApi.onGet('/attempts/attempt-1/result').reply(200, buildResultDetail(resultOverrides));
   return renderScreen(ResultDetailScreen, { params });
 }
 
-it('counts up to the percentile and shows rank, prize and comparisons', async () => {
+it('shows percentile, rank, prize and comparisons', async () => {
   renderDetail(buildPublishedAttempt());
 
   expect(await screen.findByText('96.41')).toBeVisible();

@@ -59,6 +59,7 @@ export default function SolutionsScreen({ route }) {
   const [filter, setFilter] = useState(Object.hasOwn(FILTERS, initialFilter) ? initialFilter : 'all');
   const [selectedId, setSelectedId] = useState(initialQuestionId);
   const [chosenLanguage, setChosenLanguage] = useState(null);
+  const [challengeDrafts] = useState(() => new Map());
 
   const sheet = query.data;
   const rows = sheet?.rows.filter(FILTERS[filter]) ?? [];
@@ -122,6 +123,7 @@ export default function SolutionsScreen({ route }) {
                 attemptId={attemptId}
                 sheet={sheet}
                 row={row}
+                challengeDrafts={challengeDrafts}
                 language={chosenLanguage ?? i18n.language}
                 onLanguageChange={setChosenLanguage}
               />

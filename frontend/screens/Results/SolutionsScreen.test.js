@@ -151,6 +151,18 @@ it('refuses a challenge whose reason is too short', async () => {
   expect(mockApi.history.post).toHaveLength(0);
 });
 
+it('keeps an unsent reason after a move to another question', async () => {
+  renderSheet(SolutionsScreen, { isProvisional: true });
+  await pressButton('Challenge this key');
+  await userEvent.paste(screen.getByLabelText('Why is the key wrong?'), REASON);
+
+  await pressButton('Next');
+  await pressButton('Previous');
+  await pressButton('Challenge this key');
+
+  expect(screen.getByDisplayValue(REASON)).toBeVisible();
+});
+
 it('keeps the reason when a challenge is refused', async () => {
   mockApi.onPost(/challenges/).reply(409, buildErrorBody('challenges_closed'));
   renderSheet(SolutionsScreen, { isProvisional: true });

@@ -29,7 +29,7 @@ function QuestionColumn({ question, series, maxTimeSec, onPress }) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.column}>
       <View style={styles.plot}>
-        <AppText variant="small" weight={400} color="foregroundSecondary" allowFontScaling={false}>
+        <AppText variant="small" color="primaryForeground" allowFontScaling={false}>
           {formatSeconds(question.timeSpentSec)}
         </AppText>
         <Row gap={2} align="flex-end">
@@ -50,7 +50,7 @@ export default function TimeChart({ questions, onQuestionPress }) {
   const colors = useColors();
   const series = [
     { field: 'timeSpentSec', label: t('you'), color: colors.primary },
-    { field: 'medianTimeSec', label: t('time.median'), color: withOpacity(colors.foregroundTertiary, 0.5) },
+    { field: 'medianTimeSec', label: t('time.median'), color: withOpacity(colors.foregroundTertiary, 0.4) },
   ];
   const maxTimeSec = Math.max(
     1,
