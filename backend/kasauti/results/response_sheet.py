@@ -126,6 +126,7 @@ async def fetch_response_sheet(session: AsyncSession, own: PaperAttempt, now: da
     return ResponseSheet(
         test=build_paper_summary(paper, now),
         is_provisional=is_provisional,
+        is_shuffled=paper.is_shuffled,
         score=calculate_score(paper, sum(answer.score_numerator for answer in answers)),
         rows=[build_row(answer) for answer in answers],
     )

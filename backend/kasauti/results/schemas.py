@@ -178,6 +178,7 @@ class ResponseSheetRow(ApiModel):
 class ResponseSheet(ApiModel):
     test: ExamPaperSummary
     is_provisional: bool
+    is_shuffled: bool = Field(description="Rows are in paper order, which the student then did not see.")
     score: float
     rows: list[ResponseSheetRow]
 

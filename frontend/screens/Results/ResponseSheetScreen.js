@@ -6,6 +6,7 @@ import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
+import Notice from '../../components/Notice';
 import PagedList from '../../components/PagedList';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -39,9 +40,7 @@ function SheetHeader({ sheet }) {
           <AppText variant="display" isTabular>
             {formatMarks(sheet.score)}
           </AppText>
-          <AppText color="heroForeground">
-            {t('detail.ofScore', { maxScore: formatMarks(sheet.test.maxScore) })}
-          </AppText>
+          <AppText color="heroForeground">{`/ ${formatMarks(sheet.test.maxScore)}`}</AppText>
         </Row>
         <AppText variant="caption" color="heroForeground">
           {t(sheet.isProvisional ? 'sheet.challengeHint' : 'sheet.finalHint', {
@@ -49,6 +48,7 @@ function SheetHeader({ sheet }) {
           })}
         </AppText>
       </ContentCard>
+      {sheet.isShuffled && <Notice icon="shuffle" message={t('sheet.shuffledHint')} />}
       <Row aria-hidden style={styles.headings}>
         {COLUMNS.map((column) => (
           <AppText key={column} variant="label" color="foregroundTertiary" style={styles[column]}>

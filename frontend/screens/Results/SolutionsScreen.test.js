@@ -42,11 +42,12 @@ async function sendChallenge(reason) {
 }
 
 it('opens a question from the response sheet', async () => {
-  const { onNavigate } = renderSheet(ResponseSheetScreen, { isProvisional: true });
+  const { onNavigate } = renderSheet(ResponseSheetScreen, { isProvisional: true, isShuffled: true });
 
   await pressButton('Question 2, Wrong, your answer A, key B, marks −1');
 
   expect(screen.getByText('Provisional key')).toBeVisible();
+  expect(screen.getByText(/were shuffled/)).toBeVisible();
   expect(onNavigate).toHaveBeenCalledWith({
     name: 'Solutions',
     params: { attemptId: 'attempt-1', questionId: 'question-2' },
