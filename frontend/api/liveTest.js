@@ -30,7 +30,7 @@ const MAX_RETRY_DELAY_MS = 8000;
 // The phone's estimate of server time can be ahead by up to half a round trip.
 const TOO_EARLY_CODES = ['waiting_room_not_open', 'test_not_started'];
 // These have screens of their own: sign-in, and the end of the attempt.
-const EXPECTED_REFUSAL_STATUSES = [401, 409];
+const HANDLED_ERROR_STATUSES = [401, 409];
 
 const liveTestKeys = {
   download: (testId) => ['liveTest', testId, 'download'],
@@ -152,7 +152,7 @@ export async function syncAttempt(testId) {
     useAttemptStore.setState({ hasSyncFailed: false });
     applyOutcome(applySyncResponse, sent, response);
   } catch (error) {
-    useAttemptStore.setState({ hasSyncFailed: !EXPECTED_REFUSAL_STATUSES.includes(error.status) });
+    useAttemptStore.setState({ hasSyncFailed: !HANDLED_ERROR_STATUSES.includes(error.status) });
     applyOutcome(applySyncError, error.code);
   }
 }

@@ -103,7 +103,7 @@ export function clearAttemptMemory() {
 
 /**
  * Serves one test from the time `now`. While `isReachable` is false, answers get a network error.
- * `refusal` is a `[status, body]` reply to answers, and `response` overrides fields of a successful one.
+ * `errorReply` is a `[status, body]` reply to answers, and `response` overrides fields of a successful one.
  */
 export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } = {}) {
   const server = {
@@ -117,7 +117,7 @@ export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } =
 
   function handleAnswers({ method, data }) {
     if (!server.isReachable) throw new Error('Network Error');
-    if (server.refusal) return server.refusal;
+    if (server.errorReply) return server.errorReply;
     mergeAnswers(server.answers, JSON.parse(data).answers);
     if (server.state === 'in_progress' && getNow() >= END_AT) server.state = 'auto_submitted';
     if (server.state === 'in_progress' && method === 'post') server.state = 'submitted';

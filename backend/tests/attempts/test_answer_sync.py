@@ -139,9 +139,7 @@ async def test_second_phone_wins_and_the_first_fills_the_other_questions(paper, 
     assert await participant.fetch_choices() == {0: 3, 1: 1, 2: 2}
 
 
-async def test_superseded_client_without_a_device_id_is_told_by_its_sequence_numbers(
-    paper, student, participant
-):
+async def test_sequence_numbers_identify_a_superseded_client_without_a_device_id(paper, student, participant):
     await start_attempt(student, paper, deviceId="phone-b")
 
     assert read_json(await participant.sync({0: build_answer(0, 1)}))["isActiveDevice"] is False

@@ -9,7 +9,7 @@ export default function LeaveGuard({ endAt }) {
   const { t } = useTranslation('liveTest');
   const navigation = useNavigation();
   const [leaveAction, setLeaveAction] = useState(null);
-  const stay = () => setLeaveAction(null);
+  const closeDialog = () => setLeaveAction(null);
 
   usePreventRemove(true, ({ data }) => setLeaveAction(data.action));
 
@@ -24,10 +24,10 @@ export default function LeaveGuard({ endAt }) {
       confirmLabel={t('leave.confirm')}
       cancelLabel={t('leave.cancel')}
       onConfirm={() => {
-        stay();
+        closeDialog();
         navigation.dispatch(leaveAction);
       }}
-      onCancel={stay}
+      onCancel={closeDialog}
     />
   );
 }

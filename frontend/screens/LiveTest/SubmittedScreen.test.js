@@ -52,7 +52,7 @@ it('tells the first phone why it stopped, and lets it continue', async () => {
 });
 
 it('says when the test was cancelled', async () => {
-  server.refusal = [409, buildErrorBody('test_cancelled')];
+  server.errorReply = [409, buildErrorBody('test_cancelled')];
 
   await renderLiveTestScreen(SubmittedScreen);
 

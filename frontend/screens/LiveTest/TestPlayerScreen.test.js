@@ -36,7 +36,7 @@ async function renderPlayer({ questionCount, services } = {}) {
   return { server, ...result };
 }
 
-function press(name, role = 'button') {
+function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -47,7 +47,7 @@ function listRenderedTexts() {
 it('saves a choice on the device at once, and shows when it is synced', async () => {
   const { server } = await renderPlayer();
 
-  press(/Beta/, 'radio');
+  pressControl(/Beta/, 'radio');
   expect(screen.getByText('Saving')).toBeVisible();
   expect(JSON.parse(await AsyncStorage.getItem('attempt:user-1:test-1')).answers.q1.choice).toBe(1);
 
@@ -58,33 +58,35 @@ it('saves a choice on the device at once, and shows when it is synced', async ()
 
 it('shows the five palette states and opens a question from the palette', async () => {
   await renderPlayer({ questionCount: 10 });
-  press(/Alpha/, 'radio');
-  press('Next');
-  press(/Alpha/, 'radio');
-  press('Clear answer');
-  press('Next');
-  press('Mark for review', 'checkbox');
-  press('Next');
-  press(/Alpha/, 'radio');
-  press('Mark for review', 'checkbox');
+  pressControl(/Alpha/, 'radio');
+  pressControl('Next');
+  pressControl(/Alpha/, 'radio');
+  pressControl('Clear answer');
+  pressControl('Next');
+  pressControl('Mark for review', 'checkbox');
+  pressControl('Next');
+  pressControl(/Alpha/, 'radio');
+  pressControl('Mark for review', 'checkbox');
 
-  press('All questions, 2 of 10 answered');
+  pressControl('All questions, 2 of 10 answered');
 
   ['Answered', 'Not answered', 'Marked', 'Answered, marked', 'Not visited'].forEach((status, index) =>
     expect(screen.getByLabelText(`Question ${index + 1}, ${status}`)).toBeOnTheScreen(),
   );
-  press('Question 5, Not visited');
+  pressControl('Question 5, Not visited');
   expect(screen.getByText('Stem 5')).toBeOnTheScreen();
 });
 
 it('enters a signed decimal on the keypad, and counts a lone minus as skipped', async () => {
   await renderPlayer();
-  press('Chemistry', 'tab');
-  press('Next');
+  pressControl('Chemistry', 'tab');
+  pressControl('Next');
 
-  press('Plus or minus');
+  pressControl('Plus or minus');
   expect(screen.getByText('0/4')).toBeOnTheScreen();
-  ['7', 'Decimal point', 'Decimal point', '0', '5', 'Delete last digit'].forEach((name) => press(name));
+  ['7', 'Decimal point', 'Decimal point', '0', '5', 'Delete last digit'].forEach((name) =>
+    pressControl(name),
+  );
 
   expect(getAttemptRecord('test-1').answers.q4.numericValue).toBe('-7.0');
   expect(screen.getByText('1/4')).toBeOnTheScreen();
@@ -93,17 +95,17 @@ it('enters a signed decimal on the keypad, and counts a lone minus as skipped', 
 it('switches the language of one question only', async () => {
   await renderPlayer();
 
-  press('Show this question in हिन्दी');
+  pressControl('Show this question in हिन्दी');
   expect(screen.getByText('कथन 1')).toBeOnTheScreen();
-  press('Next');
+  pressControl('Next');
   expect(screen.getByText('Stem 2')).toBeOnTheScreen();
-  press('Previous question');
+  pressControl('Previous question');
   expect(screen.getByText('कथन 1')).toBeOnTheScreen();
 });
 
 it('zooms a figure', async () => {
   await renderPlayer();
-  press('Next');
+  pressControl('Next');
 
   fireEvent.press(screen.getByLabelText(/Circuit/));
 
@@ -126,7 +128,7 @@ it('enlarges the text', async () => {
   const getFontSize = () => StyleSheet.flatten(screen.getByText('Stem 1').props.style).fontSize;
   const initialFontSize = getFontSize();
 
-  press('Larger text');
+  pressControl('Larger text');
 
   expect(getFontSize()).toBeGreaterThan(initialFontSize);
 });
@@ -134,9 +136,9 @@ it('enlarges the text', async () => {
 it('records the time spent on each question', async () => {
   await renderPlayer();
   await advanceTime(7000);
-  press('Next');
+  pressControl('Next');
   await advanceTime(3000);
-  press('Previous question');
+  pressControl('Previous question');
 
   expect(getAttemptRecord('test-1').answers).toMatchObject({
     q1: { timeSpentSec: 7 },
@@ -163,7 +165,7 @@ it('shows an announcement until it is dismissed', async () => {
   await advanceTime(MAX_SYNC_INTERVAL_MS);
   expect(screen.getByText('Take g as 10')).toBeOnTheScreen();
 
-  press('Dismiss announcement');
+  pressControl('Dismiss announcement');
   await advanceTime(MAX_SYNC_INTERVAL_MS);
 
   expect(screen.queryByText('Take g as 10')).toBeNull();
@@ -179,7 +181,7 @@ it('says when the phone cannot store an answer, and still syncs it', async () =>
   const { server } = await renderPlayer();
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('disk is full'));
 
-  press(/Beta/, 'radio');
+  pressControl(/Beta/, 'radio');
   await advanceTime(0);
   expect(screen.getByText(/could not save your answers/)).toBeOnTheScreen();
 
@@ -189,11 +191,11 @@ it('says when the phone cannot store an answer, and still syncs it', async () =>
 
 it('summarises by subject before submitting', async () => {
   const { server, onNavigate } = await renderPlayer();
-  press(/Beta/, 'radio');
+  pressControl(/Beta/, 'radio');
 
-  press('Submit');
+  pressControl('Submit');
   expect(screen.getByLabelText('Physics: 1 answered, 1 skipped, 0 marked')).toBeOnTheScreen();
-  press('Submit test');
+  pressControl('Submit test');
   await advanceTime(0);
 
   expect([server.state, server.listChoices()]).toEqual(['submitted', [1]]);
@@ -206,7 +208,7 @@ it('protects the screen, and asks before Back leaves', async () => {
 
   act(() => navigationRef.goBack());
   expect(navigationRef.getCurrentRoute().name).toBe('Subject');
-  press('Leave for now');
+  pressControl('Leave for now');
 
   expect(navigationRef.getCurrentRoute().name).toBe('Previous');
   expect(services.screenProtection.disable).toHaveBeenCalled();
@@ -247,7 +249,7 @@ it('renders as much to change question in a 180-question paper as in a 10-questi
     await AsyncStorage.clear();
     await renderPlayer({ questionCount });
     AppText.mockClear();
-    press('Next');
+    pressControl('Next');
     renderCounts.push(listRenderedTexts().length);
     screen.unmount();
   }

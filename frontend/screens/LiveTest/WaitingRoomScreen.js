@@ -23,19 +23,19 @@ import ReminderPrompt from './ReminderPrompt';
 import RulesCard from './RulesCard';
 import useScreenProtection from './useScreenProtection';
 
-const REFUSAL_ICONS = {
+const ENTRY_ERROR_ICONS = {
   test_cancelled: 'close-circle-outline',
   test_ended: 'flag-outline',
   registration_required: 'ticket-outline',
 };
 
-function Refusal({ testId, error, onRetry }) {
+function EntryError({ testId, error, onRetry }) {
   const { t } = useTranslation('liveTest');
   const navigation = useNavigation();
-  const isFinal = error.code in REFUSAL_ICONS;
+  const isFinal = error.code in ENTRY_ERROR_ICONS;
   return (
     <EmptyPlaceholder
-      icon={REFUSAL_ICONS[error.code] ?? 'alert-circle-outline'}
+      icon={ENTRY_ERROR_ICONS[error.code] ?? 'alert-circle-outline'}
       tone={isFinal ? 'neutral' : 'danger'}
       title={t('waitingRoom.refused')}
       message={getErrorMessage(error)}
@@ -56,7 +56,7 @@ function WaitingRoom({ test }) {
   useScreenProtection();
 
   if (failedQuery)
-    return <Refusal testId={test.id} error={failedQuery.error} onRetry={() => failedQuery.refetch()} />;
+    return <EntryError testId={test.id} error={failedQuery.error} onRetry={() => failedQuery.refetch()} />;
   return (
     <>
       <CountdownRing test={test} isOpening={start.isFetching} />

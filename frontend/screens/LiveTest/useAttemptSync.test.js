@@ -145,7 +145,7 @@ it('does not lock when the device clock is set past the end', async () => {
 });
 
 it('silently drops answers that the server refuses as late, and stops syncing', async () => {
-  server.refusal = [409, buildErrorBody('answer_window_closed')];
+  server.errorReply = [409, buildErrorBody('answer_window_closed')];
   chooseOption('q1', 2);
 
   await advanceTime(5 * MAX_SYNC_INTERVAL_MS);
@@ -155,7 +155,7 @@ it('silently drops answers that the server refuses as late, and stops syncing', 
 });
 
 it.each([
-  ['an expired token', () => (server.refusal = [401, buildErrorBody('unauthenticated')])],
+  ['an expired token', () => (server.errorReply = [401, buildErrorBody('unauthenticated')])],
   ['a sign-out', () => act(clearCredentials)],
 ])(
   'keeps unsynced answers through %s and sends them under their own account only',
@@ -164,7 +164,7 @@ it.each([
     await endSession();
     await advanceTime(MAX_SYNC_INTERVAL_MS);
     expect(useAuthStore.getState().token).toBeNull();
-    server.refusal = null;
+    server.errorReply = null;
     mockApi.resetHistory();
 
     await act(async () => useAuthStore.setState({ token: 'other-token', userId: 'user-2' }));
