@@ -7,7 +7,7 @@ import { FakeWebSocket } from '../testing/fakeWebSocket';
 import { mockApi } from '../testing/mockApi';
 import { startOutboxSender } from './chatOutbox';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('../testing/fakeExpoCrypto'));
 
 const FIRST_RECONNECT_DELAY_MS = 1000;
 

@@ -9,7 +9,7 @@ import { renderScreen } from '../../testing/renderWithProviders';
 import ChatConnection from './ChatConnection';
 import ChatThreadScreen from './ChatThreadScreen';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
 
 let storedMessages;
 

@@ -122,6 +122,8 @@ describe('settings', () => {
     fireEvent(screen.getByLabelText('Replies'), 'valueChange', false);
 
     await waitFor(() => expect(queryClient.getMutationCache().getAll()[0].state.status).toBe('success'));
-    expect(screen.getByLabelText('Replies').props).toMatchObject({ value: false });
+    // The native switch takes `value` on iOS and `on` on Android.
+    const { value, on } = screen.getByLabelText('Replies').props;
+    expect(value ?? on).toBe(false);
   });
 });

@@ -18,9 +18,12 @@ export default function ProfileSummary({ profile, isOwn }) {
   const { t } = useTranslation('people');
   const { user, targetExam, results } = profile;
   const stats = [
-    { label: t('profile.connections'), value: formatCount(profile.connectionCount) },
     {
-      label: t(isOwn ? 'profile.ownTests' : 'profile.sharedTests'),
+      label: t('profile.connections', { count: profile.connectionCount }),
+      value: formatCount(profile.connectionCount),
+    },
+    {
+      label: t(isOwn ? 'profile.ownTests' : 'profile.sharedTests', { count: profile.sharedTestCount }),
       value: formatCount(profile.sharedTestCount),
     },
   ];
