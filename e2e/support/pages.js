@@ -24,3 +24,8 @@ export async function openConsole(page, user, path = '') {
 export function getVisibleText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
 }
+
+/** Clicks the topmost visible button that is named `name`, a string or a pattern. */
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
+}

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+import { expectNoSeriousAxeIssue } from './accessibility.js';
 import { API_URL } from './environment.js';
 import { getVisibleText, openApp } from './pages.js';
 
@@ -15,6 +16,12 @@ function isContentRequest(url) {
 export async function captureScreenshot(page, name, options) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `${OUTPUT_DIRECTORY}${name}.png`, ...options });
+}
+
+/** Captures a console page, and checks it with axe. */
+export async function captureConsolePage(page, name, options) {
+  await captureScreenshot(page, name, options);
+  await expectNoSeriousAxeIssue(page);
 }
 
 /** Captures the current app screen in dark English, in light, in Hindi, at 320 px, and on a tall viewport. */
@@ -37,7 +44,10 @@ export async function captureVariants(page, name) {
 export async function captureQueryStates(browser, user, path, name) {
   const page = await browser.newPage();
   await page.route(isContentRequest, () => {});
+  const profileResponse = page.waitForResponse(`${API_URL}/me`);
   await openApp(page, user, path);
+  await profileResponse;
+  await page.getByRole('heading', { name: 'Kasauti', exact: true }).waitFor({ state: 'detached' });
   await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureScreenshot(page, `${name}.loading`);
 

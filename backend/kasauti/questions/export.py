@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
 from kasauti.accounts.models import Language, TargetExam
-from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.questions.drafts import (
     QuestionDraft,
     QuestionText,
@@ -20,6 +19,7 @@ from kasauti.questions.errors import ExportTooLargeError
 from kasauti.questions.imports.columns import ImportField
 from kasauti.questions.imports.limits import MAX_QUESTION_COUNT
 from kasauti.questions.models import OPTION_LETTERS, Difficulty, Question, QuestionType
+from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
 
 FileFormatQuery = Annotated[SpreadsheetFormat, Query(alias="format")]
 

@@ -9,7 +9,6 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import User
-from kasauti.core.spreadsheets import CellValue
 from kasauti.exam_papers.marks import calculate_score
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.prizes import get_prize_bands
@@ -18,6 +17,7 @@ from kasauti.results.challenges import count_open_challenges
 from kasauti.results.models import AttemptResult, PaperEvaluation
 from kasauti.results.score_distribution import build_score_distribution
 from kasauti.results.staff_schemas import PrizeBandOutcome, PublicationStatus, PublishPreview
+from kasauti.spreadsheets.downloads import CellValue
 
 EXPORT_HEADERS = (
     *("rank", "display_name", "score", "percentile", "prize_inr"),

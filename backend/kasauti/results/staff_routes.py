@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query, Response
 from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import Editor, Expert
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
-from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.exam_papers.models import ExamPaperState
 from kasauti.exam_papers.service import get_paper, lock_paper, require_state
 from kasauti.results import challenge_staff_routes, reconciliation_routes
@@ -16,6 +15,7 @@ from kasauti.results.publish_preview import build_publication_status, fetch_expo
 from kasauti.results.publishing import publish_paper
 from kasauti.results.schemas import QuestionSolution
 from kasauti.results.staff_schemas import ItemAnalysis, PublicationStatus, PublishPreview, ResultsHoldRequest
+from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
 
 router = APIRouter(tags=["staff: results"])
 router.include_router(challenge_staff_routes.router)

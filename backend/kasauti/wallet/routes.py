@@ -10,7 +10,7 @@ from kasauti.accounts.models import Language
 from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.errors import NotFoundError
 from kasauti.core.pagination import Page, Pagination, fetch_page
-from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
+from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.wallet.financial_years import FinancialYear, format_financial_year
 from kasauti.wallet.history import CATEGORY_CONDITIONS, ENTRY_ORDER, TransactionCategory, sum_user_entries
 from kasauti.wallet.models import WalletTransaction

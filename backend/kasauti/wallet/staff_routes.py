@@ -11,7 +11,7 @@ from kasauti.accounts.dependencies import FinanceReviewer
 from kasauti.accounts.models import User
 from kasauti.core.dependencies import DatabaseSession
 from kasauti.core.pagination import Page, Pagination, fetch_page
-from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
+from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.wallet.financial_years import FinancialYear, format_financial_year, is_posted_in
 from kasauti.wallet.history import ENTRY_ORDER, IS_PRIZE, sum_amounts
 from kasauti.wallet.models import WalletTransaction

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import Language, User
 from kasauti.core.clock import INDIA_TIME_ZONE
-from kasauti.core.spreadsheets import CellValue
+from kasauti.spreadsheets.downloads import CellValue
 from kasauti.wallet.financial_years import (
     format_financial_year,
     get_financial_year,

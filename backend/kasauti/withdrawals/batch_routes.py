@@ -9,7 +9,7 @@ from kasauti.accounts.dependencies import FinanceReviewer
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.errors import RequestTooLargeError
 from kasauti.core.pagination import Page, Pagination, fetch_page
-from kasauti.core.spreadsheets import SpreadsheetFormat, build_spreadsheet_response
+from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
 from kasauti.withdrawals import batches
 from kasauti.withdrawals.models import PayoutBatch, Withdrawal
 from kasauti.withdrawals.result_files import parse_result_file

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.core.errors import NotFoundError
 from kasauti.core.settings import Settings
-from kasauti.core.spreadsheets import CellValue
+from kasauti.spreadsheets.downloads import CellValue
 from kasauti.withdrawals.destinations import decrypt_destination
 from kasauti.withdrawals.errors import NoApprovedWithdrawalsError, PayoutBatchSettledError
 from kasauti.withdrawals.models import DestinationType, PayoutBatch, Withdrawal, WithdrawalStatus

@@ -8,7 +8,7 @@ from decimal import Decimal
 
 from pydantic import ValidationError
 
-from kasauti.questions.imports.tables import (
+from kasauti.spreadsheets.tables import (
     DELIMITERS,
     TableRow,
     UnreadableFileError,
@@ -16,7 +16,7 @@ from kasauti.questions.imports.tables import (
     decode_text,
     read_records,
 )
-from kasauti.questions.imports.workbooks import ZIP_SIGNATURE, read_workbook
+from kasauti.spreadsheets.workbooks import ZIP_SIGNATURE, read_workbook
 from kasauti.withdrawals.models import WithdrawalStatus
 from kasauti.withdrawals.schemas import PayoutResult, PayoutRowError
 

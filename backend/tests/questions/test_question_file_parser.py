@@ -10,9 +10,10 @@ from openpyxl import Workbook
 from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
 from kasauti.accounts.models import TargetExam
-from kasauti.questions.imports.limits import MAX_QUESTION_COUNT, MAX_UNCOMPRESSED_SIZE_BYTES
+from kasauti.questions.imports.limits import MAX_QUESTION_COUNT
 from kasauti.questions.imports.parser import parse_question_file
 from kasauti.questions.imports.schemas import ImportOptions
+from kasauti.spreadsheets.workbooks import MAX_UNCOMPRESSED_SIZE_BYTES
 from tests.support.questions import OPTIONS, build_question_csv, build_question_row
 
 HEADER = "question,option_a,option_b,option_c,option_d,answer"

@@ -202,6 +202,13 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "contribution_votes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("contribution_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_contribution_votes_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "contribution_id", name=op.f("pk_contribution_votes")),
+    )
+    op.create_table(
         "exam_papers",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -559,6 +566,22 @@ def upgrade() -> None:
         unique=True,
     )
     op.create_table(
+        "user_suspensions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["editor_id"], ["users.id"], name=op.f("fk_user_suspensions_editor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_user_suspensions_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_user_suspensions")),
+    )
+    op.create_index(
+        op.f("ix_user_suspensions_created_at_user_id"),
+        "user_suspensions",
+        ["created_at", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "wallets",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("balance_inr", sa.BigInteger(), nullable=False),
@@ -662,6 +685,103 @@ def upgrade() -> None:
     )
     op.create_index("ix_chat_messages_unread", "chat_messages", ["chat_id", "sender_id", "id"], unique=False)
     op.create_table(
+        "forum_questions",
+        sa.Column(
+            "exam",
+            sa.Enum("JEE", "NEET", "UPSC", name="targetexam", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("rich_title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("exam_paper_id", sa.Uuid(), nullable=True),
+        sa.Column("test_question_id", sa.Uuid(), nullable=True),
+        sa.Column("answer_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("has_expert_answer", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("is_solved", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("accepted_answer_text", sa.Text(), server_default="", nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "setweight(to_tsvector('hindi', translate(normalize(title, NFD), chr(2305) || chr(2364), chr(2306))), 'A') || setweight(to_tsvector('hindi', translate(normalize(plain_text, NFD), chr(2305) || chr(2364), chr(2306))), 'B') || setweight(to_tsvector('hindi', translate(normalize(accepted_answer_text, NFD), chr(2305) || chr(2364), chr(2306))), 'C')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("vote_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_forum_questions_author_id")),
+        sa.ForeignKeyConstraint(
+            ["exam_paper_id"], ["exam_papers.id"], name=op.f("fk_forum_questions_exam_paper_id")
+        ),
+        sa.ForeignKeyConstraint(["image_id"], ["uploads.id"], name=op.f("fk_forum_questions_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_questions")),
+        sa.UniqueConstraint("number", name=op.f("uq_forum_questions_number")),
+    )
+    op.create_index(
+        op.f("ix_forum_questions_author_id_number"), "forum_questions", ["author_id", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_forum_questions_exam_number"), "forum_questions", ["exam", "number"], unique=False
+    )
+    op.create_index(
+        op.f("ix_forum_questions_exam_subject_number"),
+        "forum_questions",
+        ["exam", "subject", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_questions_exam_subject_vote_count_number"),
+        "forum_questions",
+        ["exam", "subject", "vote_count", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_questions_exam_vote_count_number"),
+        "forum_questions",
+        ["exam", "vote_count", "number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forum_questions_image_id"),
+        "forum_questions",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_forum_questions_search_vector"),
+        "forum_questions",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_index(
+        op.f("ix_forum_questions_test_question_id"),
+        "forum_questions",
+        ["test_question_id"],
+        unique=False,
+        postgresql_where=sa.text("test_question_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_forum_questions_unanswered",
+        "forum_questions",
+        ["exam", "number"],
+        unique=False,
+        postgresql_where=sa.text("answer_count = 0"),
+    )
+    op.create_table(
         "frozen_questions",
         sa.Column("exam_paper_id", sa.Uuid(), nullable=False),
         sa.Column("question_id", sa.Uuid(), nullable=False),
@@ -691,6 +811,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("exam_paper_id", "question_id", name=op.f("pk_frozen_questions")),
     )
     op.create_index(op.f("ix_frozen_questions_author_id"), "frozen_questions", ["author_id"], unique=False)
+    op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "post",
+                "comment",
+                "question",
+                "answer",
+                "message",
+                "profile",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum("open", "hidden", "dismissed", name="casestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("report_count", sa.Integer(), server_default="0", nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id")),
+        sa.ForeignKeyConstraint(["image_id"], ["uploads.id"], name=op.f("fk_moderation_cases_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint(
+            "target_type", "target_id", name=op.f("uq_moderation_cases_target_type_target_id")
+        ),
+    )
+    op.create_index(op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_moderation_cases_image_id"),
+        "moderation_cases",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_status_status_changed_at_id"),
+        "moderation_cases",
+        ["status", "status_changed_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "paper_evaluations",
         sa.Column("exam_paper_id", sa.Uuid(), nullable=False),
@@ -781,6 +951,83 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_payments_user_id_created_at_id"), "payments", ["user_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "posts",
+        sa.Column(
+            "kind",
+            sa.Enum("post", "resource", "curated", name="postkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "exam",
+            sa.Enum("JEE", "NEET", "UPSC", name="targetexam", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "language", sa.Enum("en", "hi", name="language", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("subject", sa.Text(), server_default="", nullable=False),
+        sa.Column("link_url", sa.Text(), nullable=True),
+        sa.Column("comment_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "to_tsvector('hindi', translate(normalize(plain_text, NFD), chr(2305) || chr(2364), chr(2306)))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("vote_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["image_id"], ["uploads.id"], name=op.f("fk_posts_image_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("number", name=op.f("uq_posts_number")),
+    )
+    op.create_index(
+        op.f("ix_posts_author_id_created_at_number"),
+        "posts",
+        ["author_id", "created_at", "number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_posts_curated", "posts", ["number"], unique=False, postgresql_where=sa.text("kind = 'curated'")
+    )
+    op.create_index(
+        op.f("ix_posts_image_id"),
+        "posts",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_posts_resource_segment",
+        "posts",
+        ["exam", "language", "subject", "created_at", "number"],
+        unique=False,
+        postgresql_where=sa.text("kind = 'resource' AND hidden_at IS NULL AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_posts_search_vector"), "posts", ["search_vector"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        "ix_posts_segment",
+        "posts",
+        ["exam", "language", "subject", "created_at", "number"],
+        unique=False,
+        postgresql_where=sa.text("hidden_at IS NULL AND deleted_at IS NULL"),
     )
     op.create_table(
         "question_import_rows",
@@ -967,6 +1214,70 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "abuse_reports",
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "inappropriate",
+                "cheating",
+                "misleading",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["case_id"], ["moderation_cases.id"], name=op.f("fk_abuse_reports_case_id")),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_abuse_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("case_id", "reporter_id", name=op.f("pk_abuse_reports")),
+    )
+    op.create_table(
+        "forum_answers",
+        sa.Column("question_id", sa.Uuid(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("vote_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_forum_answers_author_id")),
+        sa.ForeignKeyConstraint(["image_id"], ["uploads.id"], name=op.f("fk_forum_answers_image_id")),
+        sa.ForeignKeyConstraint(
+            ["question_id"], ["forum_questions.id"], name=op.f("fk_forum_answers_question_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_forum_answers")),
+        sa.UniqueConstraint("number", name=op.f("uq_forum_answers_number")),
+    )
+    op.create_index(
+        op.f("ix_forum_answers_image_id"),
+        "forum_answers",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_forum_answers_question_id"), "forum_answers", ["question_id"], unique=False)
+    op.create_index(
+        "uq_forum_answers_accepted",
+        "forum_answers",
+        ["question_id"],
+        unique=True,
+        postgresql_where=sa.text("is_accepted"),
+    )
+    op.create_table(
         "key_challenges",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("exam_paper_id", sa.Uuid(), nullable=False),
@@ -1032,6 +1343,37 @@ def upgrade() -> None:
         "key_corrections",
         ["exam_paper_id", "question_id"],
         unique=False,
+    )
+    op.create_table(
+        "post_comments",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("plain_text", sa.Text(), nullable=False),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("vote_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_post_comments_author_id")),
+        sa.ForeignKeyConstraint(["image_id"], ["uploads.id"], name=op.f("fk_post_comments_image_id")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_comments_post_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_post_comments")),
+        sa.UniqueConstraint("number", name=op.f("uq_post_comments_number")),
+    )
+    op.create_index(
+        op.f("ix_post_comments_image_id"),
+        "post_comments",
+        ["image_id"],
+        unique=False,
+        postgresql_where=sa.text("image_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_post_comments_post_id_number"), "post_comments", ["post_id", "number"], unique=False
     )
     op.create_table(
         "question_bookmarks",
@@ -1163,6 +1505,21 @@ def upgrade() -> None:
         ["expires_at"],
         unique=False,
         postgresql_where=sa.text("expires_at IS NOT NULL"),
+    )
+    op.create_table(
+        "saved_posts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_saved_posts_post_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_posts_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "post_id", name=op.f("pk_saved_posts")),
+    )
+    op.create_index(
+        op.f("ix_saved_posts_user_id_created_at_post_id"),
+        "saved_posts",
+        ["user_id", "created_at", "post_id"],
+        unique=False,
     )
     op.create_table(
         "subject_statistics",

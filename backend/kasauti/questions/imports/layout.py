@@ -23,7 +23,7 @@ from kasauti.questions.imports.schemas import (
     ImportSampleRow,
     RequiredInput,
 )
-from kasauti.questions.imports.tables import Table, TableRow
+from kasauti.spreadsheets.tables import Table, TableRow
 
 SAMPLE_DATA_ROW_COUNT = 5
 MAX_SAMPLE_CELL_LENGTH = 120

@@ -6,6 +6,7 @@ from itertools import islice
 from kasauti.accounts.models import Language, TargetExam
 from kasauti.questions.drafts import QuestionDraft
 from kasauti.questions.imports.aiken import is_aiken_text, read_aiken_records
+from kasauti.questions.imports.delimiters import choose_delimiter, has_csv_header
 from kasauti.questions.imports.keys import KeyFormat, list_possible_formats
 from kasauti.questions.imports.layout import (
     InputRequiredError,
@@ -21,8 +22,8 @@ from kasauti.questions.imports.schemas import (
     ImportOptions,
     RequiredInput,
 )
-from kasauti.questions.imports.tables import UnreadableFileError, decode_text, has_csv_header, read_csv_table
-from kasauti.questions.imports.workbooks import ZIP_SIGNATURE, read_workbook
+from kasauti.spreadsheets.tables import UnreadableFileError, decode_text, read_csv_table
+from kasauti.spreadsheets.workbooks import ZIP_SIGNATURE, read_workbook
 
 KEY_EXAMPLE_COUNT = 3
 PICTURE_WARNING = "Pictures in the workbook are not imported. Add figures in the editor afterwards."
@@ -63,7 +64,7 @@ def read_file_records(
         if not has_csv_header(text) and is_aiken_text(text):
             analysis.key_format = KeyFormat.LETTER
             return list(islice(read_aiken_records(text), MAX_QUESTION_COUNT + 1))
-        tables = [table for table in [read_csv_table(text)] if table.rows]
+        tables = [table for table in [read_csv_table(text, choose_delimiter(text))] if table.rows]
     return read_table_records(select_table(tables, options, analysis), options, analysis) if tables else []
 
 

@@ -10,8 +10,8 @@ from kasauti.core.schemas import ApiModel
 from kasauti.questions.drafts import QuestionDraft, SubjectName
 from kasauti.questions.imports.columns import ColumnMapping
 from kasauti.questions.imports.keys import KeyFormat
-from kasauti.questions.imports.limits import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 from kasauti.questions.imports.models import ImportStatus
+from kasauti.spreadsheets.tables import MAX_COLUMN_COUNT, MAX_ROW_COUNT
 
 MAX_SHEET_NAME_LENGTH = 100
 

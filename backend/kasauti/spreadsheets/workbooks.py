@@ -13,9 +13,10 @@ from openpyxl import load_workbook
 from openpyxl.cell.rich_text import CellRichText, TextBlock
 from openpyxl.utils.escape import unescape
 
-from kasauti.questions.imports.limits import MAX_COLUMN_COUNT, MAX_SHEET_COUNT, MAX_UNCOMPRESSED_SIZE_BYTES
-from kasauti.questions.imports.tables import Table, TableRow, UnreadableFileError, collect_rows
+from kasauti.spreadsheets.tables import MAX_COLUMN_COUNT, Table, TableRow, UnreadableFileError, collect_rows
 
+MAX_UNCOMPRESSED_SIZE_BYTES = 30 * 1024 * 1024
+MAX_SHEET_COUNT = 20
 ZIP_SIGNATURE = b"PK\x03\x04"
 # A spreadsheet stores this many significant digits; more are binary rounding noise.
 SIGNIFICANT_DIGIT_COUNT = 15

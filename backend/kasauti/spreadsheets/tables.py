@@ -2,18 +2,15 @@
 
 import csv
 import io
-from collections import Counter
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
-from itertools import islice
 
-from kasauti.core.spreadsheets import unescape_csv_cell
-from kasauti.questions.imports.columns import MIN_KNOWN_HEADER_COUNT, count_known_headers
-from kasauti.questions.imports.limits import MAX_COLUMN_COUNT, MAX_HEADER_ROW_OFFSET, MAX_ROW_COUNT
+from kasauti.spreadsheets.downloads import unescape_csv_cell
 
 DELIMITERS = ",;\t|"
-# A question, four options and a key need six; narrower rows are titles or wrongly split text.
-MIN_SAMPLED_CELL_COUNT = 6
+# Includes title rows and empty rows.
+MAX_ROW_COUNT = 5_000
+MAX_COLUMN_COUNT = 100
 
 
 class UnreadableFileError(Exception):
@@ -74,24 +71,7 @@ def read_records(text: str, delimiter: str, *, strict: bool) -> Iterator[list[st
     )
 
 
-def score_delimiter(text: str, delimiter: str) -> tuple[int, int]:
-    """`csv.Sniffer` is misled by LaTeX and title rows, so prefer known headers, then equal row widths."""
-    try:
-        records = list(islice(read_records(text, delimiter, strict=False), MAX_HEADER_ROW_OFFSET))
-    except csv.Error:
-        return 0, 0
-    header_count = max((count_known_headers(record) for record in records if len(record) > 1), default=0)
-    widths = Counter(len(record) for record in records if len(record) >= MIN_SAMPLED_CELL_COUNT)
-    return header_count, max(widths.values(), default=0)
-
-
-def has_csv_header(text: str) -> bool:
-    return any(score_delimiter(text, delimiter)[0] >= MIN_KNOWN_HEADER_COUNT for delimiter in DELIMITERS)
-
-
-def read_csv_table(text: str) -> Table:
-    delimiter = max(DELIMITERS, key=lambda candidate: score_delimiter(text, candidate))
-
+def read_csv_table(text: str, delimiter: str) -> Table:
     def generate_rows() -> Iterator[TableRow]:
         number = 0
         try:

@@ -1,0 +1,1 @@
+"""Reads uploaded CSV and XLSX files as rows of text, and writes downloads."""
