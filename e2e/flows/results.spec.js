@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
@@ -141,4 +143,37 @@ test('a published result is shared as a picture, and a solution is kept for revi
   await expect(getVisibleText(page, 'Added to your revision list')).toBeVisible();
   await openApp(page, student, 'revision');
   await expect(getVisibleText(page, 'A net force of 6 N')).toBeVisible();
+});
+
+test('an editor holds due results, rejects a challenge, corrects a numeric key and exports', async ({
+  page,
+}) => {
+  const scheduledTest = await createScheduledTest();
+  const [student] = await sitTest(scheduledTest, { 'Riya S.': [0, null, null, '6.5'] });
+  await advancePastGracePeriod(scheduledTest);
+  const challenge = { questionId: scheduledTest.questions[0].id, reason: 'Option A is correct.' };
+  await student.post(`/attempts/${student.attemptId}/challenges`, challenge);
+  await advanceClockTo(scheduledTest.resultsAt, 1);
+  await openConsole(page, scheduledTest.editor, `tests/${scheduledTest.id}/results`);
+  const holdSwitch = page.getByRole('switch', { name: 'Hold results' });
+
+  await holdSwitch.click();
+  await expect(holdSwitch).toBeChecked();
+  await clickButton(page, 'Reject 1 challenge');
+  await page.getByLabel('Reply to the students').fill('The key stands.');
+  await clickButton(page, 'Reject and keep the key');
+  await expect(page.getByRole('heading', { name: 'Results on hold' })).toBeVisible();
+
+  await clickButton(page, 'Review question 4');
+  await page.getByLabel('Up to (for a range)').fill('6.5');
+  await page.getByLabel('Reason').fill('A range is accepted.');
+  await clickButton(page, 'Correct and score again');
+  await expect(page.getByRole('cell', { name: '6 – 6.5' })).toBeVisible();
+
+  await clickButton(page, 'Export');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('menuitem', { name: 'CSV' }).click(),
+  ]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('1,Riya S.,3.0,0.00,0,1,1,2');
 });

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Numeric, SmallInteger, and_, cast, func, literal, select
+from sqlalchemy import ColumnElement, Numeric, SmallInteger, and_, cast, func, literal, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -61,14 +61,14 @@ async def preview_correction(
     current_correct, current_wrong = build_counts_for_key(AnswerKey.model_validate(question))
     corrected_correct, corrected_wrong = build_counts_for_key(build_corrected_key(question, change))
 
-    counts = (
+    # The outer join gives a skipped question a row too.
+    # LIMIT keeps this a primary-key lookup per attempt, whatever the planner's statistics say.
+    changes = (
         select(
-            (AttemptResult.correct_count - current_correct + corrected_correct).label("correct_count"),
-            (AttemptResult.wrong_count - current_wrong + corrected_wrong).label("wrong_count"),
-            AttemptResult.score_numerator.label("current_score"),
-            AttemptResult.rank.label("current_rank"),
-            AttemptResult.prize_inr.label("current_prize"),
+            (corrected_correct - current_correct).label("correct"),
+            (corrected_wrong - current_wrong).label("wrong"),
         )
+        .select_from(select(literal(1)).subquery())
         .outerjoin(
             AttemptAnswer,
             and_(
@@ -76,6 +76,19 @@ async def preview_correction(
                 AttemptAnswer.question_id == question.question_id,
             ),
         )
+        .correlate(AttemptResult)
+        .limit(1)
+        .lateral()
+    )
+    counts = (
+        select(
+            (AttemptResult.correct_count + changes.c.correct).label("correct_count"),
+            (AttemptResult.wrong_count + changes.c.wrong).label("wrong_count"),
+            AttemptResult.score_numerator.label("current_score"),
+            AttemptResult.rank.label("current_rank"),
+            AttemptResult.prize_inr.label("current_prize"),
+        )
+        .join_from(AttemptResult, changes, true())
         .where(AttemptResult.exam_paper_id == paper.id)
     )
     ranking = select_ranking(paper, counts.subquery()).subquery().c
