@@ -37,11 +37,11 @@ class ContextEntry(ApiModel):
 class TargetSnapshot(ApiModel):
     # The title of a question, or the display name of a profile.
     title: str | None = None
-    body: RichText = []
+    body: RichText = Field(default_factory=list)
     excerpt: str = ""
     link_url: str | None = None
     created_at: datetime
-    context: list[ContextEntry] = []
+    context: list[ContextEntry] = Field(default_factory=list)
 
 
 class ModeratedUser(UserSummary):

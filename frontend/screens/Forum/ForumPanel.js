@@ -21,7 +21,7 @@ export default function ForumPanel() {
   // A change of exam can remove the selected subject.
   const subject = subjectOptions.some(({ value }) => value === selectedSubject) ? selectedSubject : null;
   const query = useForumQuestions({ subject, sort });
-  const askQuestion = () => navigation.navigate('AskQuestion', { subject });
+  const askQuestion = () => navigation.navigate('AskQuestion', subject ? { subject } : {});
   const emptyKey = sort === 'unanswered' ? 'empty.unanswered' : 'empty.all';
 
   return (

@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+
+import { expect, test } from '@playwright/test';
+
+import { createStaff, createStudent } from '../support/api.js';
+import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+
+const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
+
+function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+test('a draft survives a failure and a restart, and is posted with a formula and a photo', async ({ page }) => {
+  await openApp(page, await createStudent(), 'community');
+  await getButton(page, 'New post').click();
+  await page.getByLabel('Your post').fill('Remember $v^2 = u^2 + 2as$');
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Attach a photo').click();
+  await (await fileChooser).setFiles(IMAGE_PATH);
+  await getButton(page, 'Remove photo').waitFor();
+  await page.route('**/posts', (route) => route.abort());
+  await getButton(page, 'Post').click();
+  await expect(page.getByText('Cannot reach Kasauti')).toBeVisible();
+
+  await page.unroute('**/posts');
+  await page.reload();
+  await expect(page.getByLabel('Your post')).toHaveValue('Remember $v^2 = u^2 + 2as$');
+  await getButton(page, 'Post').click();
+
+  await page.getByLabel('Add a comment').fill('First comment');
+  await getButton(page, 'Send comment').click();
+  await expect(page.getByRole('article').filter({ hasText: 'First comment' })).toBeVisible();
+  await getButton(page, 'Back').click();
+  const card = page.getByRole('article').first();
+  await expect(getButton(card, 'Comments, 1')).toBeVisible();
+  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1024);
+});
+
+test('a question gets suggestions, an expert answer and an acceptance, and is found by search', async ({ page }) => {
+  const [asker, other, expert] = await Promise.all([createStudent(), createStudent(), createStaff('expert')]);
+  const topic = `topic${randomUUID().replace(/[^a-f]/g, '')}`;
+  await other.post('/forum/questions', { title: `Energy stored in ${topic}`, subject: 'Physics' });
+  await openApp(page, asker, 'ask');
+  await page.getByRole('radio', { name: 'Physics' }).click();
+  await page.getByLabel('Your question').fill(`Where does the energy of ${topic} go?`);
+  await expect(page.getByText(`Energy stored in ${topic}`)).toBeVisible();
+  await getButton(page, 'Post question').click();
+  await page.getByText('No answers yet').waitFor();
+
+  const questionId = page.url().split('/').at(-1);
+  await expert.post(`/forum/questions/${questionId}/answers`, { text: 'ऊष्मा में बदल जाती है।' });
+  await openApp(page, asker, 'search?collection=questions');
+  await page.getByRole('textbox', { name: 'Search' }).fill(topic);
+  await page.getByRole('button', { name: /Where does the energy/ }).click();
+  const answer = page.getByRole('article');
+  await expect(answer.getByText('Expert')).toBeVisible();
+  await getButton(answer, 'Accept').click();
+  await expect(answer.getByText('Accepted answer')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await page.getByRole('textbox', { name: 'Search' }).fill(`${topic} ऊष्मा`);
+  await expect(getVisibleText(page, `Energy stored in ${topic}`)).toHaveCount(0);
+  await expect(getVisibleText(page, 'Solved · 1 answer')).toBeVisible();
+});
+
+test('markup shows as text in the app and the console, and a hidden post leaves its link', async ({ page, browser }) => {
+  const [author, reader, editor] = await Promise.all([createStudent(), createStudent(), createStaff('editor')]);
+  const text = '<script>alert(1)</script> [tap](javascript:alert(1)) $\\frac{1}{$';
+  const post = await author.post('/posts', { text });
+  await openApp(page, reader, `posts/${post.id}`);
+  await expect(getVisibleText(page, text)).toBeVisible();
+  await expect(page.getByRole('article').getByRole('link')).toHaveCount(0);
+  await getButton(page, 'Post options').click();
+  await page.getByRole('button', { name: 'Report post' }).click();
+  await page.getByRole('radio', { name: 'Spam or advertising' }).click();
+  await getButton(page, 'Send report').click();
+  await page.getByText('Report sent').waitFor();
+
+  const consolePage = await browser.newPage();
+  await openConsole(consolePage, editor, 'moderation');
+  await consolePage.getByRole('button', { name: /<script>/ }).click();
+  const report = consolePage.getByRole('region', { name: 'Selected report' });
+  await expect(report.getByText(text)).toBeVisible();
+  await expect(report.locator('a, script')).toHaveCount(0);
+  await getButton(report, 'Hide post').click();
+  await consolePage.getByText('Hidden.').waitFor();
+
+  await page.reload();
+  await expect(page.getByText('This is no longer available.')).toBeVisible();
+});
+
+test('a curated post from the console reaches the feed of its exam', async ({ page }) => {
+  await openConsole(page, await createStaff('editor'), 'curated-posts');
+  await getButton(page, 'New post').click();
+  await page.getByRole('textbox', { name: 'Text' }).fill('Revise **optics** this week');
+  await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Revise optics this week');
+  await getButton(page, 'Publish').click();
+  await page.getByText('Post published.').waitFor();
+
+  await openApp(page, await createStudent({ interests: ['Chemistry'] }), 'community');
+  await expect(page.getByRole('article').filter({ hasText: 'Revise optics' })).toContainText('Kasauti editors');
+});

@@ -1,0 +1,124 @@
+import { test } from '@playwright/test';
+
+import { createStudent, signIn } from '../support/api.js';
+import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+
+const signInStudent = () => signIn('student@kasauti.example');
+
+function clickButton(page, name) {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function captureAfterText(page, text, name, capture = captureVariants) {
+  await getVisibleText(page, text).first().waitFor();
+  await capture(page, `community/${name}`);
+}
+
+test('feed and post', async ({ page }) => {
+  await openApp(page, await signInStudent(), 'community');
+  await clickButton(page, /^Like/);
+  await captureAfterText(page, 'Kasauti editors', 'feed');
+  await clickButton(page, 'Share');
+  await captureAfterText(page, 'Copy link', 'share', captureScreenshot);
+  await clickButton(page, 'Copy link');
+  await clickButton(page, /^Comments/);
+  await captureAfterText(page, 'Does this hold', 'post');
+  await clickButton(page, 'Comment options');
+  await captureAfterText(page, 'Report comment', 'menu', captureScreenshot);
+  await clickButton(page, 'Report comment');
+  await page.getByRole('radio', { name: 'False or fake' }).click();
+  await captureAfterText(page, 'Send report', 'report');
+});
+
+test('compose', async ({ page }) => {
+  await openApp(page, await signInStudent(), 'compose');
+  await page.getByLabel('Link (optional)').fill('javascript:1');
+  await clickButton(page, /^Post$/);
+  await captureAfterText(page, 'Enter a web address', 'compose.invalid', captureScreenshot);
+  await page.getByLabel('Link (optional)').fill('ncert.nic.in');
+  await page.getByLabel('Your post').fill('The period of a pendulum ignores its mass: $$T = 2\\pi\\sqrt{l/g}$$');
+  await page.getByRole('radio', { name: 'Physics' }).click();
+  await captureVariants(page, 'community/compose');
+  await page.reload();
+  await clickButton(page, 'Preview');
+  await page.getByTestId('rich-text').filter({ hasText: 'pendulum' }).waitFor();
+  await captureScreenshot(page, 'community/compose.preview');
+});
+
+test('forum', async ({ page }) => {
+  await openApp(page, await signInStudent(), 'community?section=forum');
+  await captureAfterText(page, 'Why does friction', 'forum');
+  await clickButton(page, /Why does friction/);
+  await captureAfterText(page, 'Accepted answer', 'question');
+  await clickButton(page, 'Write an answer');
+  await captureAfterText(page, 'Your answer', 'answer');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Question options');
+  await clickButton(page, 'Edit');
+  await captureAfterText(page, 'Edit question', 'edit-question', captureScreenshot);
+});
+
+test('ask and discuss', async ({ page }) => {
+  const student = await signInStudent();
+  await openApp(page, student, 'ask');
+  await page.getByLabel('Your question').fill('Work done by friction in rolling');
+  await captureAfterText(page, 'Similar questions', 'ask');
+
+  const attempt = (await student.get('/attempts')).items.find(({ percentile }) => percentile !== null);
+  const { test: paper, rows } = await student.get(`/attempts/${attempt.id}/response-sheet`);
+  const { questionId } = rows[0];
+  const discussion = await student.post(`/tests/${paper.id}/questions/${questionId}/discussions`, {
+    title: 'Is there a faster way to solve this one?',
+  });
+  await openApp(page, student, `ask?testId=${paper.id}&questionId=${questionId}`);
+  await captureAfterText(page, 'Already discussed', 'discuss');
+  await openApp(page, student, `questions/${discussion.id}`);
+  await captureAfterText(page, 'View solution', 'discussion', captureScreenshot);
+});
+
+test('search and empty states', async ({ page }) => {
+  await openApp(page, await signInStudent(), 'search');
+  await captureAfterText(page, 'Search the community', 'search.prompt', captureScreenshot);
+  const searchField = page.getByRole('textbox', { name: 'Search' });
+  await searchField.fill('rolling');
+  await captureAfterText(page, 'Kasauti editors', 'search');
+  await page.getByRole('tab', { name: 'People' }).click();
+  await captureAfterText(page, 'Nothing for', 'search.empty', captureScreenshot);
+  await searchField.fill('Meera');
+  await captureAfterText(page, 'Meera S.', 'search.people', captureScreenshot);
+
+  await openApp(page, await createStudent(), 'community');
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await captureAfterText(page, 'Nothing saved yet', 'feed.empty', captureScreenshot);
+});
+
+test('query states', async ({ browser }) => {
+  const student = await signInStudent();
+  const [post] = (await student.get('/posts')).items;
+  const [question] = (await student.get('/forum/questions')).items;
+  const paths = {
+    feed: 'community',
+    forum: 'community?section=forum',
+    post: `posts/${post.id}`,
+    question: `questions/${question.id}`,
+    search: 'search?text=rolling',
+  };
+  for (const [name, path] of Object.entries(paths)) await captureQueryStates(browser, student, path, `community/${name}`);
+});
+
+test('console', async ({ page }) => {
+  await openConsole(page, await signIn('editor@kasauti.example'), 'moderation');
+  await clickButton(page, /^Answer ·/);
+  await captureAfterText(page, 'To this question', 'console-moderation', captureScreenshot);
+  await clickButton(page, /^Suspend$/);
+  await captureScreenshot(page, 'community/console-suspend');
+  await clickButton(page, 'Back');
+  await page.getByRole('link', { name: 'Suspended students' }).click();
+  await captureAfterText(page, 'Lift suspension', 'console-suspensions', captureScreenshot);
+  await page.getByRole('navigation').getByText('Curated posts').click();
+  await captureAfterText(page, 'Audience', 'console-curated', captureScreenshot);
+  await clickButton(page, 'Edit');
+  await page.getByRole('region', { name: 'Preview' }).locator('svg').first().waitFor();
+  await captureScreenshot(page, 'community/console-curated-form');
+});
