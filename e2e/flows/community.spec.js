@@ -12,7 +12,9 @@ function getButton(scope, name) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-test('a draft survives a failure and a restart, and is posted with a formula and a photo', async ({ page }) => {
+test('a draft survives a failure and a restart, and is posted with a formula and a photo', async ({
+  page,
+}) => {
   await openApp(page, await createStudent(), 'community');
   await getButton(page, 'New post').click();
   await page.getByLabel('Your post').fill('Remember $v^2 = u^2 + 2as$');
@@ -38,7 +40,9 @@ test('a draft survives a failure and a restart, and is posted with a formula and
   await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1024);
 });
 
-test('a question gets suggestions, an expert answer and an acceptance, and is found by search', async ({ page }) => {
+test('a question gets suggestions, an expert answer and an acceptance, and is found by search', async ({
+  page,
+}) => {
   const [asker, other, expert] = await Promise.all([createStudent(), createStudent(), createStaff('expert')]);
   const topic = `topic${randomUUID().replace(/[^a-f]/g, '')}`;
   await other.post('/forum/questions', { title: `Energy stored in ${topic}`, subject: 'Physics' });
@@ -65,8 +69,15 @@ test('a question gets suggestions, an expert answer and an acceptance, and is fo
   await expect(getVisibleText(page, 'Solved · 1 answer')).toBeVisible();
 });
 
-test('markup shows as text in the app and the console, and a hidden post leaves its link', async ({ page, browser }) => {
-  const [author, reader, editor] = await Promise.all([createStudent(), createStudent(), createStaff('editor')]);
+test('markup shows as text in the app and the console, and a hidden post leaves its link', async ({
+  page,
+  browser,
+}) => {
+  const [author, reader, editor] = await Promise.all([
+    createStudent(),
+    createStudent(),
+    createStaff('editor'),
+  ]);
   const text = '<script>alert(1)</script> [tap](javascript:alert(1)) $\\frac{1}{$';
   const post = await author.post('/posts', { text });
   await openApp(page, reader, `posts/${post.id}`);
@@ -100,5 +111,7 @@ test('a curated post from the console reaches the feed of its exam', async ({ pa
   await page.getByText('Post published.').waitFor();
 
   await openApp(page, await createStudent({ interests: ['Chemistry'] }), 'community');
-  await expect(page.getByRole('article').filter({ hasText: 'Revise optics' })).toContainText('Kasauti editors');
+  await expect(page.getByRole('article').filter({ hasText: 'Revise optics' })).toContainText(
+    'Kasauti editors',
+  );
 });

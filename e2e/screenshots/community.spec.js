@@ -37,7 +37,9 @@ test('compose', async ({ page }) => {
   await clickButton(page, /^Post$/);
   await captureAfterText(page, 'Enter a web address', 'compose.invalid', captureScreenshot);
   await page.getByLabel('Link (optional)').fill('ncert.nic.in');
-  await page.getByLabel('Your post').fill('The period of a pendulum ignores its mass: $$T = 2\\pi\\sqrt{l/g}$$');
+  await page
+    .getByLabel('Your post')
+    .fill('The period of a pendulum ignores its mass: $$T = 2\\pi\\sqrt{l/g}$$');
   await page.getByRole('radio', { name: 'Physics' }).click();
   await captureVariants(page, 'community/compose');
   await page.reload();
@@ -104,7 +106,8 @@ test('query states', async ({ browser }) => {
     question: `questions/${question.id}`,
     search: 'search?text=rolling',
   };
-  for (const [name, path] of Object.entries(paths)) await captureQueryStates(browser, student, path, `community/${name}`);
+  for (const [name, path] of Object.entries(paths))
+    await captureQueryStates(browser, student, path, `community/${name}`);
 });
 
 test('console', async ({ page }) => {

@@ -10,7 +10,12 @@ import { ApiImage } from './BlobImage';
 import { getUserLabel, REASON_LABELS, TARGET_LABELS } from './labels';
 import SuspensionButton from './SuspensionButton';
 
-const CONTEXT_TITLES = { comment: 'On this post', answer: 'To this question', message: 'Earlier messages', profile: 'Recent posts' };
+const CONTEXT_TITLES = {
+  comment: 'On this post',
+  answer: 'To this question',
+  message: 'Earlier messages',
+  profile: 'Recent posts',
+};
 
 function Section({ title, children }) {
   return (
@@ -42,12 +47,20 @@ function Entry({ user, time, tag, children }) {
 
 function DecisionButton({ caseId, decision, ...buttonProps }) {
   const mutation = useCaseDecision(caseId, decision);
-  return <Button variant="default" loading={mutation.isPending} onClick={() => mutation.mutate()} {...buttonProps} />;
+  return (
+    <Button
+      variant="default"
+      loading={mutation.isPending}
+      onClick={() => mutation.mutate()}
+      {...buttonProps}
+    />
+  );
 }
 
 function Decisions({ moderationCase: { id, status, targetType } }) {
   const noun = targetType === 'profile' ? 'name' : targetType;
-  if (status === 'hidden') return <DecisionButton caseId={id} decision="restore">{`Restore ${noun}`}</DecisionButton>;
+  if (status === 'hidden')
+    return <DecisionButton caseId={id} decision="restore">{`Restore ${noun}`}</DecisionButton>;
   return (
     <Group gap="xs">
       {status === 'open' && (
@@ -55,13 +68,19 @@ function Decisions({ moderationCase: { id, status, targetType } }) {
           Dismiss
         </DecisionButton>
       )}
-      <DecisionButton caseId={id} decision="hide" variant="filled" color="red">{`Hide ${noun}`}</DecisionButton>
+      <DecisionButton
+        caseId={id}
+        decision="hide"
+        variant="filled"
+        color="red"
+      >{`Hide ${noun}`}</DecisionButton>
     </Group>
   );
 }
 
 function CaseDetail({ moderationCase }) {
-  const { targetType, snapshot, author, authorHiddenCount, imageUrl, reports, reportCount, contextUsers } = moderationCase;
+  const { targetType, snapshot, author, authorHiddenCount, imageUrl, reports, reportCount, contextUsers } =
+    moderationCase;
   return (
     <Stack style={{ overflowWrap: 'anywhere' }}>
       <Group justify="space-between">
@@ -71,7 +90,11 @@ function CaseDetail({ moderationCase }) {
       {snapshot.context.length > 0 && (
         <Section title={CONTEXT_TITLES[targetType]}>
           {snapshot.context.map((entry, index) => (
-            <Entry key={index} user={contextUsers.find(({ id }) => id === entry.authorId)} time={entry.createdAt}>
+            <Entry
+              key={index}
+              user={contextUsers.find(({ id }) => id === entry.authorId)}
+              time={entry.createdAt}
+            >
               {entry.text}
             </Entry>
           ))}
@@ -83,7 +106,11 @@ function CaseDetail({ moderationCase }) {
             {snapshot.title && <Text fw={700}>{snapshot.title}</Text>}
             {snapshot.body.length > 0 && <RichText value={snapshot.body} />}
             {imageUrl && <ApiImage path={imageUrl} />}
-            {snapshot.linkUrl && <Text size="sm" ff="monospace">{snapshot.linkUrl}</Text>}
+            {snapshot.linkUrl && (
+              <Text size="sm" ff="monospace">
+                {snapshot.linkUrl}
+              </Text>
+            )}
             <Text size="xs" c="dimmed">
               {formatDateTime(snapshot.createdAt)}
             </Text>
@@ -108,7 +135,12 @@ function CaseDetail({ moderationCase }) {
       <Divider />
       <Section title={formatNounCount(reportCount, 'report')}>
         {reports.map(({ reporter, reason, details, createdAt }) => (
-          <Entry key={reporter.id} user={reporter} time={createdAt} tag={<StatusTag tone="warning">{REASON_LABELS[reason]}</StatusTag>}>
+          <Entry
+            key={reporter.id}
+            user={reporter}
+            time={createdAt}
+            tag={<StatusTag tone="warning">{REASON_LABELS[reason]}</StatusTag>}
+          >
             {details}
           </Entry>
         ))}
@@ -120,7 +152,9 @@ function CaseDetail({ moderationCase }) {
 export default function CasePanel({ caseId }) {
   return (
     <Card component="section" aria-label="Selected report">
-      <QueryContent query={useModerationCase(caseId)}>{(data) => <CaseDetail moderationCase={data} />}</QueryContent>
+      <QueryContent query={useModerationCase(caseId)}>
+        {(data) => <CaseDetail moderationCase={data} />}
+      </QueryContent>
     </Card>
   );
 }

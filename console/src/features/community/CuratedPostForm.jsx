@@ -1,4 +1,15 @@
-import { Button, Card, FileInput, Group, Select, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import {
+  Button,
+  Card,
+  FileInput,
+  Group,
+  Select,
+  SimpleGrid,
+  Stack,
+  Text,
+  Textarea,
+  TextInput,
+} from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useDebouncedValue } from '@mantine/hooks';
 
@@ -70,7 +81,8 @@ export default function CuratedPostForm({ post, onClose }) {
     },
     validate: {
       text: validateText,
-      linkUrl: (url) => (!url || /^https?:\/\/\S+$/i.test(url.trim()) ? null : 'Start the link with https://'),
+      linkUrl: (url) =>
+        !url || /^https?:\/\/\S+$/i.test(url.trim()) ? null : 'Start the link with https://',
     },
   });
 
@@ -92,7 +104,12 @@ export default function CuratedPostForm({ post, onClose }) {
           value={form.values.exam}
           onChange={(exam) => form.setValues({ exam, subject: null })}
         />
-        <Select label="Language" data={buildSelectOptions(LANGUAGE_LABELS)} allowDeselect={false} {...form.getInputProps('language')} />
+        <Select
+          label="Language"
+          data={buildSelectOptions(LANGUAGE_LABELS)}
+          allowDeselect={false}
+          {...form.getInputProps('language')}
+        />
         <Select
           label="Subject"
           placeholder="No subject"

@@ -59,7 +59,10 @@ export default function CuratedPostsPage() {
           <Text size="sm" fw={600} lineClamp={2} maw={460}>
             {post.excerpt || post.linkUrl || 'Image'}
           </Text>
-          <Text size="xs" c="dimmed">{`${getUserLabel(post.editor)} · ${formatDateTime(post.createdAt)}`}</Text>
+          <Text
+            size="xs"
+            c="dimmed"
+          >{`${getUserLabel(post.editor)} · ${formatDateTime(post.createdAt)}`}</Text>
         </>
       ),
     },
@@ -94,7 +97,10 @@ export default function CuratedPostsPage() {
 
   return (
     <>
-      <PageHeader title="Curated posts" description="Shown as “Kasauti editors”, first to students of that exam and language.">
+      <PageHeader
+        title="Curated posts"
+        description="Shown as “Kasauti editors”, first to students of that exam and language."
+      >
         <Button leftSection={<IoAdd size={18} aria-hidden />} onClick={() => setEditedPost(filters)}>
           New post
         </Button>

@@ -14,13 +14,25 @@ import CasePanel from './CasePanel';
 import { getUserLabel, TARGET_LABELS } from './labels';
 
 const STATUS_LABELS = { open: 'Open', hidden: 'Hidden', dismissed: 'Dismissed' };
-const EMPTY_TITLES = { open: 'No reports are waiting', hidden: 'Nothing is hidden', dismissed: 'No dismissed reports' };
+const EMPTY_TITLES = {
+  open: 'No reports are waiting',
+  hidden: 'Nothing is hidden',
+  dismissed: 'No dismissed reports',
+};
 
-function CaseRow({ moderationCase: { targetType, snapshot, author, reportCount, statusChangedAt }, ...linkProps }) {
+function CaseRow({
+  moderationCase: { targetType, snapshot, author, reportCount, statusChangedAt },
+  ...linkProps
+}) {
   const label = (
     <>
       <Group justify="space-between" mb={4} component="span">
-        <Text span size="sm" fw={600} c="var(--foreground)">{`${TARGET_LABELS[targetType]} · ${getUserLabel(author)}`}</Text>
+        <Text
+          span
+          size="sm"
+          fw={600}
+          c="var(--foreground)"
+        >{`${TARGET_LABELS[targetType]} · ${getUserLabel(author)}`}</Text>
         <StatusTag component="span" tone={reportCount > 1 ? 'warning' : 'neutral'}>
           {formatNounCount(reportCount, 'report')}
         </StatusTag>
@@ -54,7 +66,12 @@ function CaseQueue({ query }) {
             />
           ))}
           {query.hasNextPage && (
-            <Button variant="subtle" fullWidth loading={query.isFetchingNextPage} onClick={() => query.fetchNextPage()}>
+            <Button
+              variant="subtle"
+              fullWidth
+              loading={query.isFetchingNextPage}
+              onClick={() => query.fetchNextPage()}
+            >
               Load more
             </Button>
           )}
@@ -74,13 +91,21 @@ export default function ModerationPage() {
 
   return (
     <>
-      <PageHeader title="Moderation" description="Open reports are listed oldest first. Every decision is in the audit log.">
+      <PageHeader
+        title="Moderation"
+        description="Open reports are listed oldest first. Every decision is in the audit log."
+      >
         <Button component={Link} to="/moderation/suspensions" variant="default">
           Suspended students
         </Button>
       </PageHeader>
       <Group gap="xs" mb="md">
-        <SegmentedControl aria-label="Status" data={buildSelectOptions(STATUS_LABELS)} value={status} onChange={setStatus} />
+        <SegmentedControl
+          aria-label="Status"
+          data={buildSelectOptions(STATUS_LABELS)}
+          value={status}
+          onChange={setStatus}
+        />
         <Select
           aria-label="Type"
           placeholder="Any type"
@@ -96,7 +121,9 @@ export default function ModerationPage() {
       ) : (
         <Card padding={0}>
           <QueryContent query={casesQuery}>
-            {() => <EmptyPlaceholder icon={IoShieldCheckmarkOutline} tone="success" title={EMPTY_TITLES[status]} />}
+            {() => (
+              <EmptyPlaceholder icon={IoShieldCheckmarkOutline} tone="success" title={EMPTY_TITLES[status]} />
+            )}
           </QueryContent>
         </Card>
       )}

@@ -24,7 +24,8 @@ export default function SuspensionButton({ user }) {
         reasonLabel: 'Reason',
         isDestructive: true,
         mutation: suspension,
-        children: 'They can no longer post, reply, vote, connect or chat. Their tests and wallet keep working.',
+        children:
+          'They can no longer post, reply, vote, connect or chat. Their tests and wallet keep working.',
       };
 
   return (
@@ -33,7 +34,11 @@ export default function SuspensionButton({ user }) {
         {user.isSuspended ? 'Lift suspension' : 'Suspend'}
       </Button>
       {isOpen && (
-        <ActionModal {...modalProps} onConfirm={(reason) => modalProps.mutation.mutate(reason, { onSuccess: close })} onClose={close} />
+        <ActionModal
+          {...modalProps}
+          onConfirm={(reason) => modalProps.mutation.mutate(reason, { onSuccess: close })}
+          onClose={close}
+        />
       )}
     </>
   );

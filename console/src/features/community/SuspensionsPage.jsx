@@ -21,7 +21,12 @@ const COLUMNS = [
   { title: 'Reason', render: ({ reason }) => reason },
   { title: 'Suspended by', render: ({ editor }) => getUserLabel(editor) },
   { title: 'Since', render: ({ createdAt }) => formatDateTime(createdAt) },
-  { title: 'Actions', isTitleHidden: true, align: 'right', render: ({ user }) => <SuspensionButton user={user} /> },
+  {
+    title: 'Actions',
+    isTitleHidden: true,
+    align: 'right',
+    render: ({ user }) => <SuspensionButton user={user} />,
+  },
 ];
 
 export default function SuspensionsPage() {

@@ -14,7 +14,9 @@ export function useCuratedPosts(params) {
 export function useSaveCuratedPost(postId) {
   return useMutation({
     mutationFn: (/** @type {Schemas['CuratedPostRequest']} */ body) =>
-      postId ? apiClient.put(`/staff/curated-posts/${postId}`, body) : apiClient.post('/staff/curated-posts', body),
+      postId
+        ? apiClient.put(`/staff/curated-posts/${postId}`, body)
+        : apiClient.post('/staff/curated-posts', body),
     meta: { successMessage: postId ? 'Post updated.' : 'Post published.', isErrorInline: true },
   });
 }
