@@ -3,7 +3,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { usePagedQuery } from './pagination';
 
 export const MIN_SEARCH_LENGTH = 2;
-const RESULT_LIFETIME_MS = 5 * 60_000;
 // Results are cached beside the lists of their items, so that a like or an edit reaches them too.
 const ROOT_KEYS = {
   posts: 'posts',
@@ -19,7 +18,7 @@ export function useSearch(collection, text) {
     path: `/search/${collection}`,
     params: { q: text },
     placeholderData: keepPreviousData,
-    gcTime: RESULT_LIFETIME_MS,
+    gcTime: 0,
     meta: { persist: false },
   });
 }

@@ -20,6 +20,8 @@ from kasauti.forum.models import ForumQuestion
 SCAN_WINDOW_ROW_COUNT = 3000
 SIMILAR_CANDIDATE_COUNT = 30
 SIMILAR_QUESTION_COUNT = 4
+# The index can look up shorter text only as a prefix.
+TRIGRAM_LENGTH = 3
 
 ModelT = TypeVar("ModelT", Post, ForumQuestion)
 
@@ -100,7 +102,7 @@ async def search_users(
     pattern = re.sub(r"([\\%_])", r"\\\1", text)
     statement = select(User).where(
         # ILIKE, unlike a comparison of lower(), can use the trigram index.
-        User.display_name.ilike(f"%{pattern}%"),
+        User.display_name.ilike(f"%{pattern}%" if len(text) >= TRIGRAM_LENGTH else f"{pattern}%"),
         User.id != viewer_id,
         User.target_exam.is_not(None),
         User.deleted_at.is_(None),

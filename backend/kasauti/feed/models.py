@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, and_, exists, or_, text
+from sqlalchemy import ColumnElement, Computed, ForeignKey, Index, and_, exists, literal_column, or_, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -39,7 +39,9 @@ class Post(Contribution):
             postgresql_where=text(f"kind = 'resource' AND {IS_LISTED_SQL}"),
         ),
         Index("ix_posts_curated", "number", postgresql_where=text("kind = 'curated'")),
-        Index(None, "author_id", "created_at", "number"),
+        Index(
+            None, "author_id", "created_at", "number", postgresql_where=text(f"kind <> 'curated' AND {IS_LISTED_SQL}")
+        ),
         Index(None, "search_vector", postgresql_using="gin"),
         build_image_index(),
     )
@@ -54,6 +56,11 @@ class Post(Contribution):
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR, Computed(build_search_vector_sql("plain_text"), persisted=True), deferred=True
     )
+
+    @classmethod
+    def is_personal(cls) -> ColumnElement[bool]:
+        """A literal, because a prepared statement cannot match a parameter to the partial index."""
+        return cls.kind != literal_column("'curated'")
 
     @classmethod
     def is_visible_to(cls, viewer_id: UUID) -> ColumnElement[bool]:

@@ -6,17 +6,12 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import Language, User
 from kasauti.connections.conditions import select_connected_user_ids
-from kasauti.contributions.reading import (
-    build_common_fields,
-    fetch_voted_ids,
-    select_contributions,
-    select_visible,
-)
+from kasauti.contributions.reading import build_common_fields, fetch_voted_ids, select_visible
 from kasauti.contributions.writing import (
     POST_RATE_LIMIT,
     check_subject,
@@ -24,9 +19,9 @@ from kasauti.contributions.writing import (
     insert_contribution,
     prepare_content,
 )
-from kasauti.core.pagination import PageRequest, fetch_page
+from kasauti.core.pagination import PageRequest, decode_cursor, fetch_page
 from kasauti.feed.models import Post, PostKind, SavedPost
-from kasauti.feed.ranking import rank_post_ids
+from kasauti.feed.ranking import rank_post_numbers
 from kasauti.feed.schemas import FeedFilter, PostRequest, PostResponse
 
 DEVANAGARI_CHARACTER = re.compile(r"[\u0900-\u097f]")
@@ -68,26 +63,42 @@ async def build_post_responses(
 
 
 async def fetch_posts_by_author(
-    session: AsyncSession, viewer_id: UUID, author_condition: ColumnElement[bool], page: PageRequest
+    session: AsyncSession, viewer_id: UUID, author_id: UUID, page: PageRequest
 ) -> PostPage:
-    statement = select_visible(Post, viewer_id).where(author_condition, Post.kind != PostKind.CURATED)
+    statement = select_visible(Post, viewer_id).where(Post.author_id == author_id, Post.is_personal())
     return await fetch_page(session, statement, page, [Post.created_at, Post.number])
+
+
+async def fetch_connection_post_numbers(
+    session: AsyncSession, viewer_id: UUID, page: PageRequest
+) -> tuple[list[int], str | None]:
+    """Merge the newest posts of each connection, reading only the index. A block ends a connection."""
+    connections = select_connected_user_ids(viewer_id).subquery()
+    newest = select(Post.created_at, Post.number).where(
+        Post.author_id == connections.c[0], Post.is_listed(), Post.is_personal()
+    )
+    if page.cursor:
+        boundary = tuple(decode_cursor(page.cursor, [datetime, int]))
+        newest = newest.where(tuple_(Post.created_at, Post.number) < boundary)
+    candidates = newest.order_by(Post.created_at.desc(), Post.number.desc()).limit(page.limit + 1).lateral()
+    statement = select(candidates.c.number).join_from(connections, candidates, true())
+    return await fetch_page(session, statement, page, list(candidates.c))
 
 
 async def fetch_feed(
     session: AsyncSession, viewer: User, feed_filter: FeedFilter, page: PageRequest
 ) -> PostPage:
-    if feed_filter == FeedFilter.CONNECTIONS:
-        is_by_connection = Post.author_id.in_(select_connected_user_ids(viewer.id))
-        return await fetch_posts_by_author(session, viewer.id, is_by_connection, page)
     if feed_filter == FeedFilter.SAVED:
         statement = select_visible(Post, viewer.id).join(SavedPost).where(SavedPost.user_id == viewer.id)
         return await fetch_page(session, statement, page, [SavedPost.created_at, SavedPost.post_id])
 
-    is_resources_only = feed_filter == FeedFilter.RESOURCES
-    post_ids, next_cursor = await rank_post_ids(session, viewer, page, is_resources_only=is_resources_only)
-    posts = await session.scalars(select_contributions(Post).where(Post.id.in_(post_ids)))
-    return sorted(posts, key=lambda post: post_ids.index(post.id)), next_cursor
+    if feed_filter == FeedFilter.CONNECTIONS:
+        numbers, next_cursor = await fetch_connection_post_numbers(session, viewer.id, page)
+    else:
+        is_resources_only = feed_filter == FeedFilter.RESOURCES
+        numbers, next_cursor = await rank_post_numbers(session, viewer, page, is_resources_only=is_resources_only)
+    posts = await session.scalars(select_visible(Post, viewer.id).where(Post.number.in_(numbers)))
+    return sorted(posts, key=lambda post: numbers.index(post.number)), next_cursor
 
 
 def detect_language(plain_text: str, author_language: Language) -> Language:

@@ -4,10 +4,9 @@ A segment is the posts of one exam, language and subject. The query merges the f
 segment from an index, so its cost does not depend on the number of posts.
 """
 
-from dataclasses import astuple, dataclass
+from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -30,14 +29,14 @@ RANKING_SQL = """
         SELECT blocked_id AS id FROM user_blocks WHERE blocker_id = :viewer_id
         UNION ALL SELECT blocker_id FROM user_blocks WHERE blocked_id = :viewer_id
     )
-    SELECT id, tier, ranked_at, number, least(:max_number, (SELECT max(number) FROM posts)) FROM (
-        SELECT post.id, segment.tier, post.created_at + segment.boost AS ranked_at, post.number
+    SELECT tier, ranked_at, number, least(:max_number, (SELECT max(number) FROM posts)) FROM (
+        SELECT segment.tier, post.created_at + segment.boost AS ranked_at, post.number
         FROM unnest(
             CAST(:tiers AS integer[]), CAST(:exams AS text[]), CAST(:languages AS text[]),
             CAST(:subjects AS text[]), CAST(:boosts AS interval[]), CAST(:boundaries AS timestamptz[])
         ) AS segment(tier, exam, language, subject, boost, boundary)
         CROSS JOIN LATERAL (
-            SELECT id, created_at, number FROM posts
+            SELECT created_at, number FROM posts
             WHERE (exam, language, subject) = (segment.exam, segment.language, segment.subject)
                 AND (created_at, number) < (segment.boundary, :number) AND number <= :max_number
                 AND (kind = 'curated' OR author_id NOT IN (SELECT id FROM blocked_users))
@@ -45,7 +44,7 @@ RANKING_SQL = """
             ORDER BY created_at DESC, number DESC LIMIT :row_count
         ) AS post
         UNION ALL (
-            SELECT id, :own_tier, created_at + :own_boost, number FROM posts
+            SELECT :own_tier, created_at + :own_boost, number FROM posts
             WHERE :includes_own AND author_id = :viewer_id AND kind <> 'curated' AND {condition}
                 AND (created_at, number) < (:own_boundary, :number) AND number <= :max_number
             ORDER BY created_at DESC, number DESC LIMIT :row_count
@@ -59,6 +58,8 @@ RANK_RESOURCES = text(RANKING_SQL.format(condition=f"kind = 'resource' AND {IS_L
 
 @dataclass(frozen=True)
 class FeedCursor:
+    """The columns of the last row that `RANKING_SQL` returned."""
+
     tier: int = TOP_TIER
     ranked_at: datetime = END_OF_TIME
     number: int = MAX_NUMBER
@@ -92,10 +93,10 @@ def build_segment_parameters(viewer: User, cursor: FeedCursor) -> dict[str, list
     return {name: [segment[index] for segment in segments] for index, name in enumerate(names)}
 
 
-async def rank_post_ids(
+async def rank_post_numbers(
     session: AsyncSession, viewer: User, page: PageRequest, *, is_resources_only: bool
-) -> tuple[list[UUID], str | None]:
-    """Return the ids of one page, in order, and the cursor of the next page."""
+) -> tuple[list[int], str | None]:
+    """Return the `number` of each post on one page, in order, and the cursor of the next page."""
     cursor = parse_feed_cursor(page.cursor)
     parameters = {
         **build_segment_parameters(viewer, cursor),
@@ -111,5 +112,5 @@ async def rank_post_ids(
     rows = (await session.execute(RANK_RESOURCES if is_resources_only else RANK_ALL_POSTS, parameters)).all()
     page_rows = rows[: page.limit]
     has_next_page = len(rows) > page.limit
-    next_cursor = encode_cursor(astuple(FeedCursor(*page_rows[-1][1:]))) if has_next_page else None
-    return [row.id for row in page_rows], next_cursor
+    next_cursor = encode_cursor(page_rows[-1]) if has_next_page else None
+    return [row.number for row in page_rows], next_cursor

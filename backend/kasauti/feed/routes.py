@@ -29,7 +29,7 @@ async def list_posts(
     author_id: Annotated[UUID | None, Query(alias="authorId", description="Replaces `filter`.")] = None,
 ) -> Page[PostResponse]:
     if author_id:
-        posts, next_cursor = await fetch_posts_by_author(session, user.id, Post.author_id == author_id, page)
+        posts, next_cursor = await fetch_posts_by_author(session, user.id, author_id, page)
     else:
         posts, next_cursor = await fetch_feed(session, user, feed_filter, page)
     return Page(items=await build_post_responses(session, user.id, posts), next_cursor=next_cursor)

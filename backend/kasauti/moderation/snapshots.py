@@ -88,7 +88,7 @@ async def capture_profile(session: AsyncSession, user_id: UUID) -> CapturedTarge
         raise NotFoundError("user", user_id)
     recent_posts = await session.scalars(
         select(Post)
-        .where(Post.author_id == user_id, Post.is_listed())
+        .where(Post.author_id == user_id, Post.is_listed(), Post.is_personal())
         .order_by(Post.created_at.desc())
         .limit(CONTEXT_ENTRY_COUNT)
     )

@@ -27,7 +27,7 @@ export default function ThreadList({ parentQuery, replyQuery, renderParent, rend
 
   return (
     <PagedList
-      query={{ ...replyQuery, refetch: refetchThread }}
+      query={{ ...replyQuery, isStale: parentQuery.isStale, refetch: refetchThread }}
       skeleton={<Skeleton cardCount={2} lineCount={1} />}
       header={
         <>
