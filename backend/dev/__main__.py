@@ -9,7 +9,7 @@ import click
 import structlog
 import uvicorn
 
-from dev import checkout, routes
+from dev import checkout, insight_engine, routes
 from dev.card_processor import FakeCardProcessor
 from dev.clock import OffsetClock
 from dev.databases import create_scratch_database, get_database_url, prepare_database
@@ -20,7 +20,7 @@ from dev.settings import build_development_settings
 from kasauti.accounts.senders import SmtpEmailSender
 from kasauti.app import UVICORN_OPTIONS, create_app
 from kasauti.jobs import create_scheduler
-from kasauti.services import Services
+from kasauti.services import Services, create_insight_engine
 
 
 async def serve_development_api(database_url: str) -> None:
@@ -37,11 +37,13 @@ async def serve_development_api(database_url: str) -> None:
         email_sender=SmtpEmailSender(settings),
         sms_sender=FakeSmsSender(message_log),
         payment_gateway=FakeCardProcessor(api_url),
+        insight_engine=insight_engine.SwitchableInsightEngine(create_insight_engine(settings)),
     )
     app = create_app(settings, services)
     app.state.message_log = message_log
     app.include_router(routes.router)
     app.include_router(checkout.router)
+    app.include_router(insight_engine.router)
 
     if os.environ.get("SEED_DATA") != "0":
         await seed_database(app.state.runtime)

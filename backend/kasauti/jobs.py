@@ -8,6 +8,7 @@ from kasauti.accounts import jobs as account_jobs
 from kasauti.attempts import jobs as attempt_jobs
 from kasauti.core.jobs import Job, run_job_to_completion
 from kasauti.core.runtime import Runtime
+from kasauti.insights import jobs as insight_jobs
 from kasauti.questions import jobs as question_jobs
 from kasauti.registrations import jobs as registration_jobs
 from kasauti.results import jobs as result_jobs
@@ -24,6 +25,7 @@ def build_jobs(services: Services) -> list[Job]:
         *registration_jobs.build_jobs(services.payment_gateway),
         *attempt_jobs.JOBS,
         *result_jobs.JOBS,
+        *insight_jobs.build_jobs(services.insight_engine),
     ]
 
 

@@ -6,6 +6,8 @@ from dataclasses import dataclass
 from kasauti.accounts.senders import EmailSender, KannelSmsSender, SmsSender, SmtpEmailSender
 from kasauti.core.clock import Clock, SystemClock
 from kasauti.core.settings import Settings
+from kasauti.insights.chat_completions import ChatCompletionsInsightEngine
+from kasauti.insights.engine import InsightEngine, StatisticalInsightEngine
 from kasauti.payments.gateway import PaymentGateway
 
 
@@ -15,6 +17,15 @@ class Services:
     email_sender: EmailSender
     sms_sender: SmsSender | None
     payment_gateway: PaymentGateway | None
+    insight_engine: InsightEngine
+
+
+def create_insight_engine(settings: Settings) -> InsightEngine:
+    if not settings.insight_server_url:
+        return StatisticalInsightEngine()
+    return ChatCompletionsInsightEngine(
+        settings.insight_server_url, settings.insight_server_model, settings.insight_server_api_key
+    )
 
 
 def create_production_services(settings: Settings) -> Services:
@@ -25,4 +36,5 @@ def create_production_services(settings: Settings) -> Services:
         payment_gateway=pkgutil.resolve_name(settings.payment_gateway)()
         if settings.payment_gateway
         else None,
+        insight_engine=create_insight_engine(settings),
     )

@@ -10,6 +10,7 @@ from asgi_lifespan import LifespanManager
 from dev.databases import create_scratch_database
 from dev.settings import build_development_settings
 from kasauti.app import create_app
+from kasauti.insights.engine import StatisticalInsightEngine
 from kasauti.services import Services
 from tests.fakes.clock import INITIAL_TIME, FakeClock
 from tests.fakes.payment_gateway import FakePaymentGateway
@@ -20,7 +21,13 @@ from tests.support.database import delete_all_rows
 
 def build_fake_services(clock):
     sender = FakeMessageSender()
-    return Services(clock=clock, email_sender=sender, sms_sender=sender, payment_gateway=FakePaymentGateway())
+    return Services(
+        clock=clock,
+        email_sender=sender,
+        sms_sender=sender,
+        payment_gateway=FakePaymentGateway(),
+        insight_engine=StatisticalInsightEngine(),
+    )
 
 
 @pytest.fixture(scope="session")
