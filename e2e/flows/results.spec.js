@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { expectNoSeriousAxeIssue } from '../support/accessibility.js';
 import { advanceClockTo, createStaff, createStudent } from '../support/api.js';
 import { answerQuestions, openPlayer, submitInPlayer } from '../support/attempts.js';
 import {
@@ -11,22 +11,13 @@ import {
   createScheduledTest,
   SAMPLE_QUESTION_ROWS,
 } from '../support/examPapers.js';
-import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 import { registerStudent } from '../support/registrations.js';
 import { advancePastGracePeriod, sitTest } from '../support/results.js';
 
 const CORRECT_ANSWERS = [1, 2, 0, '6'];
 // The second key is C, but the file says B.
 const MISKEYED_ROWS = SAMPLE_QUESTION_ROWS.with(1, { ...SAMPLE_QUESTION_ROWS[1], answer: 'B' });
-
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
-async function expectNoSeriousAccessibilityIssue(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-}
 
 test('a challenged key is corrected, and changes score, rank and prize', async ({ page, browser }) => {
   const consolePage = await (await browser.newContext()).newPage();
@@ -99,13 +90,13 @@ test('a challenged key is corrected, and changes score, rank and prize', async (
       '1Scores rise2Scores fall3Ranks change2Prizes change',
     );
     await dialog.getByLabel('Reason').fill('The key was mistyped.');
-    await expectNoSeriousAccessibilityIssue(consolePage);
+    await expectNoSeriousAxeIssue(consolePage);
     await clickButton(dialog, 'Correct and score again');
     await expect(dialog).toBeHidden();
 
     await consolePage.getByRole('link', { name: 'Miskeyed Mock' }).click();
     await expect(consolePage.getByText('Empty band')).toBeVisible();
-    await expectNoSeriousAccessibilityIssue(consolePage);
+    await expectNoSeriousAxeIssue(consolePage);
     await clickButton(consolePage, 'Publish results');
     await clickButton(dialog, 'Publish and pay ₹100');
     await expect(consolePage.getByRole('heading', { name: 'Results published' })).toBeVisible();

@@ -2,19 +2,20 @@ import { test } from '@playwright/test';
 
 import { advanceClockTo, createStudent, signIn } from '../support/api.js';
 import { createScheduledTest } from '../support/examPapers.js';
-import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 import { advancePastGracePeriod, sitTest } from '../support/results.js';
-import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreenshot,
+  captureVariants,
+} from '../support/screenshots.js';
 
 const COUNT_UP_DURATION_MS = 1000;
 
 async function findPrizeAttempt(student) {
   const { items } = await student.get('/attempts');
   return items.find((attempt) => attempt.prizeInr > 0);
-}
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).click();
 }
 
 test('published result', async ({ page }) => {
@@ -59,7 +60,7 @@ test('published result', async ({ page }) => {
 
   await openConsole(page, await signIn('editor@kasauti.example'), `tests/${attempt.testId}/results`);
   await page.getByRole('button', { name: 'Review question 1', exact: true }).waitFor();
-  await captureScreenshot(page, 'results/console-published');
+  await captureConsolePage(page, 'results/console-published');
 });
 
 test('empty, loading, error and offline states', async ({ page, browser }) => {
@@ -108,7 +109,7 @@ test('provisional key and challenges', async ({ page, browser }) => {
   await captureScreenshot(page, 'results/result-detail.submitted');
   await openConsole(consolePage, editor, `tests/${scheduledTest.id}/results`);
   await consolePage.getByText('No results yet').waitFor();
-  await captureScreenshot(consolePage, 'results/console-waiting');
+  await captureConsolePage(consolePage, 'results/console-waiting');
 
   await advancePastGracePeriod(scheduledTest);
   await page.reload();
@@ -127,19 +128,19 @@ test('provisional key and challenges', async ({ page, browser }) => {
 
   await consolePage.reload();
   await consolePage.getByText('Suspect key').first().waitFor();
-  await captureScreenshot(consolePage, 'results/console-provisional', { fullPage: true });
+  await captureConsolePage(consolePage, 'results/console-provisional', { fullPage: true });
   await consolePage.getByRole('link', { name: /Key challenges/ }).click();
-  await captureScreenshot(consolePage, 'results/console-challenges');
+  await captureConsolePage(consolePage, 'results/console-challenges');
   await clickButton(consolePage, 'Review question 2 of Revision Sprint');
   await consolePage.getByRole('checkbox', { name: 'B', exact: true }).check();
   await consolePage.getByText('Ranks change').waitFor();
   await consolePage.getByLabel('Reason').fill('The diagram in the question allows both readings.');
-  await captureScreenshot(consolePage, 'results/console-correction');
+  await captureConsolePage(consolePage, 'results/console-correction');
   await clickButton(consolePage, 'Correct and score again');
   await consolePage.getByText('1 accepted').waitFor();
   await consolePage.getByRole('link', { name: 'Revision Sprint' }).click();
   await clickButton(consolePage, 'Publish results');
-  await captureScreenshot(consolePage, 'results/console-publish');
+  await captureConsolePage(consolePage, 'results/console-publish');
 
   await advanceClockTo(scheduledTest.resultsAt);
   await openApp(
