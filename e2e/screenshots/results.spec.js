@@ -102,7 +102,7 @@ test('provisional key and challenges', async ({ page, browser }) => {
     'Riya S.': [1, 1, null, '6'],
     ...Object.fromEntries(rivals),
   });
-  const consolePage = await browser.newPage();
+  const consolePage = await (await browser.newContext()).newPage();
 
   await openApp(page, student, `results/${student.attemptId}`);
   await getVisibleText(page, 'The answer key is sealed').waitFor();
