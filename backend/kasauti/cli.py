@@ -1,9 +1,14 @@
 """The `kasauti` command: the production entries and their administration."""
 
 import asyncio
+import tempfile
+from collections.abc import Iterator
+from contextlib import contextmanager
+from importlib import resources
 
 import click
 import prometheus_client
+import sqlalchemy.exc
 import uvicorn
 from pydantic import ValidationError
 
@@ -20,6 +25,8 @@ from kasauti.core.settings import Settings
 from kasauti.migrations import upgrade_database
 from kasauti.services import create_production_services
 from kasauti.worker import run_worker
+
+TYPESETTER_BUNDLE = resources.files("kasauti.rich_text") / "typesetter.bundle.js"
 
 host_option = click.option("--host", default="127.0.0.1", show_default=True, help="The address to listen on.")
 metrics_port_option = click.option("--metrics-port", type=int, help="Serve Prometheus metrics on this port.")
@@ -39,6 +46,26 @@ def load_settings() -> Settings:
         ) from None
 
 
+def check_installation(settings: Settings) -> None:
+    """Refuse to start a process that would fail on its first formula or upload."""
+    if not TYPESETTER_BUNDLE.is_file():
+        raise click.ClickException(f"{TYPESETTER_BUNDLE} is missing; run `npm ci` before building the wheel")
+    try:
+        tempfile.TemporaryFile(dir=settings.upload_directory).close()
+    except OSError as error:
+        raise click.ClickException(
+            f"UPLOAD_DIRECTORY={settings.upload_directory} is not a writable directory: {error.strerror}"
+        ) from None
+
+
+@contextmanager
+def report_database_outage() -> Iterator[None]:
+    try:
+        yield
+    except sqlalchemy.exc.OperationalError as error:
+        raise click.ClickException(f"database is unavailable: {error.orig}") from None
+
+
 def start_observability(host: str, metrics_port: int | None) -> None:
     configure_logging()
     if metrics_port is not None:
@@ -51,6 +78,7 @@ def main() -> None:
 
 
 @main.command("migrate")
+@report_database_outage()
 def migrate_database() -> None:
     """Bring the database schema up to date."""
     upgrade_database(load_settings().database_url)
@@ -69,6 +97,7 @@ def migrate_database() -> None:
 def serve_api(host: str, port: int, trusted_proxies: tuple[str, ...], metrics_port: int | None) -> None:
     """Run one API process."""
     settings = load_settings()
+    check_installation(settings)
     start_observability(host, metrics_port)
     uvicorn.run(
         create_app(settings, create_production_services(settings)),
@@ -90,6 +119,7 @@ def serve_api(host: str, port: int, trusted_proxies: tuple[str, ...], metrics_po
 def serve_jobs(host: str, metrics_port: int | None) -> None:
     """Run one job worker."""
     settings = load_settings()
+    check_installation(settings)
     start_observability(host, metrics_port)
     asyncio.run(run_worker(settings, create_production_services(settings)))
 
@@ -107,6 +137,7 @@ async def grant_admin_role(settings: Settings, request: StaffAccountRequest) -> 
 @main.command("create-admin")
 @click.argument("email")
 @click.argument("name")
+@report_database_outage()
 def create_admin(email: str, name: str) -> None:
     """Give EMAIL the admin role. That person then adds other staff in the console."""
     try:

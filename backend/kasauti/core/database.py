@@ -12,6 +12,17 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
+# The TCP options detect a database host that stopped responding without closing the connection.
+CONNECTION_OPTIONS = {
+    "connect_timeout": CONNECT_TIMEOUT_SEC,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+}
+DIRECT_OPTIONS = {"options": "-c timezone=UTC -c jit=off"}
+# Transaction pooling keeps no session state, so it supports neither startup options nor prepared statements.
+POOLER_OPTIONS = {"prepare_threshold": None}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 UuidPrimaryKey = Annotated[
@@ -45,14 +56,14 @@ def build_sqlalchemy_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
+def create_database_engine(database_url: str, pool_size: int, *, is_pooler: bool = False) -> AsyncEngine:
     return create_async_engine(
         build_sqlalchemy_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={**CONNECTION_OPTIONS, **(POOLER_OPTIONS if is_pooler else DIRECT_OPTIONS)},
     )
 
 

@@ -11,8 +11,15 @@ from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
+from starlette.middleware.errors import ServerErrorMiddleware
 
-from kasauti.core.errors import ApiError, InvalidRequestError, RequestTooLargeError, ServiceUnavailableError
+from kasauti.core.errors import (
+    ApiError,
+    InternalError,
+    InvalidRequestError,
+    RequestTooLargeError,
+    ServiceUnavailableError,
+)
 from kasauti.core.schemas import ApiModel
 
 DATABASE_RETRY_AFTER_SEC = 2
@@ -33,7 +40,15 @@ def build_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse(body, error.status_code, headers)
 
 
+async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+    """The exception is raised again afterwards, and the ASGI server logs it."""
+    return build_error_response(InternalError("unexpected error; the log has it under X-Request-Id"))
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    # A handler for `Exception` would run outside all middleware, so its response would lack their headers.
+    app.add_middleware(ServerErrorMiddleware, handler=handle_unexpected_error)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error)

@@ -43,3 +43,8 @@ class RequestTooLargeError(ApiError):
 class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
     status_code = 503
+
+
+class InternalError(ApiError):
+    code = "internal_error"
+    status_code = 500

@@ -5,8 +5,16 @@ import logging
 import structlog
 from structlog.typing import Processor
 
+from kasauti.core.metrics import LOGGED_ERRORS
+
 # httpx logs each URL, which for Kannel holds a password and a code. APScheduler logs every run.
 QUIET_LOGGER_NAMES = ["httpx", "apscheduler"]
+
+
+def count_error_record(record: logging.LogRecord) -> bool:
+    if record.levelno >= logging.ERROR:
+        LOGGED_ERRORS.inc()
+    return True
 
 
 def configure_logging() -> None:
@@ -27,6 +35,8 @@ def configure_logging() -> None:
             structlog.processors.JSONRenderer(), foreign_pre_chain=shared_processors
         )
     )
+    handler.addFilter(count_error_record)
+    logging.captureWarnings(True)
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     for name in QUIET_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.ERROR)

@@ -14,3 +14,6 @@ JOB_LAST_COMPLETION = Gauge(
     ["job"],
 )
 JOB_FAILURES = Counter("kasauti_job_failures", "Runs of a job that raised an exception.", ["job"])
+LOGGED_ERRORS = Counter(
+    "kasauti_logged_errors", "Log records at level ERROR, which include failures that a job caught."
+)

@@ -18,5 +18,9 @@ class Runtime:
 
 
 def create_runtime(settings: Settings, clock: Clock) -> Runtime:
-    engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    engine = create_database_engine(
+        settings.database_pooler_url or settings.database_url,
+        settings.database_pool_size,
+        is_pooler=bool(settings.database_pooler_url),
+    )
     return Runtime(settings, clock, engine, create_session_factory(engine))

@@ -5,15 +5,18 @@ from pathlib import Path
 from typing import Literal
 
 from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTER_COUNT = 12
 
 
 class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_ignore_empty=True)
+
     database_url: str
-    # A direct connection for LISTEN, needed when `database_url` points at PgBouncer.
+    # PgBouncer, for requests and jobs. Migrations, LISTEN and statement batchers always use `database_url`.
+    database_pooler_url: str | None = None
     database_listener_url: str | None = None
     database_pool_size: int = Field(default=10, ge=2)
     secret_key: SecretStr
@@ -38,6 +41,13 @@ class Settings(BaseSettings):
     insight_server_url: str | None = None
     insight_server_model: str = "default"
     insight_server_api_key: SecretStr | None = None
+
+    @field_validator("database_url", "database_pooler_url")
+    @classmethod
+    def require_postgresql_url(cls, url: str | None) -> str | None:
+        if url is not None and not url.startswith(("postgresql://", "postgres://")):
+            raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/NAME")
+        return url
 
     @field_validator("secret_key", "data_encryption_key")
     @classmethod
