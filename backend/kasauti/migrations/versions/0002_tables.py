@@ -862,6 +862,16 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "paper_calibrations",
+        sa.Column("exam_paper_id", sa.Uuid(), nullable=False),
+        sa.Column("slopes", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.Column("intercepts", postgresql.ARRAY(sa.Double()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["exam_paper_id"], ["exam_papers.id"], name=op.f("fk_paper_calibrations_exam_paper_id")
+        ),
+        sa.PrimaryKeyConstraint("exam_paper_id", name=op.f("pk_paper_calibrations")),
+    )
+    op.create_table(
         "paper_evaluations",
         sa.Column("exam_paper_id", sa.Uuid(), nullable=False),
         sa.Column("evaluated_at", sa.DateTime(timezone=True), nullable=False),
@@ -1001,6 +1011,7 @@ def upgrade() -> None:
         "posts",
         ["author_id", "created_at", "number"],
         unique=False,
+        postgresql_where=sa.text("kind <> 'curated' AND hidden_at IS NULL AND deleted_at IS NULL"),
     )
     op.create_index(
         "ix_posts_curated", "posts", ["number"], unique=False, postgresql_where=sa.text("kind = 'curated'")
@@ -1343,6 +1354,37 @@ def upgrade() -> None:
         "key_corrections",
         ["exam_paper_id", "question_id"],
         unique=False,
+    )
+    op.create_table(
+        "performance_reports",
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "language", sa.Enum("en", "hi", name="language", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "generating", "ready", "failed", name="performancereportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("content", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.CheckConstraint(
+            "(status = 'ready') = (content IS NOT NULL)",
+            name=op.f("ck_performance_reports_content_when_ready"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["attempt_id"], ["attempts.id"], name=op.f("fk_performance_reports_attempt_id")
+        ),
+        sa.PrimaryKeyConstraint("attempt_id", "language", name=op.f("pk_performance_reports")),
+    )
+    op.create_index(
+        "ix_performance_reports_due",
+        "performance_reports",
+        ["due_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'generating'"),
     )
     op.create_table(
         "post_comments",
