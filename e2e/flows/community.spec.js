@@ -4,39 +4,35 @@ import { fileURLToPath } from 'node:url';
 import { expect, test } from '@playwright/test';
 
 import { createStaff, createStudent } from '../support/api.js';
-import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 
 const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
-
-function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
 
 test('a draft survives a failure and a restart, and is posted with a formula and a photo', async ({
   page,
 }) => {
   await openApp(page, await createStudent(), 'community');
-  await getButton(page, 'New post').click();
+  await clickButton(page, 'New post');
   await page.getByLabel('Your post').fill('Remember $v^2 = u^2 + 2as$');
   const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Attach a photo').click();
+  await clickButton(page, 'Attach a photo');
   await (await fileChooser).setFiles(IMAGE_PATH);
-  await getButton(page, 'Remove photo').waitFor();
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await page.route('**/posts', (route) => route.abort());
-  await getButton(page, 'Post').click();
+  await clickButton(page, 'Post');
   await expect(page.getByText('Cannot reach Kasauti')).toBeVisible();
 
   await page.unroute('**/posts');
   await page.reload();
   await expect(page.getByLabel('Your post')).toHaveValue('Remember $v^2 = u^2 + 2as$');
-  await getButton(page, 'Post').click();
+  await clickButton(page, 'Post');
 
   await page.getByLabel('Add a comment').fill('First comment');
-  await getButton(page, 'Send comment').click();
+  await clickButton(page, 'Send comment');
   await expect(page.getByRole('article').filter({ hasText: 'First comment' })).toBeVisible();
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   const card = page.getByRole('article').first();
-  await expect(getButton(card, 'Comments, 1')).toBeVisible();
+  await expect(card.getByRole('button', { name: 'Comments, 1' })).toBeVisible();
   await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1024);
 });
 
@@ -50,7 +46,7 @@ test('a question gets suggestions, an expert answer and an acceptance, and is fo
   await page.getByRole('radio', { name: 'Physics' }).click();
   await page.getByLabel('Your question').fill(`Where does the energy of ${topic} go?`);
   await expect(page.getByText(`Energy stored in ${topic}`)).toBeVisible();
-  await getButton(page, 'Post question').click();
+  await clickButton(page, 'Post question');
   await page.getByText('No answers yet').waitFor();
 
   const questionId = page.url().split('/').at(-1);
@@ -60,10 +56,10 @@ test('a question gets suggestions, an expert answer and an acceptance, and is fo
   await page.getByRole('button', { name: /Where does the energy/ }).click();
   const answer = page.getByRole('article');
   await expect(answer.getByText('Expert')).toBeVisible();
-  await getButton(answer, 'Accept').click();
+  await clickButton(answer, 'Accept');
   await expect(answer.getByText('Accepted answer')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await page.getByRole('textbox', { name: 'Search' }).fill(`${topic} ऊष्मा`);
   await expect(getVisibleText(page, `Energy stored in ${topic}`)).toHaveCount(0);
   await expect(getVisibleText(page, 'Solved · 1 answer')).toBeVisible();
@@ -83,10 +79,10 @@ test('markup shows as text in the app and the console, and a hidden post leaves 
   await openApp(page, reader, `posts/${post.id}`);
   await expect(getVisibleText(page, text)).toBeVisible();
   await expect(page.getByRole('article').getByRole('link')).toHaveCount(0);
-  await getButton(page, 'Post options').click();
+  await clickButton(page, 'Post options');
   await page.getByRole('button', { name: 'Report post' }).click();
   await page.getByRole('radio', { name: 'Spam or advertising' }).click();
-  await getButton(page, 'Send report').click();
+  await clickButton(page, 'Send report');
   await page.getByText('Report sent').waitFor();
 
   const consolePage = await browser.newPage();
@@ -95,7 +91,7 @@ test('markup shows as text in the app and the console, and a hidden post leaves 
   const report = consolePage.getByRole('region', { name: 'Selected report' });
   await expect(report.getByText(text)).toBeVisible();
   await expect(report.locator('a, script')).toHaveCount(0);
-  await getButton(report, 'Hide post').click();
+  await clickButton(report, 'Hide post');
   await consolePage.getByText('Hidden.').waitFor();
 
   await page.reload();
@@ -104,10 +100,10 @@ test('markup shows as text in the app and the console, and a hidden post leaves 
 
 test('a curated post from the console reaches the feed of its exam', async ({ page }) => {
   await openConsole(page, await createStaff('editor'), 'curated-posts');
-  await getButton(page, 'New post').click();
+  await clickButton(page, 'New post');
   await page.getByRole('textbox', { name: 'Text' }).fill('Revise **optics** this week');
   await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Revise optics this week');
-  await getButton(page, 'Publish').click();
+  await clickButton(page, 'Publish');
   await page.getByText('Post published.').waitFor();
 
   await openApp(page, await createStudent({ interests: ['Chemistry'] }), 'community');

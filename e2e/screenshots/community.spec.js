@@ -2,11 +2,16 @@ import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
 import { getVisibleText, openApp, openConsole } from '../support/pages.js';
-import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreenshot,
+  captureVariants,
+} from '../support/screenshots.js';
 
 const signInStudent = () => signIn('student@kasauti.example');
 
-function clickButton(page, name) {
+function clickFirstButton(page, name) {
   return page.getByRole('button', { name }).first().click();
 }
 
@@ -17,16 +22,16 @@ async function captureAfterText(page, text, name, capture = captureVariants) {
 
 test('feed and post', async ({ page }) => {
   await openApp(page, await signInStudent(), 'community');
-  await clickButton(page, /^Like/);
+  await clickFirstButton(page, /^Like/);
   await captureAfterText(page, 'Kasauti editors', 'feed');
-  await clickButton(page, 'Share');
+  await clickFirstButton(page, 'Share');
   await captureAfterText(page, 'Copy link', 'share', captureScreenshot);
-  await clickButton(page, 'Copy link');
-  await clickButton(page, /^Comments/);
+  await clickFirstButton(page, 'Copy link');
+  await clickFirstButton(page, /^Comments/);
   await captureAfterText(page, 'Does this hold', 'post');
-  await clickButton(page, 'Comment options');
+  await clickFirstButton(page, 'Comment options');
   await captureAfterText(page, 'Report comment', 'menu', captureScreenshot);
-  await clickButton(page, 'Report comment');
+  await clickFirstButton(page, 'Report comment');
   await page.getByRole('radio', { name: 'False or fake' }).click();
   await captureAfterText(page, 'Send report', 'report');
 });
@@ -34,7 +39,7 @@ test('feed and post', async ({ page }) => {
 test('compose', async ({ page }) => {
   await openApp(page, await signInStudent(), 'compose');
   await page.getByLabel('Link (optional)').fill('javascript:1');
-  await clickButton(page, /^Post$/);
+  await clickFirstButton(page, /^Post$/);
   await captureAfterText(page, 'Enter a web address', 'compose.invalid', captureScreenshot);
   await page.getByLabel('Link (optional)').fill('ncert.nic.in');
   await page
@@ -43,7 +48,7 @@ test('compose', async ({ page }) => {
   await page.getByRole('radio', { name: 'Physics' }).click();
   await captureVariants(page, 'community/compose');
   await page.reload();
-  await clickButton(page, 'Preview');
+  await clickFirstButton(page, 'Preview');
   await page.getByTestId('rich-text').filter({ hasText: 'pendulum' }).waitFor();
   await captureScreenshot(page, 'community/compose.preview');
 });
@@ -51,13 +56,13 @@ test('compose', async ({ page }) => {
 test('forum', async ({ page }) => {
   await openApp(page, await signInStudent(), 'community?section=forum');
   await captureAfterText(page, 'Why does friction', 'forum');
-  await clickButton(page, /Why does friction/);
+  await clickFirstButton(page, /Why does friction/);
   await captureAfterText(page, 'Accepted answer', 'question');
-  await clickButton(page, 'Write an answer');
+  await clickFirstButton(page, 'Write an answer');
   await captureAfterText(page, 'Your answer', 'answer');
-  await clickButton(page, 'Back');
-  await clickButton(page, 'Question options');
-  await clickButton(page, 'Edit');
+  await clickFirstButton(page, 'Back');
+  await clickFirstButton(page, 'Question options');
+  await clickFirstButton(page, 'Edit');
   await captureAfterText(page, 'Edit question', 'edit-question', captureScreenshot);
 });
 
@@ -112,16 +117,16 @@ test('query states', async ({ browser }) => {
 
 test('console', async ({ page }) => {
   await openConsole(page, await signIn('editor@kasauti.example'), 'moderation');
-  await clickButton(page, /^Answer ·/);
-  await captureAfterText(page, 'To this question', 'console-moderation', captureScreenshot);
-  await clickButton(page, /^Suspend$/);
-  await captureScreenshot(page, 'community/console-suspend');
-  await clickButton(page, 'Back');
+  await clickFirstButton(page, /^Answer ·/);
+  await captureAfterText(page, 'To this question', 'console-moderation', captureConsolePage);
+  await clickFirstButton(page, /^Suspend$/);
+  await captureConsolePage(page, 'community/console-suspend');
+  await clickFirstButton(page, 'Back');
   await page.getByRole('link', { name: 'Suspended students' }).click();
-  await captureAfterText(page, 'Lift suspension', 'console-suspensions', captureScreenshot);
+  await captureAfterText(page, 'Lift suspension', 'console-suspensions', captureConsolePage);
   await page.getByRole('navigation').getByText('Curated posts').click();
-  await captureAfterText(page, 'Audience', 'console-curated', captureScreenshot);
-  await clickButton(page, 'Edit');
+  await captureAfterText(page, 'Audience', 'console-curated', captureConsolePage);
+  await clickFirstButton(page, 'Edit');
   await page.getByRole('region', { name: 'Preview' }).locator('svg').first().waitFor();
-  await captureScreenshot(page, 'community/console-curated-form');
+  await captureConsolePage(page, 'community/console-curated-form');
 });

@@ -40,7 +40,11 @@ class Post(Contribution):
         ),
         Index("ix_posts_curated", "number", postgresql_where=text("kind = 'curated'")),
         Index(
-            None, "author_id", "created_at", "number", postgresql_where=text(f"kind <> 'curated' AND {IS_LISTED_SQL}")
+            None,
+            "author_id",
+            "created_at",
+            "number",
+            postgresql_where=text(f"kind <> 'curated' AND {IS_LISTED_SQL}"),
         ),
         Index(None, "search_vector", postgresql_using="gin"),
         build_image_index(),

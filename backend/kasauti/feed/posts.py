@@ -96,7 +96,9 @@ async def fetch_feed(
         numbers, next_cursor = await fetch_connection_post_numbers(session, viewer.id, page)
     else:
         is_resources_only = feed_filter == FeedFilter.RESOURCES
-        numbers, next_cursor = await rank_post_numbers(session, viewer, page, is_resources_only=is_resources_only)
+        numbers, next_cursor = await rank_post_numbers(
+            session, viewer, page, is_resources_only=is_resources_only
+        )
     posts = await session.scalars(select_visible(Post, viewer.id).where(Post.number.in_(numbers)))
     return sorted(posts, key=lambda post: numbers.index(post.number)), next_cursor
 

@@ -14,9 +14,10 @@ import { formatAge } from '../../utils/dates';
 import { getAuthorName } from './authors';
 
 const AGE_REFRESH_INTERVAL_MS = 60_000;
+const NO_BREAK_SPACE = '\u00a0';
 
 export function useAgeLabel(time) {
-  return formatAge(time, useServerTime(AGE_REFRESH_INTERVAL_MS));
+  return formatAge(time, useServerTime(AGE_REFRESH_INTERVAL_MS)).replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** The author, `detail` and age of a contribution. `tag` is the props of a `StatusTag`, and defaults to Expert. */

@@ -29,6 +29,7 @@ export default function CommentComposer({ postId, inputRef }) {
           <TextField
             ref={inputRef}
             multiline
+            rows={field.value ? undefined : 1}
             isLabelHidden
             label={t('comments.placeholder')}
             placeholder={t('comments.placeholder')}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import FormTextField from '../../components/FormTextField';
 import RichTextField from '../Community/RichTextField';
@@ -24,9 +25,16 @@ export default function QuestionFields({ control, children }) {
         label={t('ask.question')}
         placeholder={t('ask.questionPlaceholder')}
         maxLength={MAX_TITLE_LENGTH}
+        multiline
+        submitBehavior="blurAndSubmit"
+        inputStyle={styles.titleInput}
       />
       {children}
       <RichTextField control={control} label={t('ask.details')} placeholder={t('ask.detailsPlaceholder')} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  titleInput: { minHeight: 68 },
+});
