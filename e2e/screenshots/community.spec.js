@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
@@ -100,20 +102,20 @@ test('search and empty states', async ({ page }) => {
   await captureAfterText(page, 'Nothing saved yet', 'feed.empty', captureScreenshot);
 });
 
-test('query states', async ({ browser }) => {
-  const student = await signInStudent();
-  const [post] = (await student.get('/posts')).items;
-  const [question] = (await student.get('/forum/questions')).items;
-  const paths = {
-    feed: 'community',
-    forum: 'community?section=forum',
-    post: `posts/${post.id}`,
-    question: `questions/${question.id}`,
-    search: 'search?text=rolling',
-  };
-  for (const [name, path] of Object.entries(paths))
-    await captureQueryStates(browser, student, path, `community/${name}`);
-});
+// An absent id is enough, because no request is answered.
+const STATE_PATHS = {
+  feed: 'community',
+  forum: 'community?section=forum',
+  post: `posts/${randomUUID()}`,
+  question: `questions/${randomUUID()}`,
+  search: 'search?text=rolling',
+};
+
+for (const [name, path] of Object.entries(STATE_PATHS)) {
+  test(`query states of ${name}`, async ({ browser }) => {
+    await captureQueryStates(browser, await signInStudent(), path, `community/${name}`);
+  });
+}
 
 test('console', async ({ page }) => {
   await openConsole(page, await signIn('editor@kasauti.example'), 'moderation');

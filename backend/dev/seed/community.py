@@ -5,7 +5,6 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,7 +20,7 @@ from kasauti.feed.models import NO_SUBJECT, Post, PostComment, PostKind, SavedPo
 from kasauti.forum.answers import refresh_answer_summary
 from kasauti.forum.models import ForumAnswer, ForumQuestion
 from kasauti.moderation.cases import file_report
-from kasauti.moderation.models import TargetType, UserSuspension
+from kasauti.moderation.models import UserSuspension
 from kasauti.moderation.schemas import AbuseReportRequest
 from kasauti.moderation.snapshots import CONTRIBUTION_MODELS
 from kasauti.notifications.kinds import NotificationKind
@@ -55,12 +54,15 @@ class ThreadSeeder:
         logins = {"student": accounts.demo_student, "expert": accounts.expert, "editor": accounts.editor}
         return logins[sample["author"]]
 
-    async def report_sample(self, target_type: TargetType, target_id: UUID, reason: str) -> None:
-        body = {"target_type": target_type, "target_id": target_id, "reason": reason}
+    async def report_sample(self, row: Contribution, reason: str) -> None:
+        body = {"target_type": TARGET_TYPES[type(row)], "target_id": row.id, "reason": reason}
         for index in REPORTER_INDEXES:
             reporter = self.accounts.students_by_exam[self.exam][index]
             await file_report(
-                self.session, reporter.id, AbuseReportRequest.model_validate(body), self.created_at
+                self.session,
+                reporter.id,
+                AbuseReportRequest.model_validate(body),
+                row.created_at + REPLY_INTERVAL,
             )
 
     async def insert_sample(
@@ -78,7 +80,7 @@ class ThreadSeeder:
         row, _ = await insert_contribution(self.session, model, author.id, None, columns, created_at)
         self.session.add_all(ContributionVote(user_id=user.id, contribution_id=row.id) for user in voters)
         if "report" in sample:
-            await self.report_sample(TARGET_TYPES[model], row.id, sample["report"])
+            await self.report_sample(row, sample["report"])
         return row
 
     async def notify_author(
