@@ -31,9 +31,10 @@ export function useWithdrawalOptions() {
   });
 }
 
-export function useRequestWithdrawal() {
+export function useRequestWithdrawal({ isClosingAccount }) {
+  const path = isClosingAccount ? '/me/closing-withdrawal' : '/withdrawals';
   return useWithdrawalMutation((/** @type {Schemas['WithdrawalRequest']} */ body) =>
-    apiClient.post('/withdrawals', body),
+    apiClient.post(path, body),
   );
 }
 

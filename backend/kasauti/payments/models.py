@@ -38,13 +38,15 @@ class Refund(Base):
             "uq_refunds_payment_id", "payment_id", unique=True, postgresql_where=text("status <> 'retried'")
         ),
         Index(None, "created_at", "id"),
-        Index(None, "status", "created_at", "id"),
+        Index(None, "status", "created_at", "id", postgresql_include=["amount_inr"]),
         Index(None, "next_check_at", postgresql_where=text("next_check_at IS NOT NULL")),
         CheckConstraint("(status = 'pending') = (next_check_at IS NOT NULL)", name="pending_is_scheduled"),
     )
 
     id: Mapped[UuidPrimaryKey]
     payment_id: Mapped[UUID] = mapped_column(ForeignKey("payments.id"))
+    # The amount of the payment, so that totals need no join.
+    amount_inr: Mapped[int]
     reason: Mapped[RefundReason]
     status: Mapped[RefundStatus]
     gateway_reference: Mapped[str | None]

@@ -17,9 +17,14 @@ from kasauti.payments.models import Payment, Refund, RefundReason, RefundStatus
 from kasauti.payments.polling import claim_due_rows
 
 
-def queue_refund(session: AsyncSession, payment_id: UUID, reason: RefundReason, now: datetime) -> Refund:
+def queue_refund(session: AsyncSession, payment: Payment, reason: RefundReason, now: datetime) -> Refund:
     refund = Refund(
-        payment_id=payment_id, reason=reason, status=RefundStatus.PENDING, created_at=now, next_check_at=now
+        payment_id=payment.id,
+        amount_inr=payment.amount_inr,
+        reason=reason,
+        status=RefundStatus.PENDING,
+        created_at=now,
+        next_check_at=now,
     )
     session.add(refund)
     return refund
@@ -56,7 +61,8 @@ async def retry_refund(session: AsyncSession, refund_id: UUID, now: datetime) ->
         )
     failed_refund.status = RefundStatus.RETRIED
     await session.flush()
-    return queue_refund(session, failed_refund.payment_id, failed_refund.reason, now)
+    payment = await session.get_one(Payment, failed_refund.payment_id)
+    return queue_refund(session, payment, failed_refund.reason, now)
 
 
 async def request_refund(gateway: PaymentGateway, refund: Refund) -> GatewayRefund:

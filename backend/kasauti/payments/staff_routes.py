@@ -92,9 +92,8 @@ async def get_payment_backlog(
     _reviewer: FinanceReviewer, session: DatabaseSession, gateway: AppPaymentGateway
 ) -> PaymentBacklog:
     async def sum_refunds(status: RefundStatus) -> tuple[int, int]:
-        totals = select(func.count(), func.coalesce(func.sum(Payment.amount_inr), 0))
-        statement = totals.join_from(Refund, Payment).where(Refund.status == status)
-        refund_count, amount_inr = (await session.execute(statement)).one()
+        totals = select(func.count(), func.coalesce(func.sum(Refund.amount_inr), 0))
+        refund_count, amount_inr = (await session.execute(totals.where(Refund.status == status))).one()
         return refund_count, amount_inr
 
     pending_refund_count, pending_refund_inr = await sum_refunds(RefundStatus.PENDING)

@@ -12,11 +12,12 @@ from kasauti.accounts.users import lock_active_user
 from kasauti.chat.service import erase_user_messages
 from kasauti.connections.service import delete_user_connections
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
+from kasauti.feed.models import SavedPost
 from kasauti.notifications.service import delete_user_notifications
 from kasauti.payments.gateway import ChargeStatus
 from kasauti.payments.models import Payment
 from kasauti.payments.refunds import has_unfinished_refund
-from kasauti.profiles.errors import AccountDeletionBlockedError
+from kasauti.profiles.errors import AccountDeletionBlockedError, BalanceNotFinalError
 from kasauti.profiles.schemas import DeletionBlocker, DeletionCheck
 from kasauti.registrations.models import Registration, RegistrationStatus
 from kasauti.results.models import QuestionBookmark
@@ -58,6 +59,13 @@ async def check_deletion(session: AsyncSession, user_id: UUID) -> DeletionCheck:
     )
 
 
+async def require_final_balance(session: AsyncSession, user_id: UUID) -> None:
+    """Refuse a closing withdrawal while a prize or a refund can still reach the wallet."""
+    await lock_active_user(session, user_id)
+    if await has_unsettled_payment(session, user_id) or await has_unpublished_test(session, user_id):
+        raise BalanceNotFinalError(f"user id={user_id} has a pending payment or an unpublished test")
+
+
 def anonymize_user(user: User, now: datetime) -> None:
     user.email = user.phone = user.display_name = user.credentials = user.biography = None
     user.target_exam = None
@@ -80,5 +88,6 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
     await delete_user_notifications(session, user_id)
     await delete_undecided_applications(session, user_id)
     await session.execute(delete(QuestionBookmark).where(QuestionBookmark.user_id == user_id))
+    await session.execute(delete(SavedPost).where(SavedPost.user_id == user_id))
     await revoke_auth_sessions(session, AuthSession.user_id == user_id)
     anonymize_user(user, now)

@@ -25,8 +25,10 @@ async def insert_refunds(
 ) -> None:
     columns |= {"reason": RefundReason.TEST_CANCELLED, "created_at": now}
     values = [literal(value, Refund.__table__.c[name].type) for name, value in columns.items()]
-    rows = select(Payment.id, *values).where(is_refunded)
-    await session.execute(insert(Refund).from_select(["payment_id", *columns], rows, include_defaults=False))
+    rows = select(Payment.id, Payment.amount_inr, *values).where(is_refunded)
+    await session.execute(
+        insert(Refund).from_select(["payment_id", "amount_inr", *columns], rows, include_defaults=False)
+    )
 
 
 async def refund_payments(

@@ -12,3 +12,7 @@ class PaymentMethodRequiredError(ApiError):
 
 class FeeChangedError(ApiError):
     code = "fee_changed"
+
+
+class AccountClosingError(ApiError):
+    code = "account_closing"

@@ -19,11 +19,17 @@ from kasauti.payments.gateway import ChargeStatus
 from kasauti.payments.models import Payment, PaymentMethod
 from kasauti.payments.polling import calculate_next_check_time
 from kasauti.registrations.counters import add_to_registered_count
-from kasauti.registrations.errors import FeeChangedError, PaymentMethodRequiredError, RegistrationClosedError
+from kasauti.registrations.errors import (
+    AccountClosingError,
+    FeeChangedError,
+    PaymentMethodRequiredError,
+    RegistrationClosedError,
+)
 from kasauti.registrations.models import Registration, RegistrationStatus
 from kasauti.registrations.schemas import RegistrationRequest
 from kasauti.wallet.ledger import post_transaction
 from kasauti.wallet.models import TransactionType
+from kasauti.withdrawals.service import has_closing_withdrawal
 
 PAYMENT_TIMEOUT = timedelta(minutes=15)
 
@@ -137,6 +143,8 @@ async def register_for_paper(
     if registration and registration.status == RegistrationStatus.REGISTERED:
         return registration
     check_request(request, paper, now)
+    if await has_closing_withdrawal(session, user_id):
+        raise AccountClosingError(f"user id={user_id} has withdrawn the balance to delete the account")
 
     if registration is None:
         registration = Registration(

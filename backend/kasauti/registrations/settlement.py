@@ -73,7 +73,7 @@ async def record_charge(session: AsyncSession, payment: Payment, charge: Charge,
     if refund_reason is None:
         await confirm_registration(session, registration, payment, now)
         return
-    queue_refund(session, payment.id, refund_reason, now)
+    queue_refund(session, payment, refund_reason, now)
     if registration.payment_id == payment.id:
         registration.status = RegistrationStatus.REFUNDED
         registration.expires_at = None

@@ -16,7 +16,8 @@ from kasauti.payments.gateway import ChargeStatus
 from kasauti.payments.models import Payment, PaymentMethod, Refund, RefundStatus
 from kasauti.registrations.models import Registration, RegistrationStatus
 from kasauti.results.models import AttemptResult
-from kasauti.wallet.models import TransactionType, Wallet, WalletTransaction
+from kasauti.wallet.history import IS_PRIZE
+from kasauti.wallet.models import TransactionType, Wallet, WalletTransaction, YearlyWinnings
 from kasauti.withdrawals.models import OPEN_STATUSES, REVERSED_STATUSES, Withdrawal, WithdrawalStatus
 
 MAX_LISTED_MISMATCH_COUNT = 20
@@ -28,6 +29,7 @@ Amounts = Select[*tuple[Any, ...]]
 class CheckName(StrEnum):
     BALANCES = "balances"
     PRIZES = "prizes"
+    WINNINGS = "winnings"
     WALLET_FEES = "wallet_fees"
     WITHDRAWALS = "withdrawals"
     REVERSALS = "reversals"
@@ -77,6 +79,9 @@ BALANCES = select(Wallet.user_id.label("reference_id"), Wallet.user_id, Wallet.b
 ENTRIES_BY_WALLET = select(
     WalletTransaction.user_id.label("reference_id"), WalletTransaction.user_id, WalletTransaction.amount_inr
 )
+WINNINGS = select(
+    YearlyWinnings.user_id.label("reference_id"), YearlyWinnings.user_id, YearlyWinnings.prizes_inr
+)
 PUBLISHED_PRIZES = (
     select(AttemptResult.attempt_id, AttemptResult.user_id, AttemptResult.prize_inr)
     .join(ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
@@ -101,6 +106,7 @@ IS_WALLET_PAYMENT = Payment.method == PaymentMethod.WALLET
 CHECK_SOURCES: dict[CheckName, tuple[list[Amounts], list[Amounts]]] = {
     CheckName.BALANCES: ([ENTRIES_BY_WALLET], [BALANCES]),
     CheckName.PRIZES: ([PUBLISHED_PRIZES], [select_entries(TransactionType.PRIZE)]),
+    CheckName.WINNINGS: ([ENTRIES_BY_WALLET.where(IS_PRIZE)], [WINNINGS]),
     CheckName.WALLET_FEES: ([PAYMENTS.where(IS_WALLET_PAYMENT)], [select_entries(TransactionType.FEE)]),
     CheckName.WITHDRAWALS: ([WITHDRAWALS], [select_entries(TransactionType.WITHDRAWAL)]),
     CheckName.REVERSALS: (

@@ -3,10 +3,11 @@ from decimal import Decimal
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from kasauti.accounts.models import TargetExam
 from kasauti.core.schemas import ApiModel
+from kasauti.exam_papers.staff_schemas import ScheduleTime
 from kasauti.scholarships.models import ApplicationStatus
 
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, min_length=3, max_length=150)]
@@ -20,7 +21,7 @@ class OfferRequest(ApiModel):
     min_percentile: Decimal = Field(ge=0, lt=100, decimal_places=2)
     min_tests: int = Field(ge=1, le=100)
     seats: int = Field(ge=1, le=100_000)
-    closes_at: AwareDatetime
+    closes_at: ScheduleTime
 
 
 class OfferSummary(ApiModel):

@@ -3,12 +3,12 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, exists, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.core.errors import NotFoundError
 from kasauti.notifications.kinds import NotificationKind
-from kasauti.notifications.service import notify_user
+from kasauti.notifications.service import notify_user, notify_users
 from kasauti.scholarships.eligibility import fetch_student_record
 from kasauti.scholarships.errors import (
     ApplicationDecidedError,
@@ -107,6 +107,28 @@ async def decide_application(
     application.decided_at = now
     parameters = {"offer_id": offer.id, "institution": offer.institution, "status": status.value}
     await notify_user(session, application.user_id, NotificationKind.SCHOLARSHIP_DECIDED, parameters, now)
+
+
+async def decline_remaining_applications(session: AsyncSession, offer_id: UUID, now: datetime) -> int:
+    """Decline every undecided application of the offer, and return their count."""
+    offer = await lock_offer(session, offer_id)
+    is_undecided = (ScholarshipApplication.offer_id == offer.id) & (
+        ScholarshipApplication.status == ApplicationStatus.APPLIED
+    )
+    recipients = select(
+        ScholarshipApplication.user_id,
+        ScholarshipApplication.offer_id,
+        literal(offer.institution).label("institution"),
+        literal(ApplicationStatus.DECLINED.value).label("status"),
+    ).where(is_undecided)
+    await notify_users(session, recipients, NotificationKind.SCHOLARSHIP_DECIDED, now)
+    declined_ids = await session.scalars(
+        update(ScholarshipApplication)
+        .where(is_undecided)
+        .values(status=ApplicationStatus.DECLINED, decided_at=now)
+        .returning(ScholarshipApplication.id)
+    )
+    return len(declined_ids.all())
 
 
 async def delete_undecided_applications(session: AsyncSession, user_id: UUID) -> None:

@@ -12,26 +12,28 @@ from kasauti.core.pagination import Page, Pagination, fetch_page
 from kasauti.core.schemas import CountResponse
 from kasauti.scholarships.models import ApplicationStatus, ScholarshipApplication, ScholarshipOffer
 from kasauti.scholarships.schemas import Applicant, OfferRequest, OfferSummary, StaffOffer
-from kasauti.scholarships.service import decide_application, update_offer
+from kasauti.scholarships.service import decide_application, decline_remaining_applications, update_offer
 
 COUNT_UNDECIDED = select(func.count()).where(ScholarshipApplication.status == ApplicationStatus.APPLIED)
+SELECT_STAFF_OFFERS = select(
+    ScholarshipOffer,
+    COUNT_UNDECIDED.where(ScholarshipApplication.offer_id == ScholarshipOffer.id).scalar_subquery(),
+)
 
 router = APIRouter(prefix="/scholarships", tags=["staff: scholarships"])
+
+
+def build_staff_offer(offer: ScholarshipOffer, undecided_count: int) -> StaffOffer:
+    return StaffOffer(**dict(OfferSummary.model_validate(offer)), undecided_count=undecided_count)
 
 
 @router.get("")
 async def list_scholarship_offers(
     _reviewer: FinanceReviewer, session: DatabaseSession, page: Pagination
 ) -> Page[StaffOffer]:
-    undecided_count = COUNT_UNDECIDED.where(
-        ScholarshipApplication.offer_id == ScholarshipOffer.id
-    ).scalar_subquery()
     sort_key = (ScholarshipOffer.closes_at, ScholarshipOffer.id)
-    rows, next_cursor = await fetch_page(session, select(ScholarshipOffer, undecided_count), page, sort_key)
-    items = [
-        StaffOffer(**dict(OfferSummary.model_validate(offer)), undecided_count=count) for offer, count in rows
-    ]
-    return Page(items=items, next_cursor=next_cursor)
+    rows, next_cursor = await fetch_page(session, SELECT_STAFF_OFFERS, page, sort_key)
+    return Page(items=[build_staff_offer(*row) for row in rows], next_cursor=next_cursor)
 
 
 @router.get("/undecided-count")
@@ -53,11 +55,11 @@ async def create_scholarship_offer(
 @router.get("/{offer_id}")
 async def get_scholarship_offer(
     offer_id: UUID, _reviewer: FinanceReviewer, session: DatabaseSession
-) -> OfferSummary:
-    offer = await session.get(ScholarshipOffer, offer_id)
-    if offer is None:
+) -> StaffOffer:
+    row = (await session.execute(SELECT_STAFF_OFFERS.where(ScholarshipOffer.id == offer_id))).first()
+    if row is None:
         raise NotFoundError("scholarship offer", offer_id)
-    return OfferSummary.model_validate(offer)
+    return build_staff_offer(*row)
 
 
 @router.put("/{offer_id}")
@@ -99,3 +101,12 @@ async def decline_scholarship(
     offer_id: UUID, application_id: UUID, _reviewer: FinanceReviewer, session: DatabaseSession, now: Now
 ) -> None:
     await decide_application(session, offer_id, application_id, ApplicationStatus.DECLINED, now)
+
+
+@router.post("/{offer_id}/decline-remaining")
+async def decline_remaining_scholarship_applications(
+    offer_id: UUID, _reviewer: FinanceReviewer, session: DatabaseSession, now: Now
+) -> CountResponse:
+    declined_count = await decline_remaining_applications(session, offer_id, now)
+    add_audit_details(session, declined_count=declined_count)
+    return CountResponse(count=declined_count)

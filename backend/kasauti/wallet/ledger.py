@@ -1,4 +1,4 @@
-"""The only writer of balances and ledger entries. It runs in the caller's transaction.
+"""The only writer of ledger entries, balances and yearly winnings. It runs in the caller's transaction.
 
 A wallet is locked before its entries are read or written, and several wallets in `user_id` order.
 """
@@ -7,12 +7,13 @@ from datetime import datetime
 from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Select, false, func, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import CTE, Select, false, func, literal, select, update
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.wallet.errors import InsufficientBalanceError
-from kasauti.wallet.models import TransactionType, Wallet, WalletTransaction
+from kasauti.wallet.financial_years import get_financial_year
+from kasauti.wallet.models import TransactionType, Wallet, WalletTransaction, YearlyWinnings
 
 
 class TitledExamPaper(Protocol):
@@ -53,6 +54,29 @@ async def lock_balance(session: AsyncSession, user_id: UUID) -> int:
     """Return the balance, which no other transaction can change until this one ends."""
     await lock_wallets(session, select(literal(user_id)))
     return await get_balance(session, user_id)
+
+
+def build_winnings_upsert(entries: CTE, now: datetime) -> Insert:
+    amount_inr = entries.c.amount_inr
+    totals = select(
+        entries.c.user_id,
+        literal(get_financial_year(now)),
+        func.count(),
+        func.sum(amount_inr),
+        func.max(amount_inr),
+    ).group_by(entries.c.user_id)
+    winnings = insert(YearlyWinnings).from_select(
+        ["user_id", "financial_year", "prize_count", "prizes_inr", "largest_prize_inr"], totals
+    )
+    added = winnings.excluded
+    return winnings.on_conflict_do_update(
+        index_elements=[YearlyWinnings.user_id, YearlyWinnings.financial_year],
+        set_={
+            "prize_count": YearlyWinnings.prize_count + added.prize_count,
+            "prizes_inr": YearlyWinnings.prizes_inr + added.prizes_inr,
+            "largest_prize_inr": func.greatest(YearlyWinnings.largest_prize_inr, added.largest_prize_inr),
+        },
+    )
 
 
 async def post_transaction(
@@ -96,6 +120,9 @@ async def post_transaction(
     await session.execute(
         update(Wallet).filter_by(user_id=user_id).values(balance_inr=Wallet.balance_inr + amount_inr)
     )
+    if type == TransactionType.PRIZE:
+        entry = select(literal(user_id).label("user_id"), literal(amount_inr).label("amount_inr")).cte()
+        await session.execute(build_winnings_upsert(entry, now))
     return True
 
 
@@ -136,7 +163,10 @@ async def post_credits(
         index_elements=[Wallet.user_id],
         set_={"balance_inr": Wallet.balance_inr + totals.excluded.balance_inr},
     ).cte("balances")
-    return (await session.scalars(select(func.count()).select_from(entries).add_cte(balances))).one()
+    statement = select(func.count()).select_from(entries).add_cte(balances)
+    if type == TransactionType.PRIZE:
+        statement = statement.add_cte(build_winnings_upsert(entries, now).cte("winnings"))
+    return (await session.scalars(statement)).one()
 
 
 async def reverse_withdrawal_hold(session: AsyncSession, reference_id: UUID, now: datetime) -> bool:

@@ -60,3 +60,16 @@ class WalletTransaction(Base):
     @property
     def attempt_id(self) -> UUID | None:
         return self.reference_id if self.type == TransactionType.PRIZE else None
+
+
+class YearlyWinnings(Base):
+    """The totals of one user's prize entries in one financial year. Only `ledger` writes it."""
+
+    __tablename__ = "yearly_winnings"
+    __table_args__ = (Index(None, "financial_year", "prizes_inr", "user_id"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("wallets.user_id"), primary_key=True)
+    financial_year: Mapped[int] = mapped_column(primary_key=True)
+    prize_count: Mapped[int]
+    prizes_inr: Mapped[int] = mapped_column(BigInteger)
+    largest_prize_inr: Mapped[int]

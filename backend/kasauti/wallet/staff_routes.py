@@ -4,7 +4,7 @@ from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
-from sqlalchemy import Select, func, or_, select
+from sqlalchemy import Select, or_, select
 
 from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import FinanceReviewer
@@ -12,9 +12,9 @@ from kasauti.accounts.models import User
 from kasauti.core.dependencies import DatabaseSession
 from kasauti.core.pagination import Page, Pagination, fetch_page
 from kasauti.spreadsheets.downloads import SpreadsheetFormat, build_spreadsheet_response
-from kasauti.wallet.financial_years import FinancialYear, format_financial_year, is_posted_in
-from kasauti.wallet.history import ENTRY_ORDER, IS_PRIZE, sum_amounts
-from kasauti.wallet.models import WalletTransaction
+from kasauti.wallet.financial_years import FinancialYear, format_financial_year
+from kasauti.wallet.history import ENTRY_ORDER, IS_PRIZE
+from kasauti.wallet.models import WalletTransaction, YearlyWinnings
 from kasauti.wallet.schemas import StudentWinnings, WalletTransactionResponse
 
 WINNINGS_COLUMN_TITLES = [
@@ -31,22 +31,14 @@ async def select_winnings(
     min_prizes_inr: Annotated[int, Query(alias="minPrizesInr", ge=0, le=10**9)] = 0,
 ) -> Select[*tuple[Any, ...]]:
     """Select the fields of `StudentWinnings`. `search` is part of a name, or a whole address."""
-    totals = (
+    statement = (
         select(
-            WalletTransaction.user_id,
-            func.count().label("prize_count"),
-            sum_amounts().label("prizes_inr"),
-            func.max(WalletTransaction.amount_inr).label("largest_prize_inr"),
+            *(User.id, User.display_name, User.email, User.phone),
+            *(YearlyWinnings.prize_count, YearlyWinnings.prizes_inr, YearlyWinnings.largest_prize_inr),
         )
-        .where(WalletTransaction.user_id == User.id, IS_PRIZE, is_posted_in(financial_year))
-        .group_by(WalletTransaction.user_id)
-        .having(sum_amounts() >= min_prizes_inr)
-        .lateral()
+        .join_from(YearlyWinnings, User, User.id == YearlyWinnings.user_id)
+        .where(YearlyWinnings.financial_year == financial_year, YearlyWinnings.prizes_inr >= min_prizes_inr)
     )
-    statement = select(
-        *(User.id, User.display_name, User.email, User.phone),
-        *(totals.c.prize_count, totals.c.prizes_inr, totals.c.largest_prize_inr),
-    ).join_from(User, totals, totals.c.user_id == User.id)
     if text := search.strip():
         statement = statement.where(
             or_(
@@ -74,7 +66,9 @@ async def list_student_prizes(
 async def list_winnings(
     _reviewer: FinanceReviewer, statement: WinningsQuery, session: DatabaseSession, pagination: Pagination
 ) -> Page[StudentWinnings]:
-    rows, next_cursor = await fetch_page(session, statement, pagination, [User.id])
+    """Largest winnings first."""
+    sort_key = (YearlyWinnings.prizes_inr, YearlyWinnings.user_id)
+    rows, next_cursor = await fetch_page(session, statement, pagination, sort_key)
     items = [StudentWinnings(**dict(zip(StudentWinnings.model_fields, row, strict=True))) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 
@@ -88,7 +82,7 @@ async def export_winnings(
     format: SpreadsheetFormat = "xlsx",
 ) -> Response:
     """Largest winnings first. It is a POST so that the audit log records who took the contact details."""
-    winners = (await session.execute(statement.order_by(statement.selected_columns.prizes_inr.desc()))).all()
+    winners = (await session.execute(statement.order_by(YearlyWinnings.prizes_inr.desc()))).all()
     add_audit_details(session, financial_year=financial_year, student_count=len(winners))
     totals = [sum(winner.prize_count for winner in winners), sum(winner.prizes_inr for winner in winners)]
     rows: list[list[Any]] = [

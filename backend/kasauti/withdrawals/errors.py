@@ -43,3 +43,7 @@ class PayoutBatchSettledError(ApiError):
 class InvalidPayoutResultsError(ApiError):
     code = "invalid_payout_results"
     status_code = 422
+
+
+class WithdrawalNotReissuableError(ApiError):
+    code = "withdrawal_not_reissuable"

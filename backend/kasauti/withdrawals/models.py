@@ -74,7 +74,9 @@ class Withdrawal(EncryptedDestinationColumns, Base):
     amount_inr: Mapped[int]
     status: Mapped[WithdrawalStatus]
     idempotency_key: Mapped[str | None]
-    is_closing_account: Mapped[bool]
+    is_closing_account: Mapped[bool] = mapped_column(default=False)
+    # The finance reviewer who requested it on behalf of a deleted account.
+    reissued_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     reason: Mapped[str | None]
     bank_reference: Mapped[str | None]
     batch_id: Mapped[int | None] = mapped_column(ForeignKey("payout_batches.id"))
@@ -83,7 +85,7 @@ class Withdrawal(EncryptedDestinationColumns, Base):
     paid_at: Mapped[datetime | None]
     reversed_at: Mapped[datetime | None]
 
-    user: Mapped[User] = relationship(lazy="raise")
+    user: Mapped[User] = relationship(lazy="raise", foreign_keys="Withdrawal.user_id")
 
     @property
     def reference(self) -> str:

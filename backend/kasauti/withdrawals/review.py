@@ -15,6 +15,7 @@ from kasauti.wallet.history import IS_PRIZE, sum_amounts
 from kasauti.wallet.ledger import get_balance
 from kasauti.wallet.models import WalletTransaction
 from kasauti.withdrawals.models import OPEN_STATUSES, Withdrawal, WithdrawalStatus
+from kasauti.withdrawals.reissues import is_reissuable
 from kasauti.withdrawals.schemas import (
     BulkReviewOutcome,
     SkippedWithdrawal,
@@ -77,6 +78,7 @@ def build_staff_withdrawal(
         **build_withdrawal_response(settings, withdrawal, is_masked=False).model_dump(),
         student=withdrawal.user,
         batch_id=withdrawal.batch_id,
+        reissued_by_id=withdrawal.reissued_by_id,
         total_won_inr=total_won_inr,
         prize_count=prize_count,
         is_destination_shared=is_destination_shared,
@@ -99,9 +101,11 @@ async def fetch_withdrawal_detail(
         .order_by(User.created_at)
         .limit(MAX_SHARING_STUDENT_COUNT)
     )
+    balance_inr = await get_balance(session, withdrawal.user_id)
     return StaffWithdrawalDetail(
         **build_staff_withdrawal(settings, *row).model_dump(),
-        balance_inr=await get_balance(session, withdrawal.user_id),
+        balance_inr=balance_inr,
+        is_reissuable=is_reissuable(withdrawal, withdrawal.user, balance_inr),
         students_sharing_destination=list(sharing_students),
     )
 

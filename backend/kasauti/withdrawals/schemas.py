@@ -25,7 +25,6 @@ class WithdrawalRequest(DestinationFields):
     amount_inr: int = Field(ge=1, le=MAX_AMOUNT_INR)
     destination_id: UUID | None = None
     should_save_destination: bool = True
-    is_closing_account: bool = False
     idempotency_key: str | None = Field(default=None, min_length=1, max_length=200)
     confirmation_code: SixDigitCode | None = None
 
@@ -100,6 +99,7 @@ class StudentContact(ApiModel):
 class StaffWithdrawal(WithdrawalResponse):
     student: StudentContact
     batch_id: int | None
+    reissued_by_id: UUID | None
     total_won_inr: int
     prize_count: int
     is_destination_shared: bool
@@ -107,6 +107,7 @@ class StaffWithdrawal(WithdrawalResponse):
 
 class StaffWithdrawalDetail(StaffWithdrawal):
     balance_inr: int
+    is_reissuable: bool
     students_sharing_destination: list[StudentContact]
 
 

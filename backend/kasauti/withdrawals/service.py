@@ -21,7 +21,7 @@ from kasauti.withdrawals.errors import (
     WithdrawalAlreadyPendingError,
     WithdrawalBelowMinimumError,
 )
-from kasauti.withdrawals.models import OPEN_STATUSES, Withdrawal, WithdrawalStatus
+from kasauti.withdrawals.models import OPEN_STATUSES, REVERSED_STATUSES, Withdrawal, WithdrawalStatus
 from kasauti.withdrawals.schemas import WithdrawalRequest
 
 MIN_WITHDRAWAL_INR = 100
@@ -35,6 +35,16 @@ def select_open_withdrawals(user_id: UUID) -> Select[Withdrawal]:
 async def has_open_withdrawal(session: AsyncSession, user_id: UUID) -> bool:
     """Call this before reading the balance: a rejection between the two reads then shows in the balance."""
     return bool(await session.scalar(select(exists(select_open_withdrawals(user_id)))))
+
+
+async def has_closing_withdrawal(session: AsyncSession, user_id: UUID) -> bool:
+    """Whether the user has taken the exception to the minimum, and the amount has not come back."""
+    condition = exists().where(
+        Withdrawal.user_id == user_id,
+        Withdrawal.is_closing_account,
+        Withdrawal.status.not_in(REVERSED_STATUSES),
+    )
+    return bool(await session.scalar(select(condition)))
 
 
 def get_confirmation_address(user: User) -> str:
@@ -72,7 +82,7 @@ async def find_repeated_withdrawal(
     return withdrawal
 
 
-async def check_amount(session: AsyncSession, user_id: UUID, request: WithdrawalRequest) -> None:
+async def require_no_pending_withdrawal(session: AsyncSession, user_id: UUID) -> None:
     pending_id = await session.scalar(
         select(Withdrawal.id).filter_by(user_id=user_id, status=WithdrawalStatus.PENDING)
     )
@@ -81,16 +91,38 @@ async def check_amount(session: AsyncSession, user_id: UUID, request: Withdrawal
             f"withdrawal id={pending_id} is pending", withdrawal_id=pending_id
         )
 
-    balance_inr = await get_balance(session, user_id)
-    is_closing_balance = request.is_closing_account and request.amount_inr == balance_inr
-    if request.amount_inr < MIN_WITHDRAWAL_INR and not is_closing_balance:
+
+def check_amount(amount_inr: int, balance_inr: int, *, is_closing_account: bool) -> None:
+    is_closing_balance = is_closing_account and amount_inr == balance_inr
+    if amount_inr < MIN_WITHDRAWAL_INR and not is_closing_balance:
         raise WithdrawalBelowMinimumError(
-            f"amount_inr={request.amount_inr} is below min_withdrawal_inr={MIN_WITHDRAWAL_INR}",
+            f"amount_inr={amount_inr} is below min_withdrawal_inr={MIN_WITHDRAWAL_INR}",
             min_withdrawal_inr=MIN_WITHDRAWAL_INR,
         )
     # The ledger checks this again under its lock. Here it precedes the request for a confirmation code.
-    if request.amount_inr > balance_inr:
-        raise InsufficientBalanceError(request.amount_inr, balance_inr)
+    if amount_inr > balance_inr:
+        raise InsufficientBalanceError(amount_inr, balance_inr)
+
+
+async def hold_withdrawal(
+    session: AsyncSession, settings: Settings, withdrawal: Withdrawal, destination: Destination
+) -> Withdrawal:
+    """Insert `withdrawal` as pending, payable to `destination`, and debit its amount."""
+    for name, value in destinations.encrypt_destination(settings, withdrawal.user_id, destination).items():
+        setattr(withdrawal, name, value)
+    withdrawal.status = WithdrawalStatus.PENDING
+    session.add(withdrawal)
+    await session.flush()
+    await post_transaction(
+        session,
+        withdrawal.user_id,
+        TransactionType.WITHDRAWAL,
+        -withdrawal.amount_inr,
+        withdrawal.id,
+        withdrawal.created_at,
+        description=destination.institution_name,
+    )
+    return withdrawal
 
 
 async def request_withdrawal(
@@ -101,12 +133,15 @@ async def request_withdrawal(
     now: datetime,
     *,
     signed_in_at: datetime,
+    is_closing_account: bool = False,
 ) -> Withdrawal:
     user = await lock_active_user(session, user_id)
     destination = await resolve_destination(session, settings, user_id, request)
     if repeated := await find_repeated_withdrawal(session, settings, user_id, request, destination):
         return repeated
-    await check_amount(session, user_id, request)
+    await require_no_pending_withdrawal(session, user_id)
+    balance_inr = await get_balance(session, user_id)
+    check_amount(request.amount_inr, balance_inr, is_closing_account=is_closing_account)
 
     is_saved = await destinations.is_destination_saved(session, settings, user_id, destination)
     if not is_saved and now - signed_in_at > MAX_UNCONFIRMED_SESSION_AGE:
@@ -120,22 +155,10 @@ async def request_withdrawal(
         await destinations.save_destination(session, settings, user_id, destination, now)
 
     withdrawal = Withdrawal(
-        **destinations.encrypt_destination(settings, user_id, destination),
+        user_id=user_id,
         amount_inr=request.amount_inr,
-        status=WithdrawalStatus.PENDING,
         idempotency_key=request.idempotency_key,
-        is_closing_account=request.is_closing_account,
+        is_closing_account=is_closing_account,
         created_at=now,
     )
-    session.add(withdrawal)
-    await session.flush()
-    await post_transaction(
-        session,
-        user_id,
-        TransactionType.WITHDRAWAL,
-        -withdrawal.amount_inr,
-        withdrawal.id,
-        now,
-        description=destination.institution_name,
-    )
-    return withdrawal
+    return await hold_withdrawal(session, settings, withdrawal, destination)

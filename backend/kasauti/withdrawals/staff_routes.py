@@ -11,7 +11,9 @@ from kasauti.core.schemas import CountResponse
 from kasauti.withdrawals import review, transitions
 from kasauti.withdrawals.batch_routes import MAX_BATCH_ID
 from kasauti.withdrawals.batch_routes import router as batch_router
+from kasauti.withdrawals.destinations import Destination
 from kasauti.withdrawals.models import OPEN_STATUSES, Withdrawal, WithdrawalStatus
+from kasauti.withdrawals.reissues import reissue_withdrawal
 from kasauti.withdrawals.schemas import (
     BulkReviewOutcome,
     BulkWithdrawalRejection,
@@ -91,6 +93,20 @@ async def reject_withdrawal(
     await transitions.record_rejection(session, withdrawal, body, now)
     add_audit_details(session, amount_inr=withdrawal.amount_inr, reason=body.reason)
     return await review.fetch_withdrawal_detail(session, runtime.settings, withdrawal_id)
+
+
+@router.post("/withdrawals/{withdrawal_id}/reissue", status_code=201)
+async def reissue_returned_withdrawal(
+    withdrawal_id: UUID,
+    body: Destination,
+    reviewer: FinanceReviewer,
+    session: DatabaseSession,
+    runtime: AppRuntime,
+    now: Now,
+) -> StaffWithdrawalDetail:
+    withdrawal = await reissue_withdrawal(session, runtime.settings, withdrawal_id, body, reviewer.id, now)
+    add_audit_details(session, amount_inr=withdrawal.amount_inr, reference=withdrawal.reference)
+    return await review.fetch_withdrawal_detail(session, runtime.settings, withdrawal.id)
 
 
 @router.post("/withdrawals/approve")

@@ -67,7 +67,7 @@ async def cancel_pending_withdrawal(session: AsyncSession, withdrawal: Withdrawa
 async def record_approval(
     session: AsyncSession, withdrawal: Withdrawal, reviewer_id: UUID, now: datetime
 ) -> None:
-    if withdrawal.user_id == reviewer_id:
+    if reviewer_id in (withdrawal.user_id, withdrawal.reissued_by_id):
         raise OwnWithdrawalError(f"reviewer id={reviewer_id} requested {withdrawal.reference}")
     if withdrawal.status != WithdrawalStatus.APPROVED:
         require_status(withdrawal, WithdrawalStatus.PENDING)

@@ -1,16 +1,14 @@
 from sqlalchemy import select
 
 from kasauti.accounts.models import User
+from kasauti.feed.models import SavedPost
 from tests.support.backend import read_error, read_json
 from tests.support.exam_papers import create_scheduled_paper
 from tests.support.registrations import cancel_paper, pay_by_card, register_student, start_checkout
 from tests.support.results import build_answer_rows, create_published_paper
 from tests.support.wallet import fund_wallet
 from tests.support.withdrawals import (
-    create_batch,
     create_pending_withdrawal,
-    post_payout_result,
-    post_withdrawal,
 )
 
 
@@ -33,6 +31,16 @@ async def test_deletion_revokes_every_auth_session(backend, student):
     await student.delete("/me")
 
     assert read_error(await other_device.get("/me")) == (401, "unauthenticated")
+
+
+async def test_deletion_erases_saved_posts(backend, student):
+    post = read_json(await student.post("/posts", json={"text": "Rolling motion notes", "kind": "post"}))
+    async with backend.begin_transaction() as session:
+        session.add(SavedPost(user_id=student.id, post_id=post["id"], created_at=backend.clock.now()))
+
+    await student.delete("/me")
+
+    assert await backend.fetch_all(select(SavedPost)) == []
 
 
 async def test_balance_blocks_deletion(backend, student):
@@ -65,16 +73,6 @@ async def test_pending_refund_blocks_deletion(backend, student):
     await cancel_paper(backend, paper)
 
     assert await read_blockers(student) == ["pending_refund"]
-
-
-async def test_balance_of_51_rupees_does_not_trap_the_account(backend, student):
-    await fund_wallet(backend, student, 51)
-    reviewer = await backend.create_staff("finance")
-    withdrawal = read_json(await post_withdrawal(student, 51, isClosingAccount=True))
-    batch_path = await create_batch(reviewer, withdrawal)
-    read_json(await post_payout_result(reviewer, batch_path, withdrawal, status="paid", bankReference="UTR1"))
-
-    assert (await student.delete("/me")).status_code == 204
 
 
 async def test_deletion_leaves_other_ranks_unchanged(backend, student):

@@ -149,3 +149,25 @@ async def test_account_deletion_withdraws_an_undecided_application(backend, stud
     await students[0].delete("/me")
 
     assert read_json(await reviewer.get("/staff/scholarships/undecided-count")) == {"count": 0}
+
+
+async def test_declining_the_remaining_applications_keeps_awards(backend, students, reviewer):
+    offer_id = await create_offer(backend, reviewer, minPercentile=0)
+    paths = [await create_application_path(student, offer_id) for student in students[:3]]
+    await reviewer.post(f"{paths[0]}/award")
+
+    response = await reviewer.post(f"/staff/scholarships/{offer_id}/decline-remaining")
+
+    assert read_json(response) == {"count": 2}
+    statuses = [(await read_offer(student))["applicationStatus"] for student in students[:3]]
+    assert statuses == ["awarded", "declined", "declined"]
+    assert (await list_notification_kinds(students[1])).count("scholarship_decided") == 1
+
+
+@pytest.mark.parametrize("closes_at", ["0001-01-01T00:00:00+05:30", "9999-12-31T23:59:59-05:30"])
+async def test_closing_time_outside_the_supported_years_is_refused(backend, closes_at):
+    reviewer = await backend.create_staff("finance")
+
+    response = await reviewer.post("/staff/scholarships", json=build_offer(backend, closesAt=closes_at))
+
+    assert read_error(response) == (422, "invalid_request")

@@ -17,6 +17,11 @@ async def post_withdrawal(student, amount_inr, destination=BANK_DESTINATION, **f
     return await student.post("/withdrawals", json={"amountInr": amount_inr, **destination, **fields})
 
 
+async def post_closing_withdrawal(student, amount_inr, **fields):
+    body = {"amountInr": amount_inr, **BANK_DESTINATION, **fields}
+    return await student.post("/me/closing-withdrawal", json=body)
+
+
 async def create_pending_withdrawal(backend, student, amount_inr=300, destination=BANK_DESTINATION, **fields):
     """Fund the wallet with `amount_inr` and request all of it."""
     await fund_wallet(backend, student, amount_inr)
@@ -47,6 +52,13 @@ async def create_batch(reviewer, *withdrawals):
 
 async def post_payout_result(reviewer, batch_path, withdrawal, **result):
     return await reviewer.post(f"{batch_path}/withdrawals/{withdrawal['id']}/result", json=result)
+
+
+async def pay_withdrawal(reviewer, withdrawal):
+    """Approve, batch and pay `withdrawal`, and return the path of its batch."""
+    batch_path = await create_batch(reviewer, withdrawal)
+    read_json(await post_payout_result(reviewer, batch_path, withdrawal, status="paid", bankReference="UTR1"))
+    return batch_path
 
 
 async def publish_prize(backend, student, prize_inr):

@@ -5,12 +5,12 @@ from kasauti.accounts.models import User
 from kasauti.payments.models import Payment
 from kasauti.registrations.models import Registration
 from kasauti.results.models import AttemptResult
-from kasauti.wallet.models import Wallet
+from kasauti.wallet.models import Wallet, YearlyWinnings
 from kasauti.withdrawals.models import Withdrawal
 from tests.support.backend import read_json
 from tests.support.exam_papers import create_scheduled_paper
 from tests.support.registrations import cancel_paper, pay_by_card, post_registration
-from tests.support.withdrawals import create_batch, post_payout_result, post_withdrawal, publish_prize
+from tests.support.withdrawals import pay_withdrawal, post_withdrawal, publish_prize
 
 
 @pytest.fixture
@@ -19,9 +19,7 @@ async def reviewer(backend, student):
     reviewer = await backend.create_staff("finance")
     await publish_prize(backend, student, 1000)
     paid = read_json(await post_withdrawal(student, 300))
-    await post_payout_result(
-        reviewer, await create_batch(reviewer, paid), paid, status="paid", bankReference="UTR1"
-    )
+    await pay_withdrawal(reviewer, paid)
     read_json(await post_withdrawal(student, 100))
 
     kept_paper, cancelled_paper = [await create_scheduled_paper(backend, fee_inr=fee) for fee in (49, 20)]
@@ -53,6 +51,7 @@ async def test_consistent_records_balance(reviewer):
     [
         (update(Wallet).values(balance_inr=552), {"balances"}),
         (update(AttemptResult).values(prize_inr=1000), {"prizes"}),
+        (update(YearlyWinnings).values(prizes_inr=1), {"winnings"}),
         (update(Withdrawal).filter_by(status="paid").values(amount_inr=301), {"withdrawals"}),
         (update(Withdrawal).filter_by(status="pending").values(status="cancelled"), {"reversals"}),
         (update(Registration).values(status="expired"), {"payments"}),

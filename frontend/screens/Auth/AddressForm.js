@@ -10,7 +10,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
 import SegmentedControl from '../../components/SegmentedControl';
 import { spacing } from '../../theme/metrics';
-import { normalizeAddress } from './addresses';
+import { normalizeAddress } from '../../utils/addresses';
 
 const INPUT_PROPS = {
   phone: { prefix: '+91', keyboardType: 'phone-pad', autoComplete: 'tel', maxLength: 20 },

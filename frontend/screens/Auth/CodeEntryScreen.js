@@ -12,7 +12,7 @@ import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme/metrics';
-import { formatAddress } from './addresses';
+import { formatAddress } from '../../utils/addresses';
 
 const RESEND_DELAY_SEC = 30;
 

@@ -9,7 +9,7 @@ import Row from '../../components/Row';
 import StatusTag from '../../components/StatusTag';
 import { spacing } from '../../theme/metrics';
 import { getSyllabusLabel } from '../../utils/labels';
-import { formatAddress } from '../Auth/addresses';
+import { formatAddress } from '../../utils/addresses';
 
 export default function ProfileCard({ profile, onEdit }) {
   const { t } = useTranslation('profile');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import DetailRow from '../../components/DetailRow';
-import { formatAddress } from '../Auth/addresses';
+import { formatAddress } from '../../utils/addresses';
 import { describeDestination } from './descriptions';
 
 export default function DestinationDetails({ destination }) {

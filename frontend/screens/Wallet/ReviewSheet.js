@@ -13,7 +13,7 @@ import Notice from '../../components/Notice';
 import Sheet from '../../components/Sheet';
 import { showToast } from '../../stores/toastStore';
 import { formatRupees } from '../../utils/numbers';
-import { formatAddress } from '../Auth/addresses';
+import { formatAddress } from '../../utils/addresses';
 import DestinationDetails from './DestinationDetails';
 
 /** Shows the draft, sends it, and asks for a one-time code when the server requires one. */

@@ -10,12 +10,13 @@ import Skeleton from '../../components/Skeleton';
 import WithdrawalForm from './WithdrawalForm';
 
 export default function WithdrawScreen({ route, navigation }) {
-  // A deep link passes the parameter as text.
-  const isClosingAccount = String(route.params?.isClosingAccount) === 'true';
   const { t } = useTranslation('wallet');
   const walletQuery = useWallet();
   const optionsQuery = useWithdrawalOptions();
   const wallet = walletQuery.data;
+  // A deep link passes the parameter as text. A balance that meets the minimum needs no closing withdrawal.
+  const isClosingAccount =
+    String(route.params?.isClosingAccount) === 'true' && wallet?.balanceInr < wallet?.minWithdrawalInr;
   const pendingWithdrawal = wallet?.openWithdrawals.find(({ status }) => status === 'pending');
   const hasEnoughBalance = wallet?.balanceInr >= (isClosingAccount ? 1 : wallet?.minWithdrawalInr);
   const isAllowed = hasEnoughBalance && !pendingWithdrawal;

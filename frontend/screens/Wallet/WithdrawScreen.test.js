@@ -44,15 +44,15 @@ async function submitFields(fields, amountInr = 200) {
   await pressText(`Withdraw ₹${amountInr}`);
 }
 
-/** Waits for the detail screen to open, and returns the bodies that were sent to POST /withdrawals. */
-async function waitForRequestBodies(onNavigate) {
+/** Waits for the detail screen to open, and returns the bodies that were posted to `path`. */
+async function waitForRequestBodies(onNavigate, path = '/withdrawals') {
   await waitFor(() =>
     expect(onNavigate).toHaveBeenCalledWith({
       name: 'WithdrawalDetail',
       params: { withdrawalId: 'withdrawal-1' },
     }),
   );
-  return mockApi.history.post.filter(({ url }) => url === '/withdrawals').map(({ data }) => JSON.parse(data));
+  return mockApi.history.post.filter(({ url }) => url === path).map(({ data }) => JSON.parse(data));
 }
 
 it.each([
@@ -136,7 +136,7 @@ it('asks for a one-time code when the server requires one', async () => {
 });
 
 it('withdraws a whole balance below the minimum to close an account', async () => {
-  mockApi.onPost('/withdrawals').reply(201, buildWithdrawal());
+  mockApi.onPost('/me/closing-withdrawal').reply(201, buildWithdrawal());
   const { onNavigate } = renderWithdrawScreen({
     wallet: { balanceInr: 51 },
     savedDestinations: [buildSavedDestination()],
@@ -145,9 +145,15 @@ it('withdraws a whole balance below the minimum to close an account', async () =
 
   await submitFields({}, 51);
 
-  expect(await waitForRequestBodies(onNavigate)).toMatchObject([
-    { amountInr: 51, isClosingAccount: true, destinationId: 'destination-1' },
+  expect(await waitForRequestBodies(onNavigate, '/me/closing-withdrawal')).toMatchObject([
+    { amountInr: 51, destinationId: 'destination-1' },
   ]);
+});
+
+it('offers the ordinary form to a closing account whose balance meets the minimum', async () => {
+  renderWithdrawScreen({ wallet: { balanceInr: 100 }, params: { isClosingAccount: true } });
+
+  expect(await screen.findByLabelText('Amount')).toBeOnTheScreen();
 });
 
 it('shows the bank fields after the selected destination is removed', async () => {

@@ -24,7 +24,7 @@ export default function WithdrawalForm({ wallet, options, isClosingAccount, onRe
     resolver: resolveWithdrawalForm,
     context: { wallet, isClosingAccount, t },
   });
-  const requestWithdrawal = useRequestWithdrawal();
+  const requestWithdrawal = useRequestWithdrawal({ isClosingAccount });
   const [draft, setDraft] = useState(null);
   const withdrawal = requestWithdrawal.data;
 
@@ -51,7 +51,7 @@ export default function WithdrawalForm({ wallet, options, isClosingAccount, onRe
       <DiscardGuard hasUnsavedChanges={form.formState.isDirty && !withdrawal} />
       <ScrollBody>
         {isClosingAccount ? (
-          <Notice message={t('withdraw.closing', { replace: wallet })} />
+          <Notice tone="warning" message={t('withdraw.closing', { replace: wallet })} />
         ) : (
           <AmountField form={form} wallet={wallet} />
         )}

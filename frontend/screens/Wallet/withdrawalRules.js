@@ -1,22 +1,18 @@
-import { normalizeAddress } from '../Auth/addresses';
+import { normalizeAddress } from '../../utils/addresses';
+import {
+  isAccountNumber,
+  isHolderName,
+  isIfsc,
+  normalizeHolderName,
+  normalizeIdentifier,
+} from '../../utils/bankAccounts';
 
 /** The `destinationId` of a destination that is typed into the form. */
 export const NEW_DESTINATION = 'new';
 
 const AMOUNT_PATTERN = /^[0-9]+$/;
-const ACCOUNT_NUMBER_PATTERN = /^[0-9]{9,18}$/;
-const IFSC_PATTERN = /^[A-Z]{4}0[A-Z0-9]{6}$/;
 const BANK_CODE_LENGTH = 4;
-const MIN_HOLDER_NAME_LENGTH = 2;
 const QUICK_AMOUNTS_INR = [100, 500, 1000];
-
-function normalizeIdentifier(text) {
-  return text.replace(/[\s-]/g, '').toUpperCase();
-}
-
-function normalizeHolderName(text) {
-  return text.trim().replace(/\s+/g, ' ');
-}
 
 /** "1,200" -> 1200. Returns null for anything but whole rupees. */
 function parseAmount(text) {
@@ -60,10 +56,10 @@ function findDestinationErrors(values) {
   const validity =
     values.destType === 'bank'
       ? {
-          accountNumber: ACCOUNT_NUMBER_PATTERN.test(accountNumber),
+          accountNumber: isAccountNumber(accountNumber),
           repeatedAccountNumber: normalizeIdentifier(values.repeatedAccountNumber) === accountNumber,
-          ifsc: IFSC_PATTERN.test(normalizeIdentifier(values.ifsc)),
-          holderName: normalizeHolderName(values.holderName).length >= MIN_HOLDER_NAME_LENGTH,
+          ifsc: isIfsc(values.ifsc),
+          holderName: isHolderName(values.holderName),
         }
       : {
           walletProvider: values.walletProvider !== null,
@@ -105,14 +101,14 @@ export function buildWithdrawalDraft(values, { wallet, options, isClosingAccount
   const amountInr = isClosingAccount ? wallet.balanceInr : parseAmount(values.amount);
   if (destinationId !== NEW_DESTINATION) {
     const destination = options.savedDestinations.find(({ id }) => id === destinationId);
-    return { body: { amountInr, isClosingAccount, destinationId }, destination };
+    return { body: { amountInr, destinationId }, destination };
   }
   const fields = buildDestinationFields(values);
   const institutionName = fields.ifsc
     ? findBankName(options.bankNames, fields.ifsc)
     : options.walletProviderNames[fields.walletProvider];
   return {
-    body: { amountInr, isClosingAccount, shouldSaveDestination, ...fields },
+    body: { amountInr, shouldSaveDestination, ...fields },
     destination: { ...fields, institutionName },
   };
 }

@@ -15,11 +15,15 @@ import { TwoLineCell } from './withdrawalColumns';
 const CHECK_LABELS = {
   balances: { title: 'Wallet balances', caption: 'Each balance equals the sum of its entries' },
   prizes: { title: 'Prizes', caption: 'Each published prize was credited once' },
+  winnings: { title: 'Winnings', caption: 'Each student’s yearly totals equal their prizes' },
   wallet_fees: { title: 'Wallet fees', caption: 'Each wallet payment was debited once' },
   withdrawals: { title: 'Withdrawals', caption: 'Each request was held once' },
   reversals: { title: 'Reversals', caption: 'Each reversed withdrawal and wallet refund was credited once' },
   payments: { title: 'Payments', caption: 'Each successful payment has a registration or a refund' },
-  deleted_accounts: { title: 'Deleted accounts', caption: 'No deleted account holds money' },
+  deleted_accounts: {
+    title: 'Deleted accounts',
+    caption: 'None holds money. Pay a returned payout again from Withdrawals',
+  },
 };
 const AMOUNT_COLUMNS = [
   { title: 'Expected', align: 'right', render: (row) => formatRupees(row.expectedInr) },

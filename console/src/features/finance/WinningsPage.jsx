@@ -49,7 +49,7 @@ export default function WinningsPage() {
     <>
       <PageHeader
         title="Winnings"
-        description="Prizes per student from 1 April to 31 March, for tax filing. Exports list the largest first."
+        description="Prizes per student from 1 April to 31 March, largest first, for tax filing."
       >
         <ExportButtons
           path="/staff/winnings/export"

@@ -40,7 +40,7 @@ function listFacts(withdrawal) {
   ].filter(([, value]) => value);
 }
 
-function WithdrawalDetails({ withdrawal, onReview }) {
+function WithdrawalDetails({ withdrawal, onReview, onReissue }) {
   const { status, batchId, student, studentsSharingDestination } = withdrawal;
   const prizesQuery = useStudentPrizes(student.id);
   return (
@@ -84,18 +84,29 @@ function WithdrawalDetails({ withdrawal, onReview }) {
           {status === 'pending' && <Button onClick={() => onReview('approve', [withdrawal])}>Approve</Button>}
         </Group>
       )}
+      {withdrawal.isReissuable && (
+        <>
+          <Notice tone="warning">
+            The student has deleted the account, and is still owed this amount. Pay it again once they give
+            you an account that works.
+          </Notice>
+          <Button onClick={() => onReissue(withdrawal)}>Pay again</Button>
+        </>
+      )}
       <Title order={3}>Prize history · {formatRupees(withdrawal.totalWonInr)}</Title>
       <DataTable query={prizesQuery} columns={PRIZE_COLUMNS} empty={<EmptyPlaceholder title="No prizes" />} />
     </Stack>
   );
 }
 
-export default function WithdrawalDrawer({ withdrawalId, onReview, onClose }) {
+export default function WithdrawalDrawer({ withdrawalId, onReview, onReissue, onClose }) {
   const detailQuery = useWithdrawalDetail(withdrawalId);
   return (
     <Drawer opened size={620} title="Withdrawal" onClose={onClose}>
       <QueryContent query={detailQuery}>
-        {(withdrawal) => <WithdrawalDetails withdrawal={withdrawal} onReview={onReview} />}
+        {(withdrawal) => (
+          <WithdrawalDetails withdrawal={withdrawal} onReview={onReview} onReissue={onReissue} />
+        )}
       </QueryContent>
     </Drawer>
   );

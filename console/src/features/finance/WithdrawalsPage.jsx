@@ -8,6 +8,7 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import { formatDateTime } from '../../utils/dates';
 import { useQueueSummary, useWithdrawals } from './api';
+import ReissueModal from './ReissueModal';
 import ReviewModal from './ReviewModal';
 import TotalCards from './TotalCards';
 import {
@@ -65,6 +66,7 @@ export default function WithdrawalsPage() {
   const [selectedIds, setSelectedIds] = useState([]);
   const [openWithdrawalId, setOpenWithdrawalId] = useState(null);
   const [review, setReview] = useState(null);
+  const [withdrawalToReissue, setWithdrawalToReissue] = useState(null);
   const reference = REFERENCE_PATTERN.test(search.trim()) ? search.trim() : null;
   const withdrawalsQuery = useWithdrawals(reference ? { reference } : { status });
   const summaryQuery = useQueueSummary();
@@ -75,6 +77,7 @@ export default function WithdrawalsPage() {
 
   function finishReview() {
     setReview(null);
+    setWithdrawalToReissue(null);
     setOpenWithdrawalId(null);
   }
 
@@ -148,11 +151,19 @@ export default function WithdrawalsPage() {
         />
       </Group>
       <DataTable query={withdrawalsQuery} columns={columns} empty={empty} />
-      {openWithdrawalId && !review && (
+      {openWithdrawalId && !review && !withdrawalToReissue && (
         <WithdrawalDrawer
           withdrawalId={openWithdrawalId}
           onReview={startReview}
+          onReissue={setWithdrawalToReissue}
           onClose={() => setOpenWithdrawalId(null)}
+        />
+      )}
+      {withdrawalToReissue && (
+        <ReissueModal
+          withdrawal={withdrawalToReissue}
+          onReissued={finishReview}
+          onClose={() => setWithdrawalToReissue(null)}
         />
       )}
       {review && <ReviewModal {...review} onReviewed={finishReview} onClose={() => setReview(null)} />}

@@ -31,6 +31,14 @@ export function useReviewWithdrawals() {
   });
 }
 
+export function useReissueWithdrawal(withdrawalId) {
+  return useMutation({
+    mutationFn: (/** @type {Schemas['Destination']} */ body) =>
+      apiClient.post(`/staff/withdrawals/${withdrawalId}/reissue`, body),
+    meta: { successMessage: 'Request created. Another reviewer must approve it.', isErrorInline: true },
+  });
+}
+
 export function usePayoutBatches() {
   return usePagedQuery('/staff/payout-batches');
 }

@@ -41,13 +41,14 @@ export function StudentCell({ student }) {
 }
 
 export function WithdrawalTags({ withdrawal }) {
-  const { status, batchId, isDestinationShared, isClosingAccount } = withdrawal;
+  const { status, batchId, isDestinationShared, isClosingAccount, reissuedById } = withdrawal;
   const { label, tone } = STATUSES[status];
   return (
     <Stack gap={4} align="flex-start">
       <StatusTag tone={tone}>{status === 'approved' && batchId ? `In batch ${batchId}` : label}</StatusTag>
       {isDestinationShared && <StatusTag tone="danger">Shared account</StatusTag>}
       {isClosingAccount && <StatusTag>Closing account</StatusTag>}
+      {reissuedById && <StatusTag tone="warning">Entered by staff</StatusTag>}
     </Stack>
   );
 }

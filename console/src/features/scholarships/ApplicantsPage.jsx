@@ -1,13 +1,10 @@
-import { Button, Group, SimpleGrid, Text } from '@mantine/core';
+import { Button, Group, SimpleGrid } from '@mantine/core';
 import { upperFirst, useDisclosure } from '@mantine/hooks';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { IoCalendarOutline, IoRibbonOutline, IoSchoolOutline, IoStatsChartOutline } from 'react-icons/io5';
 import { useParams } from 'react-router';
 
-import { formatPercentile } from '../../../../frontend/utils/numbers';
-import { apiClient } from '../../api/client';
-import { useApiQuery, usePagedQuery } from '../../api/queries';
+import { formatCount, formatPercentile } from '../../../../frontend/utils/numbers';
 import ConfirmModal from '../../components/ConfirmModal';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
@@ -16,26 +13,17 @@ import QueryContent from '../../components/QueryContent';
 import StatCard from '../../components/StatCard';
 import StatusTag from '../../components/StatusTag';
 import { formatDate } from '../../utils/dates';
+import { StudentCell } from '../finance/withdrawalColumns';
+import { useApplicants, useDecideApplication, useDeclineRemainingApplications, useOffer } from './api';
 import OfferModal from './OfferModal';
 
+const DECISION_TITLES = { award: 'Award a seat to', decline: 'Decline the application of' };
 const STATUS_TONES = { applied: 'warning', awarded: 'success', declined: 'neutral' };
 
 function buildColumns(hasFreeSeat, onDecide) {
   return [
     { title: 'Rank', width: 60, render: (_applicant, index) => index + 1 },
-    {
-      title: 'Student',
-      render: ({ user }) => (
-        <>
-          <Text size="sm" fw={600}>
-            {user.displayName ?? 'Deleted user'}
-          </Text>
-          <Text size="xs" c="dimmed">
-            {user.phone ?? user.email}
-          </Text>
-        </>
-      ),
-    },
+    { title: 'Student', render: ({ user }) => <StudentCell student={user} /> },
     {
       title: 'Best percentile',
       align: 'right',
@@ -74,16 +62,36 @@ function buildColumns(hasFreeSeat, onDecide) {
   ];
 }
 
+function DeclineRemainingButton({ offer }) {
+  const [isConfirming, confirmation] = useDisclosure();
+  const declineRemaining = useDeclineRemainingApplications(offer.id);
+  return (
+    <>
+      <Button variant="default" disabled={offer.undecidedCount === 0} onClick={confirmation.open}>
+        Decline the rest
+      </Button>
+      <ConfirmModal
+        opened={isConfirming}
+        title="Decline every undecided application?"
+        confirmLabel="Decline all"
+        isDestructive
+        isLoading={declineRemaining.isPending}
+        onConfirm={() => declineRemaining.mutate(undefined, { onSettled: confirmation.close })}
+        onClose={confirmation.close}
+      >
+        Undecided: {formatCount(offer.undecidedCount)}. Free seats:{' '}
+        {formatCount(offer.seats - offer.awardedCount)}. The decision is final, and the students are notified
+        at once.
+      </ConfirmModal>
+    </>
+  );
+}
+
 function OfferApplicants({ offer }) {
-  const path = `/staff/scholarships/${offer.id}/applications`;
-  const applicantsQuery = usePagedQuery(path);
+  const applicantsQuery = useApplicants(offer.id);
   const [isFormOpen, form] = useDisclosure();
   const [decision, setDecision] = useState(null);
-  const saveDecision = useMutation({
-    mutationFn: ({ applicant, action }) => apiClient.post(`${path}/${applicant.id}/${action}`),
-    onSettled: () => setDecision(null),
-    meta: { successMessage: 'Decision saved. The student has been notified.' },
-  });
+  const saveDecision = useDecideApplication(offer.id);
 
   return (
     <>
@@ -92,6 +100,7 @@ function OfferApplicants({ offer }) {
         description={offer.benefit}
         breadcrumbs={[{ label: 'Scholarships', to: '/scholarships' }]}
       >
+        <DeclineRemainingButton offer={offer} />
         <Button variant="default" onClick={form.open}>
           Edit offer
         </Button>
@@ -126,11 +135,11 @@ function OfferApplicants({ offer }) {
       {decision && (
         <ConfirmModal
           opened
-          title={`${upperFirst(decision.action)} the application of ${decision.applicant.user.displayName}?`}
+          title={`${DECISION_TITLES[decision.action]} ${decision.applicant.user.displayName}?`}
           confirmLabel={upperFirst(decision.action)}
           isDestructive={decision.action === 'decline'}
           isLoading={saveDecision.isPending}
-          onConfirm={() => saveDecision.mutate(decision)}
+          onConfirm={() => saveDecision.mutate(decision, { onSettled: () => setDecision(null) })}
           onClose={() => setDecision(null)}
         >
           The decision is final, and the student is notified at once.
@@ -141,6 +150,6 @@ function OfferApplicants({ offer }) {
 }
 
 export default function ApplicantsPage() {
-  const offerQuery = useApiQuery(`/staff/scholarships/${useParams().offerId}`);
+  const offerQuery = useOffer(useParams().offerId);
   return <QueryContent query={offerQuery}>{(offer) => <OfferApplicants offer={offer} />}</QueryContent>;
 }

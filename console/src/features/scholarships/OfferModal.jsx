@@ -1,11 +1,10 @@
 import { Button, Group, Modal, NumberInput, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { DateTimePicker } from '@mantine/dates';
 import { hasLength, isInRange, isNotEmpty, useForm } from '@mantine/form';
-import { useMutation } from '@tanstack/react-query';
 
-import { apiClient } from '../../api/client';
 import { ErrorNotice } from '../../components/Notice';
 import { convertIsoToIstInput, convertIstInputToIso } from '../../utils/dates';
+import { useSaveOffer } from './api';
 
 const NEW_OFFER = {
   institution: '',
@@ -40,16 +39,7 @@ export default function OfferModal({ offer, onClose }) {
       closesAt: convertIstInputToIso(values.closesAt),
     }),
   });
-  const saveOffer = useMutation({
-    mutationFn: (
-      /** @type {import('../../../../frontend/api/schema').components['schemas']['OfferRequest']} */ body,
-    ) =>
-      offer
-        ? apiClient.put(`/staff/scholarships/${offer.id}`, body)
-        : apiClient.post('/staff/scholarships', body),
-    onSuccess: onClose,
-    meta: { successMessage: 'Offer saved.', isErrorInline: true },
-  });
+  const saveOffer = useSaveOffer(offer?.id);
 
   return (
     <Modal
@@ -59,7 +49,10 @@ export default function OfferModal({ offer, onClose }) {
       closeOnClickOutside={false}
       onClose={onClose}
     >
-      <Stack component="form" onSubmit={form.onSubmit((values) => saveOffer.mutate(values))}>
+      <Stack
+        component="form"
+        onSubmit={form.onSubmit((values) => saveOffer.mutate(values, { onSuccess: onClose }))}
+      >
         <TextInput label="Institution" data-autofocus {...form.getInputProps('institution')} />
         <TextInput
           label="What the student gets"

@@ -3,12 +3,12 @@ import { useDisclosure } from '@mantine/hooks';
 import { IoAdd, IoSchoolOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 
-import { usePagedQuery } from '../../api/queries';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import StatusTag from '../../components/StatusTag';
 import { formatDateTime } from '../../utils/dates';
+import { useOffers } from './api';
 import OfferModal from './OfferModal';
 
 const COLUMNS = [
@@ -39,7 +39,7 @@ const COLUMNS = [
 ];
 
 export default function OffersPage() {
-  const offersQuery = usePagedQuery('/staff/scholarships');
+  const offersQuery = useOffers();
   const [isFormOpen, form] = useDisclosure();
   return (
     <>
