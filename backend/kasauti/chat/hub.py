@@ -17,7 +17,7 @@ from kasauti.accounts.models import AuthSession
 from kasauti.chat import presence
 from kasauti.chat.frames import NotificationNewEvent, PresenceEvent, SyncEvent
 from kasauti.chat.sockets import SocketRegistry, UserSocket
-from kasauti.core.database import CONNECT_TIMEOUT_SEC
+from kasauti.core.database import CONNECTION_OPTIONS
 from kasauti.core.runtime import Runtime
 from kasauti.notifications.events import EVENT_CHANNEL, PayloadDecoder
 from kasauti.notifications.models import Notification
@@ -25,13 +25,6 @@ from kasauti.notifications.schemas import NotificationResponse
 from kasauti.notifications.service import NOTIFICATION_CHANNEL, NotificationBatch
 
 RETRY_DELAY_SEC = 0.5
-# Keepalives detect a database host that vanished without closing the connection.
-LISTENER_OPTIONS = {
-    "connect_timeout": CONNECT_TIMEOUT_SEC,
-    "keepalives_idle": 10,
-    "keepalives_interval": 5,
-    "keepalives_count": 3,
-}
 
 logger = structlog.get_logger()
 
@@ -72,11 +65,10 @@ class ChatHub:
             self.has_presence_changes.set()
 
     async def listen_for_events(self) -> None:
-        settings = self.runtime.settings
         url = psycopg.conninfo.make_conninfo(
-            settings.database_listener_url or settings.database_url,
+            self.runtime.settings.database_url,
             application_name=f"chat-listener-{self.process_id}",
-            **LISTENER_OPTIONS,
+            **CONNECTION_OPTIONS,
         )
         async with await psycopg.AsyncConnection.connect(url, autocommit=True) as connection:
             for channel in (EVENT_CHANNEL, NOTIFICATION_CHANNEL, REVOCATION_CHANNEL):

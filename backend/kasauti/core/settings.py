@@ -17,7 +17,6 @@ class Settings(BaseSettings):
     database_url: str
     # PgBouncer, for requests and jobs. Migrations, LISTEN and statement batchers always use `database_url`.
     database_pooler_url: str | None = None
-    database_listener_url: str | None = None
     database_pool_size: int = Field(default=10, ge=2)
     secret_key: SecretStr
     data_encryption_key: SecretStr
