@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -25,10 +26,18 @@ UVICORN_OPTIONS: dict[str, Any] = {
     "ws": "websockets-sansio",
     "ws_max_size": 65_536,
 }
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+def configure_garbage_collector() -> None:
+    """By default a few waiting requests trigger a collection, and a full one scans every module."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    configure_garbage_collector()
     yield
     await app.state.runtime.engine.dispose()
 
@@ -40,6 +49,8 @@ def create_api() -> FastAPI:
         version="1.0.0",
         lifespan=lifespan,
         openapi_url=None,
+        # Metrics and logs come from `ObservationMiddleware`.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -17,7 +17,8 @@ from kasauti.core.database import create_database_engine
 from kasauti.core.errors import ServiceUnavailableError
 
 MAX_BATCH_SIZE = 256
-MAX_QUEUE_LENGTH = 4096
+# Holds the simultaneous start of the 7,500 students that one process is sized for.
+MAX_QUEUE_LENGTH = 8192
 # An idle batcher runs a request at once. A busy one starts at most one partial batch per interval.
 MIN_BATCH_INTERVAL_SEC = 0.01
 STATEMENT_TIMEOUT_SEC = 15
