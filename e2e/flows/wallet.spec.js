@@ -1,11 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { expectNoSeriousAxeIssue } from '../support/accessibility.js';
 import { advanceClock, createStaff, readLatestCode } from '../support/api.js';
-import { getVisibleText, openApp, openConsole } from '../support/pages.js';
-import { BANK_DESTINATION, createWinners, fillBankFields, uploadResultFile } from '../support/wallet.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
+import {
+  BANK_DESTINATION,
+  createWinners,
+  payWithdrawal,
+  returnWithdrawal,
+  fillBankFields,
+  uploadResultFile,
+} from '../support/wallet.js';
 
 const DAY_SEC = 86_400;
 
@@ -15,18 +22,9 @@ test.beforeAll(async () => {
   winners = await createWinners(4, 300);
 });
 
-function clickButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
-
 async function readDownload(page, buttonName) {
   const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, buttonName)]);
   return readFile(await download.path(), 'utf8');
-}
-
-async function expectNoSeriousAccessibilityIssue(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test('acceptance 8: an amount above the balance is blocked', async ({ page }) => {
@@ -55,14 +53,13 @@ test('acceptance 9: a rejection restores the balance and shows its reason', asyn
   await openConsole(consolePage, await createStaff('finance'), 'withdrawals');
   const row = consolePage.getByRole('row', { name: reference });
   await row.waitFor();
-  await expectNoSeriousAccessibilityIssue(consolePage);
+  await expectNoSeriousAxeIssue(consolePage);
   await clickButton(row, 'Review');
   await clickButton(consolePage, 'Reject');
   await consolePage.getByLabel('Reason').fill('The name does not match the account');
   await clickButton(consolePage, 'Reject');
   await expect(row).toBeHidden();
 
-  await page.reload();
   await expect(getVisibleText(page, 'Rejected', { exact: true })).toBeVisible();
   await expect(page.getByText('The name does not match the account')).toBeVisible();
   await openApp(page, student, 'wallet');
@@ -121,12 +118,43 @@ test('a new destination needs a code a day after sign-in, and the request can be
   expect((await student.get('/wallet')).balanceInr).toBe(300);
 });
 
+test('a balance of ₹51 is withdrawn, the account deleted, and the returned payout paid again', async ({
+  page,
+}) => {
+  const [student] = await createWinners(1, 51);
+  const reviewer = await createStaff('finance');
+  await openApp(page, student, 'profile/delete');
+  await clickButton(page, /₹51 is in your wallet/);
+  await fillBankFields(page);
+  await clickButton(page, 'Review request');
+  await clickButton(page, 'Withdraw ₹51');
+  await page.getByRole('button', { name: 'Cancel request' }).waitFor();
+  const withdrawal = await payWithdrawal(reviewer, (await student.get('/withdrawals')).items[0]);
+  await clickButton(page, 'Continue to delete account');
+  await clickButton(page, 'Delete my account');
+  await clickButton(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+
+  await returnWithdrawal(reviewer, withdrawal);
+  await openConsole(page, reviewer, 'withdrawals');
+  await page.getByLabel('Request number').fill(withdrawal.reference);
+  await clickButton(page.getByRole('row', { name: withdrawal.reference }), 'Open');
+  await clickButton(page, 'Pay again');
+  await page.getByLabel('Account number').fill('9876 5432 1000');
+  await page.getByLabel('IFSC').fill('sbin0001234');
+  await clickButton(page, 'Create request');
+  await page.getByLabel('Request number').clear();
+
+  await expect(page.getByRole('row', { name: '987654321000' })).toContainText('Entered by staff');
+  expect((await reviewer.get('/staff/reconciliation')).isBalanced).toBe(true);
+});
+
 test('the finance reports have no serious accessibility issue', async ({ page }) => {
   const reviewer = await createStaff('finance');
   for (const path of ['payout-batches', 'reconciliation', 'winnings']) {
     await openConsole(page, reviewer, path);
     await page.getByRole('heading', { level: 1 }).waitFor();
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
-    await expectNoSeriousAccessibilityIssue(page);
+    await expectNoSeriousAxeIssue(page);
   }
 });

@@ -2,7 +2,12 @@ import { test } from '@playwright/test';
 
 import { createStaff, readLatestCode, signIn } from '../support/api.js';
 import { openApp, openConsole } from '../support/pages.js';
-import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreenshot,
+  captureVariants,
+} from '../support/screenshots.js';
 
 test('sign-in and onboarding', async ({ page }) => {
   await openApp(page, null);
@@ -43,19 +48,19 @@ test('profile', async ({ page, browser }) => {
 test('console shell', async ({ page }) => {
   await openConsole(page, null);
   await page.getByLabel('E-mail address').waitFor();
-  await captureScreenshot(page, 'account/console-sign-in');
+  await captureConsolePage(page, 'account/console-sign-in');
 
   await openConsole(page, await createStaff('admin', 'editor', 'finance'));
   await page.getByText('Needs attention').waitFor();
-  await captureScreenshot(page, 'account/console-overview');
+  await captureConsolePage(page, 'account/console-overview');
   await page.getByRole('navigation').getByText('Staff accounts').click();
   await page
     .getByRole('row', { name: /Sample Expert/ })
     .getByRole('button')
     .click();
-  await captureScreenshot(page, 'account/console-staff-form');
+  await captureConsolePage(page, 'account/console-staff-form');
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('navigation').getByText('Audit log').click();
   await page.getByText('Save staff account').waitFor();
-  await captureScreenshot(page, 'account/console-audit-log');
+  await captureConsolePage(page, 'account/console-audit-log');
 });

@@ -10,7 +10,12 @@ import {
   setChargeOutcome,
   startCheckout,
 } from '../support/registrations.js';
-import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreenshot,
+  captureVariants,
+} from '../support/screenshots.js';
 
 async function captureWhenVisible(page, text, name, capture = captureScreenshot) {
   await getVisibleText(page, text).last().waitFor();
@@ -99,7 +104,7 @@ test('expiry, refunds, receipts and the finance console', async ({ page, browser
   await captureQueryStates(browser, student, `payments/${paymentId}`, 'payments/receipt');
 
   await openConsole(page, await signIn('finance@kasauti.example'), 'payments');
-  await captureWhenVisible(page, 'Retry refund', 'console-payments');
+  await captureWhenVisible(page, 'Retry refund', 'console-payments', captureConsolePage);
   await page.getByRole('button', { name: 'Show failed refunds' }).click();
-  await captureWhenVisible(page, 'Retry refund', 'console-refunds');
+  await captureWhenVisible(page, 'Retry refund', 'console-refunds', captureConsolePage);
 });

@@ -2,7 +2,12 @@ import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
 import { openApp, openConsole } from '../support/pages.js';
-import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
+import {
+  captureConsolePage,
+  captureQueryStates,
+  captureScreenshot,
+  captureVariants,
+} from '../support/screenshots.js';
 
 test('scholarships in the app', async ({ page, browser }) => {
   const student = await signIn('student@kasauti.example');
@@ -25,7 +30,7 @@ test('scholarships in the app', async ({ page, browser }) => {
 test('scholarships in the console', async ({ page }) => {
   await openConsole(page, await signIn('finance@kasauti.example'), 'scholarships');
   await page.getByText('Sample College').first().waitFor();
-  await captureScreenshot(page, 'scholarships/console-offers');
+  await captureConsolePage(page, 'scholarships/console-offers');
   await page
     .getByRole('row', { name: /Sample Coaching Centre.*JEE/ })
     .getByRole('link')
@@ -33,7 +38,7 @@ test('scholarships in the console', async ({ page }) => {
   await page.getByRole('button', { name: 'Award' }).first().click();
   await page.getByRole('dialog').getByRole('button', { name: 'Award' }).click();
   await page.getByText('1 of 25').waitFor();
-  await captureScreenshot(page, 'scholarships/console-applicants');
+  await captureConsolePage(page, 'scholarships/console-applicants');
   await page.getByRole('button', { name: 'Edit offer' }).click();
-  await captureScreenshot(page, 'scholarships/console-offer-form');
+  await captureConsolePage(page, 'scholarships/console-offer-form');
 });

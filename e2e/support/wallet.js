@@ -30,6 +30,24 @@ export async function createWinners(count, prizeInr) {
   return winners;
 }
 
+function enterPayoutResult(reviewer, { id, batchId }, result) {
+  return reviewer.post(`/staff/payout-batches/${batchId}/withdrawals/${id}/result`, result);
+}
+
+/** Approves, batches and pays a pending withdrawal, and returns it as finance sees it. */
+export async function payWithdrawal(reviewer, { id }) {
+  await reviewer.post(`/staff/withdrawals/${id}/approve`);
+  const batch = await reviewer.post('/staff/payout-batches', {});
+  return enterPayoutResult(reviewer, { id, batchId: batch.id }, { status: 'paid', bankReference: 'UTR0001' });
+}
+
+export function returnWithdrawal(reviewer, paidWithdrawal) {
+  return enterPayoutResult(reviewer, paidWithdrawal, {
+    status: 'returned',
+    reason: 'The account is closed.',
+  });
+}
+
 export async function fillBankFields(page, { accountNumber, ifsc, holderName } = BANK_DESTINATION) {
   await page.getByLabel('Account number', { exact: true }).fill(accountNumber);
   await page.getByLabel('Re-enter account number').fill(accountNumber);

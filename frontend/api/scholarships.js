@@ -5,7 +5,7 @@ import { usePagedQuery } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const scholarshipKeys = {
+export const scholarshipKeys = {
   all: ['scholarships'],
   offers: (exam) => ['scholarships', 'offers', exam],
   applications: ['scholarships', 'applications'],

@@ -13,6 +13,7 @@ from kasauti.chat.service import erase_user_messages
 from kasauti.connections.service import delete_user_connections
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
 from kasauti.feed.models import SavedPost
+from kasauti.insights.reports import delete_user_performance_reports
 from kasauti.notifications.service import delete_user_notifications
 from kasauti.payments.gateway import ChargeStatus
 from kasauti.payments.models import Payment
@@ -89,5 +90,6 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
     await delete_undecided_applications(session, user_id)
     await session.execute(delete(QuestionBookmark).where(QuestionBookmark.user_id == user_id))
     await session.execute(delete(SavedPost).where(SavedPost.user_id == user_id))
+    await delete_user_performance_reports(session, user_id)
     await revoke_auth_sessions(session, AuthSession.user_id == user_id)
     anonymize_user(user, now)

@@ -124,8 +124,10 @@ class WithdrawalQueueSummary(ApiModel):
 
 class WithdrawalRejection(ApiModel):
     reason: Reason
-    # The status that the reviewer saw. It stops a rejection from overruling a concurrent approval.
-    expected_status: Literal[WithdrawalStatus.PENDING, WithdrawalStatus.APPROVED] = WithdrawalStatus.PENDING
+    expected_status: Literal[WithdrawalStatus.PENDING, WithdrawalStatus.APPROVED] = Field(
+        default=WithdrawalStatus.PENDING,
+        description="The status that the reviewer saw, so that a rejection cannot overrule an approval unseen.",
+    )
 
 
 class WithdrawalSelection(ApiModel):

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { cacheNotification } from '../../api/notifications';
+import { invalidateNotifiedQueries } from '../../api/notifiedQueries';
 import { chatSocket } from '../../services/chatSocket';
 import describeNotification from './describeNotification';
 import useLocalAlert from './useLocalAlert';
@@ -15,6 +16,7 @@ export default function NotificationListener() {
       chatSocket.subscribe(({ type, notification }) => {
         if (type !== 'notification.new') return;
         cacheNotification(queryClient, notification);
+        invalidateNotifiedQueries(queryClient, notification.kind);
         const { title, body, path } = describeNotification(notification);
         showAlert(
           () => ({ id: `notification-${notification.id}`, title, body, path }),

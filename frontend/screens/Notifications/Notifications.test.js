@@ -25,7 +25,11 @@ describe('describeNotification', () => {
     ['prize_credited', { ...TEST_PARAMETERS, amountInr: 500 }, 'wallet'],
     ['payment_refunded', { ...TEST_PARAMETERS, amountInr: 49, method: 'card' }, 'payments'],
     ['withdrawal_updated', { withdrawalId: 'w', amountInr: 300, status: 'returned' }, 'withdrawals/w'],
-    ['scholarship_decided', { institution: 'Sample Institute', status: 'awarded' }, 'scholarships'],
+    [
+      'scholarship_decided',
+      { institution: 'Sample Institute', status: 'awarded' },
+      'scholarships?section=applications',
+    ],
     ['connection_requested', {}, 'users/user-2'],
     ['connection_accepted', {}, 'users/user-2'],
     ['post_commented', { postId: 'p' }, 'posts/p'],

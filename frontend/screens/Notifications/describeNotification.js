@@ -32,7 +32,7 @@ const KIND_PRESENTERS = {
   scholarship_decided: ({ status }) => ({
     icon: 'school',
     tone: 'insight',
-    path: 'scholarships',
+    path: 'scholarships?section=applications',
     variant: status,
   }),
   connection_requested: (_parameters, actor) => ({ path: `users/${actor.id}` }),

@@ -12,7 +12,7 @@ export default function ChipGroup({ label, role, options, selectedValues, onSele
       <AppText variant="caption" weight={600} color="foregroundSecondary">
         {label}
       </AppText>
-      <Row wraps gap={0} style={styles.chips}>
+      <Row wraps>
         {options.map((option) => {
           const isSelected = selectedValues.includes(option.value);
           return (
@@ -38,5 +38,4 @@ export default function ChipGroup({ label, role, options, selectedValues, onSele
 
 const styles = StyleSheet.create({
   group: { marginTop: spacing.xs, gap: spacing.xs },
-  chips: { columnGap: spacing.sm },
 });

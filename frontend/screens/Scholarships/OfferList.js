@@ -7,14 +7,12 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PagedList from '../../components/PagedList';
 import Skeleton from '../../components/Skeleton';
 import { playSuccessHaptic } from '../../services/haptics';
-import { useProfile } from '../../stores/authStore';
 import { showToast } from '../../stores/toastStore';
 import OfferCard from './OfferCard';
 
-export default function OfferList({ header, onBrowseTests }) {
+export default function OfferList({ exam, header, onBrowseTests }) {
   const { t } = useTranslation('scholarships');
-  const { targetExam } = useProfile();
-  const offersQuery = useScholarshipOffers(targetExam);
+  const offersQuery = useScholarshipOffers(exam);
   const application = useApplyForScholarship();
   const [selectedOffer, setSelectedOffer] = useState(null);
 
@@ -44,7 +42,7 @@ export default function OfferList({ header, onBrowseTests }) {
           <EmptyPlaceholder
             icon="school"
             tone="insight"
-            title={t('noOffers.title', { exam: targetExam })}
+            title={t('noOffers.title', { exam })}
             message={t('noOffers.message')}
             actionLabel={t('noOffers.action')}
             onAction={onBrowseTests}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Screen from '../../components/Screen';
 import SegmentedControl from '../../components/SegmentedControl';
+import { useProfile } from '../../stores/authStore';
 import ApplicationList from './ApplicationList';
 import OfferList from './OfferList';
 
@@ -9,7 +10,8 @@ const SECTIONS = ['offers', 'applications'];
 
 export default function ScholarshipsScreen({ navigation, route }) {
   const { t } = useTranslation('scholarships');
-  const section = route.params?.section ?? 'offers';
+  const { targetExam } = useProfile();
+  const { section = 'offers', exam = targetExam } = route.params ?? {};
   const showSection = (value) => navigation.setParams({ section: value });
   const header = (
     <SegmentedControl
@@ -22,7 +24,11 @@ export default function ScholarshipsScreen({ navigation, route }) {
   return (
     <Screen title={t('title')}>
       {section === 'offers' ? (
-        <OfferList header={header} onBrowseTests={() => navigation.popTo('Tabs', { screen: 'Tests' })} />
+        <OfferList
+          exam={exam}
+          header={header}
+          onBrowseTests={() => navigation.popTo('Tabs', { screen: 'Tests' })}
+        />
       ) : (
         <ApplicationList header={header} onBrowseOffers={() => showSection('offers')} />
       )}

@@ -5,13 +5,14 @@ import { useScholarshipOffers } from '../../api/scholarships';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 
-/** Counts the offers that are still open when the results of `test` publish, with the lowest one's criteria. */
+/** Counts the offers with a free seat that are open when the results of `test` publish. */
 export default function ScholarshipNote({ test }) {
   const { t } = useTranslation('tests');
   const navigation = useNavigation();
   const { data: openOffers = [] } = useScholarshipOffers(test.exam);
   const offers = openOffers
     .filter((offer) => Date.parse(offer.closesAt) > Date.parse(test.resultsAt))
+    .filter((offer) => offer.awardedCount < offer.seats)
     .sort((first, second) => first.minPercentile - second.minPercentile);
   const [lowestOffer] = offers;
   return (
@@ -28,7 +29,7 @@ export default function ScholarshipNote({ test }) {
               })
             : t('scholarships.futureOffers')
         }
-        onPress={() => navigation.navigate('Scholarships')}
+        onPress={() => navigation.navigate('Scholarships', { exam: test.exam })}
       />
     </RowGroup>
   );

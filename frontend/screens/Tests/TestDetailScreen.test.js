@@ -69,10 +69,18 @@ it('says how many students a prize band needs', async () => {
   expect(await screen.findByText('needs 100 students')).toBeOnTheScreen();
 });
 
-it('counts only the scholarships that are open when the results publish', async () => {
-  const offer = { id: 'offer-1', minPercentile: 90, minTests: 3, closesAt: '2999-01-01T00:00:00Z' };
+it('counts only the scholarships with a free seat that are open when the results publish', async () => {
+  const offer = {
+    id: 'offer-1',
+    minPercentile: 90,
+    minTests: 3,
+    seats: 5,
+    awardedCount: 4,
+    closesAt: '2999-01-01T00:00:00Z',
+  };
   const closingOffer = { ...offer, id: 'offer-2', minPercentile: 50, closesAt: buildCatalogTest().startAt };
-  mockApi.onGet('/scholarships').reply(200, buildPage([offer, closingOffer]));
+  const fullOffer = { ...offer, id: 'offer-3', minPercentile: 60, awardedCount: 5 };
+  mockApi.onGet('/scholarships').reply(200, buildPage([offer, closingOffer, fullOffer]));
   renderDetail();
 
   expect(await screen.findByText('Counts toward 1 scholarship')).toBeOnTheScreen();

@@ -10,6 +10,8 @@ import { getTestTitle } from '../../utils/labels';
 /** A test's date, title and schedule. Takes the props of `ListRow`. */
 export default function TestRow({ test, ...rowProps }) {
   const styles = useThemedStyles(createStyles);
+  // A non-breaking space keeps the number with its unit.
+  const duration = formatDuration(test.durationMin).replace(/ /g, '\u00a0');
   const dateTile = (
     <View style={styles.dateTile}>
       <AppText variant="section" weight={800} isTabular>
@@ -24,9 +26,7 @@ export default function TestRow({ test, ...rowProps }) {
     <ListRow
       leading={dateTile}
       title={getTestTitle(test)}
-      subtitle={[test.exam, formatDate(test.startAt, 'weekdayTime'), formatDuration(test.durationMin)].join(
-        ' · ',
-      )}
+      subtitle={[test.exam, formatDate(test.startAt, 'weekdayTime'), duration].join(' · ')}
       {...rowProps}
     />
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTests } from '../../api/tests';
+import { useWallet } from '../../api/wallet';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import FilterChips from '../../components/FilterChips';
 import PagedList from '../../components/PagedList';
@@ -42,6 +43,7 @@ export default function TestsScreen({ navigation }) {
   const listQuery = useTests(filter);
   const allQuery = useTests('all');
   const registeredQuery = useTests('registered');
+  const walletQuery = useWallet();
   const heroTest = registeredQuery.isLoading
     ? undefined
     : findHeroTest(registeredQuery.data, allQuery.data, nowMs);
@@ -51,6 +53,7 @@ export default function TestsScreen({ navigation }) {
 
   function refetchTests(options) {
     registeredQuery.refetch({ cancelRefetch: false });
+    walletQuery.refetch({ cancelRefetch: false });
     return listQuery.refetch(options);
   }
 
@@ -60,7 +63,7 @@ export default function TestsScreen({ navigation }) {
       title={t('list.title', { exam: profile.targetExam })}
       actions={
         <>
-          <WalletPill />
+          <WalletPill wallet={walletQuery.data} />
           <NotificationBell />
         </>
       }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useWallet } from '../../api/wallet';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
@@ -10,11 +9,10 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
 import { formatRupees } from '../../utils/numbers';
 
-export default function WalletPill() {
+export default function WalletPill({ wallet }) {
   const { t } = useTranslation('tests');
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
-  const { data: wallet } = useWallet();
   return (
     <Touchable
       aria-label={wallet ? t('list.walletBalance', wallet) : t('list.wallet')}

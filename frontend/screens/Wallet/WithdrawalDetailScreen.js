@@ -59,6 +59,14 @@ export default function WithdrawalDetailScreen({ route, navigation }) {
         <ActionButton variant="secondary" label={t('cancel.action')} onPress={() => setIsConfirming(true)} />
       );
     }
+    if (status === 'paid' && isClosingAccount) {
+      return (
+        <ActionButton
+          label={t('withdrawal.continueDeletion')}
+          onPress={() => navigation.popTo('DeleteAccount')}
+        />
+      );
+    }
     if (status !== 'rejected' && status !== 'returned') return null;
     return (
       <ActionButton

@@ -85,6 +85,8 @@ export default function OfferModal({ offer, onClose }) {
           label="Applications close (IST)"
           valueFormat="D MMM YYYY, h:mm a"
           defaultTimeValue="23:59"
+          ariaLabels={{ previousMonth: 'Previous month', nextMonth: 'Next month' }}
+          submitButtonProps={{ 'aria-label': 'Confirm the closing time' }}
           {...form.getInputProps('closesAt')}
         />
         <ErrorNotice error={saveOffer.error} />

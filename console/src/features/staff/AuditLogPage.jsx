@@ -14,10 +14,15 @@ function formatIdentifier(identifier) {
   return upperFirst(identifier.replace(/_|(?=[A-Z])/g, ' ').toLowerCase());
 }
 
+function formatDetailValue(value) {
+  if (Array.isArray(value)) return value.map(formatDetailValue).join(', ');
+  return typeof value === 'string' ? value : JSON.stringify(value);
+}
+
 function renderDetails({ details }) {
   return Object.entries(details).map(([name, value]) => (
     <Text key={name} size="xs" c="dimmed" lineClamp={3} style={{ overflowWrap: 'anywhere' }}>
-      {formatIdentifier(name)}: {typeof value === 'string' ? value : JSON.stringify(value)}
+      {formatIdentifier(name)}: {formatDetailValue(value)}
     </Text>
   ));
 }
