@@ -31,6 +31,7 @@ test('a draft survives a failure and a restart, and is posted with a formula and
   await clickButton(page, 'Send comment');
   await expect(page.getByRole('article').filter({ hasText: 'First comment' })).toBeVisible();
   await clickButton(page, 'Back');
+  await getVisibleText(page, 'Community', { exact: true }).click();
   const card = page.getByRole('article').first();
   await expect(card.getByRole('button', { name: 'Comments, 1' })).toBeVisible();
   await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1024);

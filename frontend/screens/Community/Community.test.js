@@ -128,12 +128,12 @@ describe('composer', () => {
 
 describe('post screen', () => {
   it('drops a cached post once the server reports it as missing', async () => {
-    mockApi.onGet('/posts/post-1').replyOnce(200, buildPost());
-    mockApi.onGet('/posts/post-1').reply(404, buildErrorBody('not_found'));
+    mockApi.onGet('/posts/post-1').reply(200, buildPost());
     mockApi.onGet('/posts/post-1/comments').reply(200, buildPage([]));
     const { queryClient } = renderScreen(PostDetailScreen, { params: { postId: 'post-1' } });
     await screen.findByText('No comments yet');
 
+    mockApi.onGet('/posts/post-1').reply(404, buildErrorBody('not_found'));
     await act(() => queryClient.invalidateQueries());
 
     expect(await screen.findByText('This is no longer available.')).toBeOnTheScreen();
