@@ -4,6 +4,7 @@ const FEATURE_MESSAGES = import.meta.glob('../features/*/errors.js', { eager: tr
 const MESSAGES = Object.assign(
   {
     network_unreachable: 'Cannot reach the server. Check your connection and try again.',
+    internal_error: 'The server failed on this request. Try again, and tell an admin if it repeats.',
     service_unavailable: 'The server is busy. Try again in a moment.',
     unexpected: 'Something went wrong. Please try again.',
     not_found: 'This no longer exists.',
