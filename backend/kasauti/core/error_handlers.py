@@ -51,6 +51,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(ApiError)
     async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        # Overload is excluded, because a second line per refused request would add to it.
+        if error.status_code >= 500 and error.code != ServiceUnavailableError.code:
+            logger.error("external_service_failed", code=error.code, message=error.message)
         return build_error_response(error)
 
     @app.exception_handler(RequestValidationError)
