@@ -15,7 +15,9 @@ TAIL_CANDIDATES = [step / 100 for step in range(1, 20)]
 
 # A normal score is the standard normal quantile of a rank. These variances are relative to that of ability.
 # Fitted by benchmarks/insight_evaluation.py. Divided by the question count, it is one test's noise.
-QUESTION_NOISE_VARIANCE = 11.7
+QUESTION_NOISE_VARIANCE = 9.5
+# Guessing makes low scores noisier than high ones. This is the decay per unit of normal score.
+NOISE_DECAY = 0.25
 # The change in ability from one test to the next.
 DRIFT_VARIANCE = 0.03
 
@@ -32,6 +34,8 @@ TYPICAL_ANSWERED_SHARE = 0.8
 SCORE_SHARE_DEVIATION = 0.2
 # Answering fewer questions than usual narrows the upper side of the band, at most to this share.
 MIN_UPSIDE_SHARE = 0.4
+# Half the usual distance between two scores, as a share of the marks of a correct answer.
+TIE_MARKS_SHARE = 0.25
 GUESS_ACCURACY = 0.25
 # At the low end of a range, this share of the marked and rushed answers counts as guessed.
 DOUBTFUL_GUESS_SHARE = 0.5
@@ -41,21 +45,35 @@ KEY_CORRECTION_SHARE = 0.02
 def calculate_normal_score(result: PastResult) -> float:
     """Use the middle of a tie, which also keeps the first and the last rank finite."""
     not_higher_share = 1 - (result.rank - 1) / result.participant_count
-    return STANDARD_NORMAL.inv_cdf((result.percentile / 100 + not_higher_share) / 2)
+    # The stored percentile is rounded, and reaches 100 among 20,000 participants.
+    lower_share = min(result.percentile / 100, not_higher_share - 1 / result.participant_count)
+    return STANDARD_NORMAL.inv_cdf((lower_share + not_higher_share) / 2)
+
+
+def calculate_noise_variance(question_count: int, normal_score: float = 0) -> float:
+    return QUESTION_NOISE_VARIANCE / question_count * math.exp(-NOISE_DECAY * normal_score)
+
+
+def calculate_score_scale(question_count: int) -> float:
+    """Return the standard deviation of ability plus noise, which a normal score rescales to 1."""
+    return math.sqrt(1 + calculate_noise_variance(question_count))
 
 
 def predict_normal_score(evidence: PredictionEvidence) -> NormalDist:
     """Track ability over the past results with a Kalman filter, and add the noise of the current paper."""
     mean, variance = 0.0, 1.0
     for result in reversed(evidence.past_results):
-        noise_variance = QUESTION_NOISE_VARIANCE / result.question_count
-        observed_ability = calculate_normal_score(result) * math.sqrt(1 + noise_variance)
-        # The second term is the sampling variance of a rank among few participants.
-        gain = variance / (variance + noise_variance + math.pi / 2 / result.participant_count)
-        mean += gain * (observed_ability - mean)
+        normal_score = calculate_normal_score(result)
+        rank_sampling_variance = math.pi / 2 / result.participant_count
+        noise_variance = (
+            calculate_noise_variance(result.question_count, normal_score) + rank_sampling_variance
+        )
+        gain = variance / (variance + noise_variance)
+        mean += gain * (normal_score * calculate_score_scale(result.question_count) - mean)
         variance = min(1, (1 - gain) * variance + DRIFT_VARIANCE)
-    noise_variance = QUESTION_NOISE_VARIANCE / evidence.paper.question_count
-    return NormalDist(mean, math.sqrt(variance + noise_variance)) / math.sqrt(1 + noise_variance)
+    question_count = evidence.paper.question_count
+    deviation = math.sqrt(variance + calculate_noise_variance(question_count, mean))
+    return NormalDist(mean, deviation) / calculate_score_scale(question_count)
 
 
 def predict_easiness(evidence: PredictionEvidence) -> float:
@@ -103,12 +121,13 @@ def predict_percentile_band(
     extra_marks = (evidence.answered_count - usual_count) * calculate_marks_per_answer(paper, accuracy)
     # Without history every band is about equally wide, so the central one is used.
     tails = TAIL_CANDIDATES if evidence.past_results else [CENTRAL_TAIL]
-    normal_score += extra_marks / score_deviation
+    # A percentile counts strictly lower scores, so it lies about half a tie below the middle rank.
+    normal_score += (extra_marks - TIE_MARKS_SHARE * paper.correct_marks) / score_deviation
     low, high = find_percentile_band(normal_score, tails)
     upside_share = min(1, max(MIN_UPSIDE_SHARE, evidence.answered_count / usual_count))
     high = normal_score.mean + upside_share * (high - normal_score.mean)
     low -= calculate_doubtful_loss(evidence, accuracy) / score_deviation
-    return math.floor(100 * STANDARD_NORMAL.cdf(low)), math.ceil(100 * STANDARD_NORMAL.cdf(high))
+    return round(100 * STANDARD_NORMAL.cdf(low)), round(100 * STANDARD_NORMAL.cdf(high))
 
 
 def predict_score_range(evidence: PredictionEvidence, accuracy_logit: NormalDist) -> tuple[float, float]:

@@ -102,7 +102,7 @@ class TipWriter:
         """Yield at least MIN_TIP_COUNT tips for any attempt, most specific first."""
         items, missed_items = self.analysis.items, self.analysis.missed_items
         paper = self.analysis.evidence.paper
-        if missed_items:
+        if missed_items and not is_blank(self.analysis.evidence.answers):
             groups = [
                 [item for item in missed_items if item.answer.subject == counts.subject]
                 for counts in self.analysis.subject_stats
@@ -111,7 +111,7 @@ class TipWriter:
             yield self.build_tip(
                 "subject", group, sum_recoverable_marks(group), subject=group[0].answer.subject
             )
-        elif items:
+        elif items and not missed_items:
             hardest = min(items, key=lambda item: item.peer_probability)
             yield self.build_tip("hardest", [hardest], 0, number=hardest.answer.number, total=len(items))
         yield self.build_tip(
