@@ -17,7 +17,7 @@ test('acceptance 10: an estimate follows submission, and the result replaces it'
   await submitInPlayer(page);
 
   await page.getByRole('button', { name: /prediction/i }).click();
-  await expect(getVisibleText(page, 'Estimate')).toBeVisible();
+  await expect(getVisibleText(page, 'Estimate', { exact: true })).toBeVisible();
   await expect(getVisibleText(page, /^\d+ – \d+$/).first()).toBeVisible();
   await expect(getVisibleText(page, 'No past results yet')).toBeVisible();
 
@@ -30,7 +30,7 @@ test('acceptance 10: an estimate follows submission, and the result replaces it'
   await page.reload();
   await page.getByRole('button', { name: 'See your result' }).click();
   await expect(getVisibleText(page, '50.00')).toBeVisible();
-  await expect(getVisibleText(page, 'Estimate')).toHaveCount(0);
+  await expect(getVisibleText(page, 'Estimate', { exact: true })).toHaveCount(0);
 });
 
 test('acceptance 12: a failed report offers Retry, and then lists tips', async ({ page }) => {

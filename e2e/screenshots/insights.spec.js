@@ -46,7 +46,7 @@ test('prediction, and the reports of a small test', async ({ page, browser }) =>
   const path = `results/${await submitAttempt(student, liveTest, [1, 2, 1, '6'])}/prediction`;
 
   await openApp(page, student, path);
-  await getVisibleText(page, 'Estimate').waitFor();
+  await getVisibleText(page, 'Estimate', { exact: true }).waitFor();
   await captureVariants(page, 'insights/prediction');
   await captureQueryStates(browser, student, path, 'insights/prediction');
   await advancePastGracePeriod(liveTest);

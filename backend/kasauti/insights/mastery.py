@@ -7,7 +7,12 @@ from dataclasses import dataclass
 import numpy as np
 
 from kasauti.insights.evidence import ReportEvidence, ScoredAnswer
-from kasauti.insights.item_response import calculate_grid_posterior, calculate_logistic, estimate_ability
+from kasauti.insights.item_response import (
+    FloatArray,
+    calculate_grid_posterior,
+    calculate_logistic,
+    estimate_ability,
+)
 from kasauti.insights.schemas import UnitMastery
 from kasauti.results.schemas import AnswerOutcome
 
@@ -47,7 +52,16 @@ def is_blank(answers: Sequence[ScoredAnswer]) -> bool:
     return all(answer.outcome == AnswerOutcome.SKIPPED for answer in answers)
 
 
-def estimate_unit(subject: str, unit: str, observations: Sequence[Observation]) -> UnitMastery:
+def calculate_mastery_curve(answers: Sequence[ScoredAnswer], ability: float) -> FloatArray:
+    """Return the expected share correct on the whole paper for each offset, so that units are comparable."""
+    slopes = np.array([answer.slope for answer in answers])
+    intercepts = np.array([answer.intercept for answer in answers])
+    return np.asarray(calculate_logistic(np.outer(ability + OFFSET_GRID, slopes) + intercepts).mean(axis=1))
+
+
+def estimate_unit(
+    subject: str, unit: str, observations: Sequence[Observation], mastery_curve: FloatArray
+) -> UnitMastery:
     outcomes = np.array([float(item.answer.is_correct) for item in observations])
     slopes = np.array([item.answer.slope for item in observations])
     base_logits = np.array(
@@ -63,7 +77,7 @@ def estimate_unit(subject: str, unit: str, observations: Sequence[Observation]) 
         test_count=len({item.test_index for item in observations}),
         question_count=len(observations),
         correct_count=int(outcomes.sum()),
-        mastery=round(float(np.average(posterior @ calculate_logistic(logits), weights=weights)), 2),
+        mastery=round(float(posterior @ mastery_curve), 2),
         ability_offset=round(float(posterior @ OFFSET_GRID), 3),
         weakness_probability=round(float(posterior[OFFSET_GRID < 0].sum()), 3),
     )
@@ -73,14 +87,21 @@ def estimate_units(evidence: ReportEvidence) -> list[UnitMastery]:
     """Return the units of the reported test's subjects, lowest mastery first. Skip blank attempts."""
     subjects = {answer.subject for answer in evidence.answers}
     observations = defaultdict(list)
+    abilities = []
     for test_index, answers in enumerate([evidence.answers, *evidence.past_answers]):
         if is_blank(answers):
             continue
         ability = estimate_attempt_ability(answers)
+        abilities.append(ability)
         for answer in answers:
             if answer.subject in subjects:
                 observations[answer.subject, answer.unit].append(Observation(answer, ability, test_index))
-    units = [estimate_unit(subject, unit, items) for (subject, unit), items in observations.items()]
+    if not observations:
+        return []
+    mastery_curve = calculate_mastery_curve(evidence.answers, abilities[0])
+    units = [
+        estimate_unit(subject, unit, items, mastery_curve) for (subject, unit), items in observations.items()
+    ]
     return sorted(units, key=lambda unit: unit.mastery)
 
 

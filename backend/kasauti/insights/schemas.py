@@ -56,7 +56,7 @@ class UnitMastery(ApiModel):
     test_count: int
     question_count: int
     correct_count: int
-    # The estimated probability of solving a question of this unit.
+    # The estimated probability of solving a question of this unit that is as hard as the paper's average.
     mastery: float
     # The ability in this unit minus the overall ability, in standard deviations of the participants.
     ability_offset: float
