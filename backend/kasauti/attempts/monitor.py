@@ -25,16 +25,17 @@ SYNC_SILENCE_LIMIT = timedelta(minutes=1)
 
 
 async def build_live_monitor(session: AsyncSession, paper: ExamPaper, now: datetime) -> LiveMonitorResponse:
-    is_in_progress = Attempt.state == AttemptState.IN_PROGRESS
-    counts = select(
-        func.count(),
-        func.count().filter(is_in_progress),
-        func.count().filter(is_in_progress, Attempt.last_synced_at >= now - SYNC_SILENCE_LIMIT),
-        func.count().filter(Attempt.state == AttemptState.SUBMITTED),
-    ).where(Attempt.exam_paper_id == paper.id)
-    started_count, in_progress_count, syncing_count, submitted_count = (await session.execute(counts)).one()
-    if now >= paper.end_at:
-        in_progress_count = syncing_count = 0
+    """Count the attempts as of `now`."""
+    is_submitted = (Attempt.state == AttemptState.SUBMITTED) & (Attempt.submitted_at <= now)
+    is_silent = (Attempt.state == AttemptState.IN_PROGRESS) & (
+        Attempt.last_synced_at < now - SYNC_SILENCE_LIMIT
+    )
+    counts = select(func.count(), func.count().filter(is_submitted), func.count().filter(is_silent)).where(
+        Attempt.exam_paper_id == paper.id, Attempt.started_at <= now
+    )
+    started_count, submitted_count, silent_count = (await session.execute(counts)).one()
+    unsubmitted_count = started_count - submitted_count
+    has_ended = now >= paper.end_at
     announcements = await session.scalars(
         select(Announcement).filter_by(exam_paper_id=paper.id).order_by(Announcement.number.desc())
     )
@@ -42,10 +43,10 @@ async def build_live_monitor(session: AsyncSession, paper: ExamPaper, now: datet
         now=now,
         registered_count=await get_registered_count(session, paper.id),
         started_count=started_count,
-        syncing_count=syncing_count,
-        disconnected_count=in_progress_count - syncing_count,
+        syncing_count=0 if has_ended else unsubmitted_count - silent_count,
+        disconnected_count=0 if has_ended else silent_count,
         submitted_count=submitted_count,
-        auto_submitted_count=started_count - in_progress_count - submitted_count,
+        auto_submitted_count=unsubmitted_count if has_ended else 0,
         announcements=[AnnouncementResponse.model_validate(row) for row in announcements],
     )
 
@@ -53,7 +54,7 @@ async def build_live_monitor(session: AsyncSession, paper: ExamPaper, now: datet
 async def fetch_flagged_attempts(
     session: AsyncSession, paper_id: UUID, page_request: PageRequest
 ) -> Page[FlaggedAttempt]:
-    """Return the attempts that left the app or changed device, longest time outside the app first."""
+    """Return the attempts that left the player or changed device, longest absence first."""
     statement = (
         select(Attempt, User.display_name)
         .join(User, User.id == Attempt.user_id)

@@ -1,7 +1,9 @@
+from datetime import timedelta
+
 import pytest
 
 from kasauti.attempts import monitor
-from tests.support.attempts import start_attempt
+from tests.support.attempts import insert_attempt, start_attempt
 from tests.support.backend import read_error, read_json
 
 COUNT_NAMES = ("registered", "started", "syncing", "disconnected", "submitted", "autoSubmitted")
@@ -30,6 +32,18 @@ async def test_monitor_counts_participants_by_activity(backend, editor, paper, c
 
     backend.clock.time = paper.end_at
     assert await fetch_counts(editor, paper) == [4, 3, 0, 0, 1, 2]
+
+
+async def test_monitor_counts_a_start_or_submit_from_its_own_time(backend, editor, student, paper):
+    submitted_at = paper.start_at + timedelta(minutes=5)
+    await insert_attempt(backend, student, paper, submitted_at=submitted_at)
+
+    counts = []
+    for time in (paper.start_at - timedelta(seconds=1), paper.start_at, submitted_at):
+        backend.clock.time = time
+        counts.append(await fetch_counts(editor, paper))
+
+    assert counts == [[1, 0, 0, 0, 0, 0], [1, 1, 1, 0, 0, 0], [1, 1, 0, 0, 1, 0]]
 
 
 async def test_sync_returns_the_announcements_that_the_client_lacks(editor, paper, participant):
