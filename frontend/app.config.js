@@ -19,6 +19,8 @@ module.exports = {
       monochromeImage: './assets/icon-foreground.png',
       backgroundColor: darkColors.primary,
     },
+    // Without it Android 12 and later may deliver a reminder after its test has started.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [

@@ -35,7 +35,11 @@ export default function ConfirmDialog({
       animationType="fade"
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.backdropContent}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.backdropContent}
+      >
         <View role="alertdialog" aria-label={title} style={styles.dialog}>
           {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={48} />}
           <AppText variant="heading" role="heading">

@@ -2,7 +2,7 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, spacing } from '../theme/metrics';
@@ -32,6 +32,8 @@ function OpenSheet({ title, onClose, children }) {
 
   useEffect(() => {
     isMounted.current = true;
+    // A sheet avoids the keyboard only for an input of its own.
+    Keyboard.dismiss();
     modalRef.current.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modalRef.current.dismiss();

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -26,22 +27,21 @@ export default function Toast() {
 
   if (!toast) return null;
   return (
-    <Animated.View
-      entering={FadeIn.duration(MOTION_DURATION_MS)}
-      style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.anchor, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
     >
-      <Notice tone={toast.tone} message={toast.message} />
-    </Animated.View>
+      <Animated.View entering={FadeIn.duration(MOTION_DURATION_MS)} style={styles.toast}>
+        <Notice tone={toast.tone} message={toast.message} />
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 
 const createStyles = (colors) =>
   StyleSheet.create({
+    anchor: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
     toast: {
-      position: 'absolute',
-      left: spacing.lg,
-      right: spacing.lg,
-      pointerEvents: 'none',
       borderRadius: radius.control,
       backgroundColor: colors.cardBackground,
       boxShadow: `0 6px 20px ${withOpacity(colors.backdrop, 0.25)}`,

@@ -16,7 +16,7 @@ import * as Notifications from 'expo-notifications';
 async function postNotification({ id, title, body, path }, trigger) {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { path } },
+    content: { title, body, sound: true, data: { path } },
     trigger,
   });
 }
@@ -27,7 +27,8 @@ export function createPushNotifier() {
     handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
-      shouldPlaySound: false,
+      // Android shows no banner for a notification without sound.
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
