@@ -32,10 +32,11 @@ const TOO_EARLY_CODES = ['waiting_room_not_open', 'test_not_started'];
 // These have screens of their own: sign-in, and the end of the attempt.
 const HANDLED_ERROR_STATUSES = [401, 409];
 
+/** `endAt` is part of each key, so that rescheduling ends a retry that still has the old times. */
 const liveTestKeys = {
-  download: (testId) => ['liveTest', testId, 'download'],
-  start: (testId) => ['liveTest', testId, 'start'],
-  paper: (testId) => ['liveTest', testId, 'paper'],
+  download: ({ id, endAt }) => ['liveTest', id, endAt, 'download'],
+  start: ({ id, endAt }) => ['liveTest', id, endAt, 'start'],
+  paper: ({ id, endAt }) => ['liveTest', id, endAt, 'paper'],
 };
 
 /** These queries run once per screen, try even when the phone reports no network, and are never stored. */
@@ -82,7 +83,7 @@ export function usePaperDownload(test, isEnabled) {
   const { fileStore } = useServices();
   const [progress, setProgress] = useState(0);
   const query = useQuery({
-    queryKey: liveTestKeys.download(test.id),
+    queryKey: liveTestKeys.download(test),
     async queryFn({ signal }) {
       const onDownloadProgress = (event) => setProgress(event.progress ?? 0);
       return (await loadEncryptedPaper(fileStore, test, { signal, onDownloadProgress })).length;
@@ -97,7 +98,7 @@ export function usePaperDownload(test, isEnabled) {
 export function useAttemptStart(test, isEnabled) {
   const userId = useAuthStore((state) => state.userId);
   return useQuery({
-    queryKey: liveTestKeys.start(test.id),
+    queryKey: liveTestKeys.start(test),
     async queryFn() {
       const data = { testId: test.id, deviceId: await getDeviceId() };
       /** @type {Schemas['StartedAttempt']} */
@@ -113,7 +114,7 @@ export function useAttemptStart(test, isEnabled) {
 export function useDecryptedPaper(test, decryptionKey) {
   const { fileStore } = useServices();
   return useQuery({
-    queryKey: liveTestKeys.paper(test.id),
+    queryKey: liveTestKeys.paper(test),
     async queryFn() {
       const bytes = await loadEncryptedPaper(fileStore, test);
       try {

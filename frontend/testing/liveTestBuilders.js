@@ -1,5 +1,6 @@
 import { createCipheriv, randomBytes } from 'node:crypto';
-import { gzipSync } from 'node:zlib';
+
+import { strToU8, zipSync } from 'fflate';
 
 import { anchorServerClock } from '../services/serverClock';
 import { mergeStartedAttempt } from '../stores/attemptRecord';
@@ -58,10 +59,21 @@ function serializeAsAscii(value) {
   return JSON.stringify(value).replace(/[^ -~]/g, escapeCharacter);
 }
 
-function encryptPaper(paper) {
+function buildArchive({ questions, ...fields }) {
+  const manifest = {
+    ...fields,
+    questions: questions.map(({ id, subject, type }) => ({ id, subject, type })),
+  };
+  const entries = [['manifest', manifest], ...questions.map(({ id, content }) => [id, content])];
+  return zipSync(
+    Object.fromEntries(entries.map(([name, value]) => [`${name}.json`, strToU8(serializeAsAscii(value))])),
+  );
+}
+
+export function encryptPaper(paper) {
   const nonce = randomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', PAPER_KEY, nonce);
-  const ciphertext = [cipher.update(gzipSync(serializeAsAscii(paper))), cipher.final()];
+  const ciphertext = [cipher.update(buildArchive(paper)), cipher.final()];
   return Uint8Array.from(Buffer.concat([nonce, ...ciphertext, cipher.getAuthTag()])).buffer;
 }
 
@@ -119,7 +131,7 @@ export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } =
     if (!server.isReachable) throw new Error('Network Error');
     if (server.errorReply) return server.errorReply;
     mergeAnswers(server.answers, JSON.parse(data).answers);
-    if (server.state === 'in_progress' && getNow() >= END_AT) server.state = 'auto_submitted';
+    if (server.state === 'in_progress' && getNow() >= server.test.endAt) server.state = 'auto_submitted';
     if (server.state === 'in_progress' && method === 'post') server.state = 'submitted';
     return [200, buildSyncResponse({ state: server.state, now: getNow(), ...server.response })];
   }

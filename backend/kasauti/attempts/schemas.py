@@ -1,7 +1,7 @@
 import re
 from datetime import datetime
 from decimal import Decimal
-from typing import Annotated, Any
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, BeforeValidator, Field, StringConstraints
@@ -66,8 +66,8 @@ class AnswerSyncRequest(ApiModel):
     announcement_count: int = Field(
         default=0, ge=0, le=MAX_ANNOUNCEMENT_COUNT, description="How many announcements the client has."
     )
-    background_count: DurationSec = Field(default=0, description="How often the student left the app.")
-    background_sec: DurationSec = Field(default=0, description="The total time spent outside the app.")
+    background_count: DurationSec = Field(default=0, description="How often the student left the player.")
+    background_sec: DurationSec = Field(default=0, description="The total time spent outside the player.")
 
 
 class AnnouncementRequest(ApiModel):
@@ -103,21 +103,6 @@ class StartedAttempt(ApiModel):
     background_count: int
     background_sec: int
     now: datetime
-
-
-class PaperQuestionContent(ApiModel):
-    """A question inside the encrypted paper. It has no field for a key or a solution."""
-
-    id: UUID
-    subject: str
-    type: str
-    content: dict[str, Any]
-
-
-class PaperContent(ApiModel):
-    version: int
-    is_shuffled: bool
-    questions: list[PaperQuestionContent]
 
 
 class LiveMonitorResponse(ApiModel):

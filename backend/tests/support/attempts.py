@@ -1,9 +1,10 @@
 """Builders for attempts and their answers."""
 
 import base64
-import gzip
+import io
 import json
 from uuid import uuid4
+from zipfile import ZipFile
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
@@ -63,6 +64,13 @@ async def insert_attempt(backend, student, paper, values=None, *, time_spent_sec
 
 
 def decrypt_paper(encrypted_paper, decryption_key):
+    """Return the manifest, with every other entry of the archive as the `content` of its question."""
     nonce, ciphertext = encrypted_paper[:12], encrypted_paper[12:]
-    compressed = AESGCM(base64.b64decode(decryption_key)).decrypt(nonce, ciphertext, None)
-    return json.loads(gzip.decompress(compressed).decode("ascii"))
+    plaintext = AESGCM(base64.b64decode(decryption_key)).decrypt(nonce, ciphertext, None)
+    with ZipFile(io.BytesIO(plaintext)) as archive:
+        entries = {name: json.loads(archive.read(name).decode("ascii")) for name in archive.namelist()}
+    manifest = entries.pop("manifest.json")
+    for question in manifest["questions"]:
+        question["content"] = entries.pop(f"{question['id']}.json")
+    assert entries == {}
+    return manifest

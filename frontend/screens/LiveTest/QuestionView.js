@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -40,17 +40,18 @@ function TextAction({ icon, label, color, ...pressableProps }) {
   );
 }
 
-export default function QuestionView({ test, question, chosenLanguage, isTimed, onChangeLanguage }) {
+export default function QuestionView({ test, paper, question, chosenLanguage, isTimed, onChangeLanguage }) {
   const { t, i18n } = useTranslation('liveTest');
   const fontSize = useTextSizeStore((state) => state.fontSize);
   const selectOwnResponse = useShallow((record) => selectResponse(record, question.id));
   const { choice, numericValue, marked } = useAttemptRecord(test.id, selectOwnResponse) ?? {};
   const [zoomedFigure, setZoomedFigure] = useState(null);
 
-  const languages = Object.keys(question.content);
+  const content = useMemo(() => paper.readContent(question.id), [paper, question.id]);
+  const languages = Object.keys(content);
   const language = chosenLanguage ?? (languages.includes(i18n.language) ? i18n.language : languages[0]);
   const otherLanguage = languages.find((candidate) => candidate !== language);
-  const { text, options } = question.content[language];
+  const { text, options } = content[language];
   const marks = getMarkingLabels(test.marking);
 
   function saveChange(fields) {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import ErrorBoundary from '../../components/ErrorBoundary';
 import FilterChips from '../../components/FilterChips';
 import Screen from '../../components/Screen';
 import { openQuestion } from '../../stores/attemptRecord';
@@ -77,16 +78,19 @@ export default function TestPlayer({ test, paper }) {
       </View>
       <GestureDetector gesture={createSwipeGesture(moveBy)} touchAction="pan-y">
         <View collapsable={false} style={styles.question}>
-          <QuestionView
-            key={question.id}
-            test={test}
-            question={question}
-            chosenLanguage={languageByQuestionId[question.id]}
-            isTimed={overlay !== 'submit'}
-            onChangeLanguage={(language) =>
-              setLanguageByQuestionId({ ...languageByQuestionId, [question.id]: language })
-            }
-          />
+          {/* A question that fails to render must not stop the sync or hide the other questions. */}
+          <ErrorBoundary key={question.id}>
+            <QuestionView
+              test={test}
+              paper={paper}
+              question={question}
+              chosenLanguage={languageByQuestionId[question.id]}
+              isTimed={overlay !== 'submit'}
+              onChangeLanguage={(language) =>
+                setLanguageByQuestionId({ ...languageByQuestionId, [question.id]: language })
+              }
+            />
+          </ErrorBoundary>
         </View>
       </GestureDetector>
       {overlay === 'palette' && (

@@ -10,6 +10,7 @@ import { useAreAttemptsLoaded, useAttemptRecord } from '../../stores/attemptStor
 import { getTestTitle } from '../../utils/labels';
 import AttemptRedirect from './AttemptRedirect';
 import TestPlayer from './TestPlayer';
+import useAbsenceTracking from './useAbsenceTracking';
 import useScreenProtection from './useScreenProtection';
 
 function PaperLoader({ testId }) {
@@ -18,6 +19,7 @@ function PaperLoader({ testId }) {
   const decryptionKey = useAttemptRecord(testId, (record) => record.decryptionKey);
   const paperQuery = useDecryptedPaper(test, decryptionKey);
   useScreenProtection();
+  useAbsenceTracking(testId);
 
   if (paperQuery.data) return <TestPlayer test={test} paper={paperQuery.data} />;
   return (

@@ -11,7 +11,7 @@ import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
-import { useServerTimeSelector } from '../../services/serverClock';
+import { getServerTimeMs, useServerTimeSelector } from '../../services/serverClock';
 import { AttemptStatus } from '../../stores/attemptRecord';
 import { useAreAttemptsLoaded, useAttemptRecord } from '../../stores/attemptStore';
 import { spacing } from '../../theme/metrics';
@@ -23,11 +23,18 @@ import ReminderPrompt from './ReminderPrompt';
 import RulesCard from './RulesCard';
 import useScreenProtection from './useScreenProtection';
 
+const TEST_REFRESH_INTERVAL_MS = 30_000;
 const ENTRY_ERROR_ICONS = {
   test_cancelled: 'close-circle-outline',
   test_ended: 'flag-outline',
   registration_required: 'ticket-outline',
 };
+
+/** A test can be rescheduled until its waiting room opens, so the last refresh comes after that time. */
+function getTestRefreshInterval({ state }) {
+  const lastRefreshMs = Date.parse(state.data?.waitingRoomOpensAt) + 2 * TEST_REFRESH_INTERVAL_MS;
+  return getServerTimeMs() < lastRefreshMs ? TEST_REFRESH_INTERVAL_MS : false;
+}
 
 function EntryError({ testId, error, onRetry }) {
   const { t } = useTranslation('liveTest');
@@ -81,7 +88,7 @@ function WaitingRoom({ test }) {
 export default function WaitingRoomScreen({ route }) {
   const { testId } = route.params;
   const { t } = useTranslation('liveTest');
-  const testQuery = useTest(testId);
+  const testQuery = useTest(testId, { refetchInterval: getTestRefreshInterval });
   const isLoaded = useAreAttemptsLoaded();
   const status = useAttemptRecord(testId, (record) => record.status);
   const skeleton = <Skeleton heroHeight={260} cardCount={2} lineCount={2} />;

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getAttemptRecord } from '../../stores/attemptStore';
 import { buildErrorBody } from '../../testing/builders';
 import { clearAttemptMemory, createFakeLiveTestServer, START_AT } from '../../testing/liveTestBuilders';
 import { mockApi } from '../../testing/mockApi';
@@ -35,6 +36,26 @@ it('acceptance 3: downloads the paper early and opens the player at the start', 
 
   expect(onNavigate).toHaveBeenCalledWith(PLAYER_ROUTE);
   expect(countPaperDownloads()).toBe(1);
+});
+
+it('follows a postponement, and starts the attempt with the new deadline', async () => {
+  server.setTime(START_AT, -610);
+  const { onNavigate } = await renderLiveTestScreen(WaitingRoomScreen);
+  await screen.findByText('Mock Test 1');
+
+  const newTimes = {
+    waitingRoomOpensAt: '2027-01-10T04:20:00.000Z',
+    startAt: '2027-01-10T04:30:00.000Z',
+    endAt: '2027-01-10T05:00:00.000Z',
+  };
+  server.test = { ...server.test, ...newTimes };
+  await advanceTime(60_000);
+  act(() => server.setTime(newTimes.startAt));
+  await advanceTime(1000);
+  await advanceTime(0);
+
+  expect(getAttemptRecord('test-1').test.endAt).toBe(newTimes.endAt);
+  expect(onNavigate).toHaveBeenCalledWith(PLAYER_ROUTE);
 });
 
 it('keeps trying to start while the server is busy', async () => {

@@ -5,17 +5,10 @@ import { AppState } from 'react-native';
 import { syncAttempt } from '../../api/liveTest';
 import {
   getServerTimeLowerBoundMs,
-  getServerTimeMs,
   saveServerClock,
   useServerTimeSelector,
 } from '../../services/serverClock';
-import {
-  AttemptStatus,
-  endBackgroundPeriod,
-  expireAttempt,
-  hasUnsyncedChanges,
-  startBackgroundPeriod,
-} from '../../stores/attemptRecord';
+import { AttemptStatus, expireAttempt, hasUnsyncedChanges } from '../../stores/attemptRecord';
 import { getAttemptRecord, updateAttemptRecord, useAttemptRecord } from '../../stores/attemptStore';
 
 const SYNC_INTERVAL_MS = 15_000;
@@ -36,16 +29,6 @@ function startSyncLoop(testId, status) {
     syncAttempt(testId);
   }
 
-  function handleAppState(state) {
-    if (state === 'inactive') return;
-    updateAttemptRecord(
-      testId,
-      state === 'active' ? endBackgroundPeriod : startBackgroundPeriod,
-      getServerTimeMs(),
-    );
-    syncNow();
-  }
-
   // Every participant starts at the same instant, so the first idle sync is spread over one interval.
   const record = getAttemptRecord(testId);
   if (isActive && record && !hasUnsyncedChanges(record))
@@ -53,7 +36,10 @@ function startSyncLoop(testId, status) {
   else syncNow();
 
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && syncNow());
-  const appStateSubscription = AppState.addEventListener('change', handleAppState);
+  const appStateSubscription = AppState.addEventListener(
+    'change',
+    (state) => state !== 'inactive' && syncNow(),
+  );
   return () => {
     clearTimeout(timer);
     unsubscribeOnline();
@@ -68,11 +54,7 @@ export default function useAttemptSync(testId) {
   const endMs = useAttemptRecord(testId, (record) => Date.parse(record.test.endAt));
   const isPastDeadline = useServerTimeSelector(() => getServerTimeLowerBoundMs() >= endMs);
 
-  useEffect(() => {
-    // The app may have been killed in the background.
-    updateAttemptRecord(testId, endBackgroundPeriod, getServerTimeMs());
-    return () => void queryClient.invalidateQueries({ queryKey: ['attempts'] });
-  }, [testId, queryClient]);
+  useEffect(() => () => void queryClient.invalidateQueries({ queryKey: ['attempts'] }), [queryClient]);
 
   useEffect(() => startSyncLoop(testId, status), [testId, status]);
 

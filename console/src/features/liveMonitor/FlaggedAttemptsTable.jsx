@@ -9,11 +9,11 @@ import { useFlaggedAttempts } from './api';
 const COLUMNS = [
   { title: 'Participant', render: (attempt) => attempt.displayName ?? 'Deleted user' },
   {
-    title: 'Time outside the app',
+    title: 'Time away',
     align: 'right',
     render: (attempt) => formatCountdown(attempt.backgroundSec * 1000),
   },
-  { title: 'App exits', align: 'right', render: (attempt) => attempt.backgroundCount },
+  { title: 'Exits', align: 'right', render: (attempt) => attempt.backgroundCount },
   { title: 'Phone changes', align: 'right', render: (attempt) => attempt.deviceChangeCount },
 ];
 
@@ -22,9 +22,10 @@ export default function FlaggedAttemptsTable({ testId }) {
   return (
     <>
       <div>
-        <Title order={2}>Left the app or changed phone</Title>
+        <Title order={2}>Left the test or changed phone</Title>
         <Text size="sm" c="dimmed">
-          Reported by each phone. A call or a locked screen counts too, so this is not proof of cheating.
+          Time in other apps or on other screens, as each phone reports it. A call or a locked screen counts
+          too, so this is not proof of cheating.
         </Text>
       </div>
       <DataTable
@@ -35,7 +36,7 @@ export default function FlaggedAttemptsTable({ testId }) {
             icon={IoShieldCheckmarkOutline}
             tone="success"
             title="Nobody so far"
-            message="Participants appear here, longest time outside the app first."
+            message="Participants appear here, longest time away first."
           />
         }
       />
