@@ -11,7 +11,7 @@ import {
   submitInPlayer,
 } from '../support/attempts.js';
 import { buildQuestionRow, SAMPLE_QUESTION_ROWS } from '../support/examPapers.js';
-import { getVisibleText, openApp, openConsole } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
 
 const ROLLING_SPHERE_ROW = buildQuestionRow({
@@ -37,10 +37,6 @@ const TEST_OPTIONS = {
     })),
   ),
 };
-
-function clickButton(page, name) {
-  return page.getByRole('button', { name }).filter({ visible: true }).last().click();
-}
 
 test('waiting room', async ({ page, browser }) => {
   const { liveTest, student } = await createRegistration({
@@ -75,17 +71,17 @@ test('player, submit and live monitor', async ({ page, context, browser }) => {
   await answerQuestion(page, 2);
   await captureVariants(page, 'live-test/player');
 
-  await clickButton(page, 'All questions');
+  await clickButton(page, /^All questions/);
   await captureVariants(page, 'live-test/palette');
-  await clickButton(page, 'Question 21,');
+  await clickButton(page, /^Question 21,/);
   await expectQuestion(page, 21);
   await answerQuestion(page, '-7.5');
   await captureVariants(page, 'live-test/numeric');
 
-  await clickButton(page, /^Submit$/);
+  await clickButton(page, 'Submit');
   await captureVariants(page, 'live-test/submit');
   await clickButton(page, 'Keep answering');
-  await clickButton(page, 'All questions');
+  await clickButton(page, /^All questions/);
   await clickButton(page, 'Leave');
   await captureScreenshot(page, 'live-test/leave');
   await clickButton(page, 'Stay in the test');

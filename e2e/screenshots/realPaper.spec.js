@@ -7,7 +7,7 @@ import { registerStudent } from '../support/registrations.js';
 import { captureScreenshot } from '../support/screenshots.js';
 
 skipWithoutRealData();
-test.use({ viewport: { width: 360, height: 1400 } });
+test.use({ viewport: { width: 360, height: 1800 } });
 
 test('every question of a real paper', async ({ page }) => {
   test.slow();

@@ -1,12 +1,31 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 import Chip from './Chip';
 
-/** `options` is a list of `{ value, label }`. It scrolls to the screen's edges, through the screen padding. */
+/**
+ * `options` is a list of `{ value, label }`. It scrolls to the screen's edges, through the screen padding,
+ * and keeps the selected chip in view.
+ */
 export default function FilterChips({ options, value, onChange }) {
+  const scrollViewRef = useRef(null);
+  const windowWidth = useWindowDimensions().width;
+  const [centerByValue, setCenterByValue] = useState({});
+  const selectedCenter = centerByValue[value];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
+  function storeCenter(optionValue, { x, width }) {
+    setCenterByValue((centers) => ({ ...centers, [optionValue]: x + width / 2 }));
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -20,6 +39,7 @@ export default function FilterChips({ options, value, onChange }) {
           role="tab"
           label={option.label}
           isSelected={option.value === value}
+          onLayout={(event) => storeCenter(option.value, event.nativeEvent.layout)}
           onPress={() => onChange(option.value)}
         />
       ))}

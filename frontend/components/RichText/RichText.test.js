@@ -119,6 +119,12 @@ describe('splitIntoWords', () => {
     const texts = words.map((word) => word.map((piece) => piece.text?.trim() ?? 'part').join(''));
     expect(texts).toEqual(['If', '(part', 'part),', '', 'then']);
   });
+
+  it('does not break before punctuation that follows a space', () => {
+    const words = splitIntoWords([buildFormula({}), buildText(' ? Take .5')]);
+
+    expect(words.map((word) => word.length)).toEqual([3, 1, 1]);
+  });
 });
 
 describe('calculateColumnWidths', () => {

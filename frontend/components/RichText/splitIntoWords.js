@@ -1,4 +1,5 @@
 const NO_BREAK_SPACE = '\u00a0';
+const CLOSING_PUNCTUATION_PATTERN = /^[?!.,;:)\]।]+\s*$/;
 
 /**
  * Groups inline nodes into words, which a line may break between. A word is a list of text nodes and formula
@@ -27,6 +28,9 @@ export function splitIntoWords(nodes) {
         words.push([]);
         continue;
       }
+      // Punctuation that the author typed after a space must not start a line either.
+      if (word.length === 0 && words.at(-1)?.length > 0 && CLOSING_PUNCTUATION_PATTERN.test(piece))
+        word = words.pop();
       // A trailing ordinary space is not measured on every platform.
       word.push({ ...node, text: piece.replace(/\s+$/, NO_BREAK_SPACE) });
       if (/\s$/.test(piece)) endWord();
