@@ -29,7 +29,7 @@ test('acceptance 10: an estimate follows submission, and the result replaces it'
   await advanceClockTo(liveTest.resultsAt, 1);
   await page.reload();
   await page.getByRole('button', { name: 'See your result' }).click();
-  await expect(getVisibleText(page, '50.00')).toBeVisible();
+  await expect(getVisibleText(page, '50.00', { exact: true })).toBeVisible();
   await expect(getVisibleText(page, 'Estimate', { exact: true })).toHaveCount(0);
 });
 

@@ -138,15 +138,15 @@ def build_finding(kind: FindingKind, items: Sequence[AnalyzedAnswer], paper: Pap
 
 
 def analyze_attempt(evidence: ReportEvidence) -> AttemptAnalysis:
-    answers, paper, standing = evidence.answers, evidence.paper, evidence.standing
+    answers, paper, ranked_score = evidence.answers, evidence.paper, evidence.ranked_score
     # A blank attempt shows no ability, so it is compared with the average participant.
     ability = 0 if is_blank(answers) else estimate_attempt_ability(answers)
     items = [analyze_answer(answer, ability, paper) for answer in answers]
-    has_peer_comparison = standing.participant_count >= MIN_PEER_PARTICIPANT_COUNT
+    has_peer_comparison = ranked_score.participant_count >= MIN_PEER_PARTICIPANT_COUNT
     items_by_finding = group_items_by_finding(items if has_peer_comparison else [])
     findings = [build_finding(kind, group, paper) for kind, group in items_by_finding.items()]
     reachable_marks = sum(item.lost_marks for item in items_by_finding[FindingKind.WITHIN_REACH])
-    reachable_score = standing.score_numerator + round(reachable_marks * paper.marks_denominator)
+    reachable_score = ranked_score.score_numerator + round(reachable_marks * paper.marks_denominator)
     units = estimate_units(evidence)
     return AttemptAnalysis(
         evidence=evidence,
@@ -159,6 +159,6 @@ def analyze_attempt(evidence: ReportEvidence) -> AttemptAnalysis:
         weak_units=select_weak_units(units, answers),
         strong_units=select_strong_units(units),
         has_peer_comparison=has_peer_comparison,
-        percentile=standing.calculate_percentile(standing.score_numerator),
-        reachable_percentile=standing.calculate_percentile(reachable_score) if reachable_marks else None,
+        percentile=ranked_score.calculate_percentile(ranked_score.score_numerator),
+        reachable_percentile=ranked_score.calculate_percentile(reachable_score) if reachable_marks else None,
     )

@@ -30,7 +30,7 @@ class PaperFormat:
 
 
 @dataclass(frozen=True)
-class Standing:
+class RankedScore:
     """A participant's score among all scores of a paper."""
 
     score_numerator: int
@@ -60,7 +60,7 @@ class PastResult:
 
 @dataclass(frozen=True)
 class ProvisionalResult:
-    standing: Standing
+    ranked_score: RankedScore
     correct_count: int
 
 
@@ -99,7 +99,7 @@ class ScoredAnswer:
 @dataclass(frozen=True)
 class ReportEvidence:
     paper: PaperFormat
-    standing: Standing
+    ranked_score: RankedScore
     # One per question that is not voided.
     answers: Sequence[ScoredAnswer]
     # The same for each earlier test, most recent first.

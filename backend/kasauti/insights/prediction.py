@@ -40,6 +40,8 @@ GUESS_ACCURACY = 0.25
 # At the low end of a range, this share of the marked and rushed answers counts as guessed.
 DOUBTFUL_GUESS_SHARE = 0.5
 KEY_CORRECTION_SHARE = 0.02
+# Keeps a provisional percentile from appearing as one final number.
+MIN_PERCENTILE_MARGIN = 1
 
 
 def calculate_normal_score(result: PastResult) -> float:
@@ -171,13 +173,22 @@ def count_allowed_corrections(paper: PaperFormat) -> int:
 
 def predict_from_provisional_result(paper: PaperFormat, result: ProvisionalResult) -> PredictedRanges:
     """A correction can also move the other scores, so the percentile margin is not limited by own answers."""
-    standing, correction_count = result.standing, count_allowed_corrections(paper)
-    score, swing = standing.score_numerator, paper.correct_numerator - paper.wrong_numerator
+    ranked_score, correction_count = result.ranked_score, count_allowed_corrections(paper)
+    score, swing = ranked_score.score_numerator, paper.correct_numerator - paper.wrong_numerator
     low = score - swing * min(correction_count, result.correct_count)
     high = min(score + swing * correction_count, paper.question_count * paper.correct_numerator)
+    percentile = ranked_score.calculate_percentile(score)
+    percentile_low = min(
+        ranked_score.calculate_percentile(score - swing * correction_count),
+        percentile - MIN_PERCENTILE_MARGIN,
+    )
+    percentile_high = max(
+        ranked_score.calculate_percentile(score + swing * correction_count),
+        percentile + MIN_PERCENTILE_MARGIN,
+    )
     return PredictedRanges(
         predicted_score_low=round(low / paper.marks_denominator, 2),
         predicted_score_high=round(high / paper.marks_denominator, 2),
-        percentile_low=math.floor(standing.calculate_percentile(score - swing * correction_count)),
-        percentile_high=math.ceil(standing.calculate_percentile(score + swing * correction_count)),
+        percentile_low=max(0, math.floor(percentile_low)),
+        percentile_high=min(100, math.ceil(percentile_high)),
     )

@@ -9,7 +9,7 @@ from kasauti.attempts.models import AttemptAnswer, AttemptState
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.insights.engine import InsightEngine
 from kasauti.insights.errors import PredictionBeforeSubmissionError, PredictionExpiredError
-from kasauti.insights.evidence import PastResult, PredictionEvidence, ProvisionalResult, Standing
+from kasauti.insights.evidence import PastResult, PredictionEvidence, ProvisionalResult, RankedScore
 from kasauti.insights.history import build_paper_format, select_past_results
 from kasauti.insights.prediction import count_allowed_corrections
 from kasauti.insights.schemas import PredictionBasis, ResultPrediction
@@ -59,7 +59,7 @@ async def fetch_provisional_result(session: AsyncSession, own: PaperAttempt) -> 
         .where(AttemptResult.attempt_id == own.attempt.id)
     )
     score_numerator, correct_count, score_counts = (await session.execute(statement)).one()
-    return ProvisionalResult(Standing(score_numerator, score_counts), correct_count)
+    return ProvisionalResult(RankedScore(score_numerator, score_counts), correct_count)
 
 
 async def predict_attempt_result(

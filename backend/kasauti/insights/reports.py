@@ -11,7 +11,7 @@ from kasauti.accounts.models import Language
 from kasauti.attempts.models import Attempt
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.insights.calibration import get_or_create_calibration
-from kasauti.insights.evidence import ReportEvidence, ScoredAnswer, Standing
+from kasauti.insights.evidence import RankedScore, ReportEvidence, ScoredAnswer
 from kasauti.insights.history import build_paper_format, select_past_results
 from kasauti.insights.models import PerformanceReport, PerformanceReportStatus
 from kasauti.insights.schemas import PerformanceReportResponse, ReportContent
@@ -99,7 +99,7 @@ async def fetch_report_evidence(session: AsyncSession, attempt_id: UUID) -> Repo
     )
     return ReportEvidence(
         paper=build_paper_format(own.paper),
-        standing=Standing(result.score_numerator, evaluation.score_counts),
+        ranked_score=RankedScore(result.score_numerator, evaluation.score_counts),
         answers=await fetch_calibrated_answers(session, own),
         past_answers=[
             await fetch_calibrated_answers(session, PaperAttempt(*row))

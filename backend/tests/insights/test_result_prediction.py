@@ -81,6 +81,12 @@ async def test_evaluation_narrows_the_prediction_to_one_key_correction(backend):
     assert (prediction["predictedPercentileBand"], prediction["isEstimate"]) == ("20-60", True)
 
 
+async def test_provisional_percentile_is_a_band_even_if_no_correction_would_move_it(backend):
+    evaluated = await create_evaluated_paper(backend, build_answer_rows(10, 1))
+
+    assert (await read_prediction(evaluated.participants[0]))["predictedPercentileBand"] == "49-51"
+
+
 async def test_acceptance_10_publishing_replaces_the_prediction(backend):
     evaluated = await create_evaluated_paper(backend, build_answer_rows(3, 1))
     participant = evaluated.participants[0]

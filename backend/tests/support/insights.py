@@ -2,7 +2,7 @@
 
 from uuid import uuid4
 
-from kasauti.insights.evidence import PaperFormat, PastResult, ReportEvidence, ScoredAnswer, Standing
+from kasauti.insights.evidence import PaperFormat, PastResult, RankedScore, ReportEvidence, ScoredAnswer
 from kasauti.results.schemas import AnswerOutcome
 
 
@@ -30,7 +30,7 @@ def build_report_evidence(rows, past_rows=(), rival_count=99):
     score = sum({"correct": 4, "wrong": -1}.get(row["outcome"], 0) for row in rows)
     return ReportEvidence(
         build_paper_format(max(1, len(rows))),
-        Standing(score, [[score, 1], [score + 1, rival_count]]),
+        RankedScore(score, [[score, 1], [score + 1, rival_count]]),
         build_scored_answers(rows),
         [build_scored_answers(test_rows) for test_rows in past_rows],
     )
