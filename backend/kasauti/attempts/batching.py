@@ -5,13 +5,14 @@ A statement costs far more than a row, so at exam load this divides the cost of 
 
 import asyncio
 from collections import deque
+from contextlib import suppress
 from dataclasses import dataclass
 from typing import Any
 
 from pydantic_core import to_json
 from sqlalchemy import Row, TextClause, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy.exc import DataError, IntegrityError, OperationalError
 
 from kasauti.core.database import create_database_engine
 from kasauti.core.errors import ServiceUnavailableError
@@ -20,7 +21,7 @@ MAX_BATCH_SIZE = 256
 # Holds the simultaneous start of the 7,500 students that one process is sized for.
 MAX_QUEUE_LENGTH = 8192
 # An idle batcher runs a request at once. A busy one starts at most one partial batch per interval.
-MIN_BATCH_INTERVAL_SEC = 0.01
+MIN_BATCH_INTERVAL_SEC = 0.025
 STATEMENT_TIMEOUT_SEC = 15
 RETRY_AFTER_SEC = 5
 
@@ -69,6 +70,11 @@ class StatementBatcher:
         if self.worker is None or self.worker.done():
             self.worker = asyncio.create_task(self.drain_queue())
         return await request.result
+
+    async def connect(self) -> None:
+        """Connect before a burst can slow the handshake. After a failure, the first batch connects."""
+        with suppress(OperationalError):
+            await (await self.engine.connect()).close()
 
     async def close(self) -> None:
         if self.worker is not None:

@@ -1,5 +1,6 @@
 """The per-process batchers and paper cache of live tests."""
 
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import partial
@@ -28,6 +29,7 @@ class LiveTestResources:
 @asynccontextmanager
 async def open_resources(app: FastAPI) -> AsyncIterator[None]:
     resources = app.state.live_test_resources = LiveTestResources(app.state.runtime)
+    await asyncio.gather(resources.start_batcher.connect(), resources.sync_batcher.connect())
     yield
     await resources.start_batcher.close()
     await resources.sync_batcher.close()
