@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { advanceClock, createStaff, createStudent, generateEmail, readLatestCode } from '../support/api.js';
+import { advanceClock, createStaff, createStudent } from '../support/api.js';
 import { createScheduledTest, SAMPLE_QUESTION_ROWS } from '../support/examPapers.js';
 import { getVisibleText, openApp, openConsole } from '../support/pages.js';
 import {
@@ -10,6 +10,7 @@ import {
   setChargeOutcome,
   startCheckout,
 } from '../support/registrations.js';
+import { signUpByEmail } from '../support/signIn.js';
 
 async function openPaymentSheet(page) {
   const [paper, student] = await Promise.all([createScheduledTest(), createStudent()]);
@@ -26,13 +27,7 @@ test('acceptance 1: a new account sees only the tests of its exam', async ({ pag
     startsInMin: 12,
   });
   await createScheduledTest({ title: 'Other exam paper', startsInMin: 12 });
-  const email = generateEmail();
-  await openApp(page, null);
-  await page.getByRole('tab', { name: 'E-mail' }).click();
-  await page.getByLabel('E-mail address').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  await page.getByLabel('6-digit code').waitFor();
-  await page.getByLabel('6-digit code').fill(await readLatestCode(email));
+  await signUpByEmail(page);
 
   await page.getByLabel('Display name').fill('Riya S.');
   await page.getByRole('radio', { name: /NEET/ }).click();

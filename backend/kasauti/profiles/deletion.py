@@ -3,12 +3,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, exists, func, or_, select
+from sqlalchemy import delete, exists, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.auth_sessions import revoke_auth_sessions
 from kasauti.accounts.models import AuthSession, User
 from kasauti.accounts.users import lock_active_user
+from kasauti.attempts.models import Attempt
 from kasauti.chat.service import erase_user_messages
 from kasauti.connections.service import delete_user_connections
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
@@ -21,7 +22,7 @@ from kasauti.payments.refunds import has_unfinished_refund
 from kasauti.profiles.errors import AccountDeletionBlockedError, BalanceNotFinalError
 from kasauti.profiles.schemas import DeletionBlocker, DeletionCheck
 from kasauti.registrations.models import Registration, RegistrationStatus
-from kasauti.results.models import QuestionBookmark
+from kasauti.results.models import KeyChallenge, QuestionBookmark
 from kasauti.scholarships.service import delete_undecided_applications
 from kasauti.wallet.ledger import get_balance
 from kasauti.withdrawals.destinations import erase_saved_destinations
@@ -67,6 +68,13 @@ async def require_final_balance(session: AsyncSession, user_id: UUID) -> None:
         raise BalanceNotFinalError(f"user id={user_id} has a pending payment or an unpublished test")
 
 
+async def erase_challenge_reasons(session: AsyncSession, user_id: UUID) -> None:
+    attempt_ids = select(Attempt.id).where(Attempt.user_id == user_id)
+    await session.execute(
+        update(KeyChallenge).where(KeyChallenge.attempt_id.in_(attempt_ids)).values(reason="")
+    )
+
+
 def anonymize_user(user: User, now: datetime) -> None:
     user.email = user.phone = user.display_name = user.credentials = user.biography = None
     user.target_exam = None
@@ -91,5 +99,6 @@ async def delete_account(session: AsyncSession, user_id: UUID, now: datetime) ->
     await session.execute(delete(QuestionBookmark).where(QuestionBookmark.user_id == user_id))
     await session.execute(delete(SavedPost).where(SavedPost.user_id == user_id))
     await delete_user_performance_reports(session, user_id)
+    await erase_challenge_reasons(session, user_id)
     await revoke_auth_sessions(session, AuthSession.user_id == user_id)
     anonymize_user(user, now)

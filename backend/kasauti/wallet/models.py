@@ -68,7 +68,8 @@ class YearlyWinnings(Base):
     __tablename__ = "yearly_winnings"
     __table_args__ = (Index(None, "financial_year", "prizes_inr", "user_id"),)
 
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("wallets.user_id"), primary_key=True)
+    # The entries that it sums have the foreign key. A second check per prize would slow publishing.
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
     financial_year: Mapped[int] = mapped_column(primary_key=True)
     prize_count: Mapped[int]
     prizes_inr: Mapped[int] = mapped_column(BigInteger)

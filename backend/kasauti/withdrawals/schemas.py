@@ -126,7 +126,7 @@ class WithdrawalRejection(ApiModel):
     reason: Reason
     expected_status: Literal[WithdrawalStatus.PENDING, WithdrawalStatus.APPROVED] = Field(
         default=WithdrawalStatus.PENDING,
-        description="The status that the reviewer saw, so that a rejection cannot overrule an approval unseen.",
+        description="The status that the reviewer saw, so that no unseen approval is overruled.",
     )
 
 

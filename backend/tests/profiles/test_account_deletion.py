@@ -2,10 +2,11 @@ from sqlalchemy import select
 
 from kasauti.accounts.models import User
 from kasauti.feed.models import SavedPost
+from kasauti.results.models import KeyChallenge
 from tests.support.backend import read_error, read_json
 from tests.support.exam_papers import create_scheduled_paper
 from tests.support.registrations import cancel_paper, pay_by_card, register_student, start_checkout
-from tests.support.results import build_answer_rows, create_published_paper
+from tests.support.results import build_answer_rows, create_evaluated_paper, create_published_paper
 from tests.support.wallet import fund_wallet
 from tests.support.withdrawals import (
     create_pending_withdrawal,
@@ -41,6 +42,17 @@ async def test_deletion_erases_saved_posts(backend, student):
     await student.delete("/me")
 
     assert await backend.fetch_all(select(SavedPost)) == []
+
+
+async def test_deletion_erases_the_reasons_of_key_challenges(backend, student):
+    evaluated = await create_evaluated_paper(
+        backend, build_answer_rows(1, 0), students=[student], fee_inr=0, prize_bands=[]
+    )
+    read_json(await evaluated.participants[0].challenge(evaluated.question_ids[0]))
+
+    await student.delete("/me")
+
+    assert await backend.fetch_all(select(KeyChallenge.reason)) == [""]
 
 
 async def test_balance_blocks_deletion(backend, student):

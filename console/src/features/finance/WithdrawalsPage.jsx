@@ -75,6 +75,11 @@ export default function WithdrawalsPage() {
   const selected = pendingWithdrawals.filter(({ id }) => selectedIds.includes(id));
   const startReview = (action, withdrawals) => setReview({ action, withdrawals });
 
+  function selectStatus(value) {
+    setStatus(value);
+    setSearch('');
+  }
+
   function finishReview() {
     setReview(null);
     setWithdrawalToReissue(null);
@@ -137,9 +142,8 @@ export default function WithdrawalsPage() {
         <SegmentedControl
           aria-label="Status"
           data={STATUS_OPTIONS}
-          value={status}
-          disabled={reference !== null}
-          onChange={setStatus}
+          value={reference ? '' : status}
+          onChange={selectStatus}
         />
         <TextInput
           aria-label="Request number"

@@ -1,8 +1,8 @@
-import { Button, Group, Modal, NumberInput, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { Modal, NumberInput, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { DateTimePicker } from '@mantine/dates';
 import { hasLength, isInRange, isNotEmpty, useForm } from '@mantine/form';
 
-import { ErrorNotice } from '../../components/Notice';
+import FormActions from '../../components/FormActions';
 import { convertIsoToIstInput, convertIstInputToIso } from '../../utils/dates';
 import { useSaveOffer } from './api';
 
@@ -89,15 +89,7 @@ export default function OfferModal({ offer, onClose }) {
           submitButtonProps={{ 'aria-label': 'Confirm the closing time' }}
           {...form.getInputProps('closesAt')}
         />
-        <ErrorNotice error={saveOffer.error} />
-        <Group justify="flex-end" gap="xs">
-          <Button variant="default" onClick={onClose}>
-            Cancel
-          </Button>
-          <Button type="submit" loading={saveOffer.isPending}>
-            Save
-          </Button>
-        </Group>
+        <FormActions mutation={saveOffer} onCancel={onClose} />
       </Stack>
     </Modal>
   );

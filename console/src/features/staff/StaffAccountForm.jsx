@@ -1,9 +1,10 @@
-import { Button, Checkbox, Group, Stack, Textarea, TextInput } from '@mantine/core';
+import { Checkbox, Stack, Textarea, TextInput } from '@mantine/core';
 import { hasLength, isEmail, useForm } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
-import Notice, { ErrorNotice } from '../../components/Notice';
+import FormActions from '../../components/FormActions';
+import Notice from '../../components/Notice';
 
 const ROLE_DESCRIPTIONS = {
   expert: 'Writes and reviews questions',
@@ -67,15 +68,7 @@ export default function StaffAccountForm({ account, onClose }) {
         maxLength={1000}
         {...form.getInputProps('biography')}
       />
-      <ErrorNotice error={saveAccount.error} />
-      <Group justify="flex-end" gap="xs">
-        <Button variant="default" onClick={onClose}>
-          Cancel
-        </Button>
-        <Button type="submit" loading={saveAccount.isPending}>
-          Save
-        </Button>
-      </Group>
+      <FormActions mutation={saveAccount} onCancel={onClose} />
     </Stack>
   );
 }
