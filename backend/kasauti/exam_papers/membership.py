@@ -28,7 +28,9 @@ async def append_questions(session: AsyncSession, paper: ExamPaper, question_ids
         raise TooManyQuestionsError(
             f"question_count={question_count} exceeds {MAX_QUESTION_COUNT}", max_count=MAX_QUESTION_COUNT
         )
-    rows = await session.execute(select(Question.id, Question.exam).where(Question.id.in_(new_ids)))
+    # The lock makes a concurrent deletion a missing question here, not a foreign key violation below.
+    statement = select(Question.id, Question.exam).where(Question.id.in_(new_ids))
+    rows = await session.execute(statement.with_for_update(read=True, key_share=True))
     exam_by_question_id = {row.id: row.exam for row in rows}
     for question_id in new_ids:
         exam = exam_by_question_id.get(question_id)

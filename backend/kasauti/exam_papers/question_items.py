@@ -9,9 +9,15 @@ from sqlalchemy.orm import aliased, defer
 
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion, PaperQuestion
 from kasauti.exam_papers.staff_schemas import PaperQuestionItem
+from kasauti.questions.drafts import QuestionDraft, find_option_warnings
 from kasauti.questions.models import Question, ReviewStatus
 
-BANK_FIELDS = PaperQuestionItem.model_fields.keys() - {"has_solution", "is_used_elsewhere"}
+BANK_FIELDS = PaperQuestionItem.model_fields.keys() - {
+    "has_solution",
+    "has_option_warning",
+    "is_used_elsewhere",
+    "is_disputed_in_bank",
+}
 
 
 def build_used_elsewhere_condition(paper_id: UUID) -> ColumnElement[bool]:
@@ -24,6 +30,13 @@ def build_used_elsewhere_condition(paper_id: UUID) -> ColumnElement[bool]:
     )
 
 
+def is_disputed_in_bank(question: Question, frozen: FrozenQuestion) -> bool:
+    bank_choices = [] if question.correct_index is None else [question.correct_index]
+    bank_key = (bank_choices, question.numeric_min, question.numeric_max)
+    frozen_key = (frozen.accepted_choices, frozen.numeric_min, frozen.numeric_max)
+    return bank_key != frozen_key or question.status == ReviewStatus.CHANGES_REQUESTED
+
+
 def build_question_item(
     question: Question, frozen: FrozenQuestion | None, is_used_elsewhere: bool
 ) -> PaperQuestionItem:
@@ -34,8 +47,14 @@ def build_question_item(
             "status": ReviewStatus.APPROVED,
             "correct_index": min(frozen.accepted_choices, default=None),
         }
-    has_solution = any(version.get("solution") for version in question.source.values())
-    return PaperQuestionItem(**fields, has_solution=has_solution, is_used_elsewhere=is_used_elsewhere)
+    draft = QuestionDraft.model_validate(question)
+    return PaperQuestionItem(
+        **fields,
+        has_solution=any(version.solution for version in draft.source.values()),
+        has_option_warning=bool(find_option_warnings(draft)),
+        is_used_elsewhere=is_used_elsewhere,
+        is_disputed_in_bank=frozen is not None and is_disputed_in_bank(question, frozen),
+    )
 
 
 async def list_question_items(session: AsyncSession, paper_id: UUID) -> list[PaperQuestionItem]:

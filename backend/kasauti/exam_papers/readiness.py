@@ -22,6 +22,7 @@ class CheckName(StrEnum):
     UNITS_ASSIGNED = "units_assigned"
     SYLLABUS_COVERED = "syllabus_covered"
     PATTERN_MATCHED = "pattern_matched"
+    OPTIONS_CONSISTENT = "options_consistent"
     QUESTIONS_TRANSLATED = "questions_translated"
     SOLUTIONS_WRITTEN = "solutions_written"
     QUESTIONS_UNUSED = "questions_unused"
@@ -97,6 +98,7 @@ def assess_readiness(
             section.question_count != section.expected_count for section in sections
         )
     failure_counts |= {
+        CheckName.OPTIONS_CONSISTENT: sum(question.has_option_warning for question in questions),
         CheckName.QUESTIONS_TRANSLATED: sum(
             len(question.languages) < len(Language) for question in questions
         ),

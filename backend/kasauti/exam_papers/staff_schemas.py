@@ -130,5 +130,9 @@ class PaperQuestionItem(ApiModel):
     author_id: UUID
     last_editor_id: UUID
     has_solution: bool
+    # Two options are equal, or the Hindi options are in another order.
+    has_option_warning: bool
     # Another scheduled test contains the question, so some students have seen it or will.
     is_used_elsewhere: bool
+    # The bank's key differs from the frozen copy's, or a reviewer has requested changes since scheduling.
+    is_disputed_in_bank: bool

@@ -18,6 +18,8 @@ MAX_SUBJECT_LENGTH = 60
 MAX_TOPIC_LENGTH = 150
 MAX_KEY_DIGIT_COUNT = 15
 MAX_KEY_DECIMAL_PLACES = 6
+# The app's keypad takes this many characters.
+MAX_KEYPAD_ENTRY_LENGTH = 12
 
 OPTION_FIELDS = [f"option_{letter.lower()}" for letter in OPTION_LETTERS]
 FIELD_SUFFIXES = {Language.ENGLISH: "", Language.HINDI: "_hi"}
@@ -110,6 +112,10 @@ def resolve_options(draft: QuestionDraft, language: Language) -> list[str]:
     ]
 
 
+def count_keypad_characters(number: Decimal) -> int:
+    return len(f"{number.normalize():f}")
+
+
 def find_draft_errors(draft: QuestionDraft) -> list[QuestionIssue]:
     """Return what a normalised draft lacks."""
     messages: dict[str, str] = {}
@@ -133,7 +139,29 @@ def find_draft_errors(draft: QuestionDraft) -> list[QuestionIssue]:
         messages["answer"] = "The numeric answer is missing."
     elif draft.numeric_min > draft.numeric_max:
         messages["answer"] = f"The range starts at {draft.numeric_min}, above its end {draft.numeric_max}."
+    elif min(map(count_keypad_characters, (draft.numeric_min, draft.numeric_max))) > MAX_KEYPAD_ENTRY_LENGTH:
+        messages["answer"] = f"Students can type {MAX_KEYPAD_ENTRY_LENGTH} characters. Round the answer."
     return [QuestionIssue(field=field, message=message) for field, message in messages.items()]
+
+
+def find_option_warnings(draft: QuestionDraft) -> dict[str, str]:
+    """Return messages by import column for repeated options, and for Hindi options in another order."""
+    messages: dict[str, str] = {}
+    english_options = english.options if (english := draft.source.get(Language.ENGLISH)) else []
+    for language, text in draft.source.items():
+        for index, option in enumerate(text.options):
+            if not option:
+                continue
+            field, letter = OPTION_FIELDS[index] + FIELD_SUFFIXES[language], OPTION_LETTERS[index]
+            if (first_index := text.options.index(option)) < index:
+                messages[field] = f"Options {OPTION_LETTERS[first_index]} and {letter} are the same."
+            elif option in english_options and option != english_options[index]:
+                english_letter = OPTION_LETTERS[english_options.index(option)]
+                messages[field] = (
+                    f"Hindi option {letter} is English option {english_letter}. "
+                    "Both languages share one key, so keep the same order."
+                )
+    return messages
 
 
 def find_draft_warnings(draft: QuestionDraft) -> list[QuestionIssue]:
@@ -144,12 +172,7 @@ def find_draft_warnings(draft: QuestionDraft) -> list[QuestionIssue]:
         messages["subject"] = f'"{draft.subject}" is not a subject of the {draft.exam} syllabus.'
     if units and draft.topic and draft.topic not in units:
         messages["topic"] = f'"{draft.topic}" is not a unit of {draft.subject}, so it adds no coverage.'
-    for language, text in draft.source.items():
-        for index, option in enumerate(text.options):
-            if option and (first_index := text.options.index(option)) < index:
-                messages[OPTION_FIELDS[index] + FIELD_SUFFIXES[language]] = (
-                    f"Options {OPTION_LETTERS[first_index]} and {OPTION_LETTERS[index]} are the same."
-                )
+    messages |= find_option_warnings(draft)
     return [QuestionIssue(field=field, message=message) for field, message in messages.items()]
 
 
@@ -167,3 +190,11 @@ def calculate_fingerprint(draft: QuestionDraft) -> str:
     text = next(iter(draft.source.values()), QuestionText(text=""))
     question, *options = (normalize_search_text(part).replace(" ", "") for part in (text.text, *text.options))
     return hashlib.sha256("\n".join([question, *sorted(options)]).encode()).hexdigest()
+
+
+def describe_answer(draft: QuestionDraft) -> tuple[str | Decimal | None, ...]:
+    """Return a value that is equal for duplicates with the same answer, in any option order."""
+    if draft.correct_index is None:
+        return draft.numeric_min, draft.numeric_max
+    correct_option = next(iter(draft.source.values())).options[draft.correct_index]
+    return ("".join(correct_option.split()),)

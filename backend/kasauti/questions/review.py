@@ -30,6 +30,17 @@ def record_review(
     """The caller holds the row lock of `question`."""
     if question.is_written_by(reviewer_id):
         raise SelfReviewError(f"user id={reviewer_id} wrote or last edited question id={question.id}")
+    apply_decision(session, question, reviewer_id, decision, comment, now)
+
+
+def apply_decision(
+    session: AsyncSession,
+    question: Question,
+    reviewer_id: UUID,
+    decision: ReviewStatus,
+    comment: str | None,
+    now: datetime,
+) -> None:
     question.status = decision
     session.add(
         QuestionReview(
@@ -59,3 +70,14 @@ async def approve_questions(
         record_review(session, question, reviewer_id, ReviewStatus.APPROVED, None, now)
     await session.flush()
     return len(questions)
+
+
+async def return_corrected_question(
+    session: AsyncSession, question_id: UUID, editor_id: UUID, reason: str, now: datetime
+) -> None:
+    """Withdraw the approval of a question whose key was corrected in a test, so that no test reuses it."""
+    question = await session.get_one(
+        Question, question_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    comment = f"Its key was corrected after a test. {reason}"
+    apply_decision(session, question, editor_id, ReviewStatus.CHANGES_REQUESTED, comment, now)

@@ -26,6 +26,16 @@ MAX_SEARCH_LENGTH = 200
 MAX_DUPLICATE_COUNT = 3
 MIN_DUPLICATE_SIMILARITY = 0.75
 QUESTION_NUMBER_PATTERN = re.compile(r"[q#]([0-9]{1,9})")
+TRIGRAM_LENGTH = 3
+# An explicit list, because pg_trgm cannot use its index for a negated class or for `\m`.
+WORD_START_PATTERN = "(^|[ ({$])"
+
+
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    """A short word has a trigram only at the start of a word. Matching it anywhere would scan the bank."""
+    if len(word) < TRIGRAM_LENGTH and word[0].isalnum():
+        return Question.search_text.regexp_match(WORD_START_PATTERN + re.escape(word))
+    return Question.search_text.contains(word, autoescape=True)
 
 
 def build_search_condition(search: str) -> ColumnElement[bool]:
@@ -33,7 +43,7 @@ def build_search_condition(search: str) -> ColumnElement[bool]:
     words = normalize_search_text(search).split()
     if match := QUESTION_NUMBER_PATTERN.fullmatch(" ".join(words)):
         return Question.number == int(match[1])
-    return and_(true(), *(Question.search_text.contains(word, autoescape=True) for word in words))
+    return and_(true(), *map(build_word_condition, words))
 
 
 async def build_bank_conditions(
@@ -95,11 +105,9 @@ async def find_similar_questions(
 
 async def find_questions_by_fingerprint(
     session: AsyncSession, exam: TargetExam, fingerprints: Sequence[str]
-) -> dict[str, Question]:
-    """Return the oldest question of `exam` with each fingerprint."""
-    statement = (
-        select_question_summaries()
-        .where(Question.exam == exam, Question.fingerprint.in_(fingerprints))
-        .order_by(Question.number.desc())
+) -> Sequence[Question]:
+    """Return the questions of `exam` with any of `fingerprints`, oldest first."""
+    statement = select_question_summaries().where(
+        Question.exam == exam, Question.fingerprint.in_(fingerprints)
     )
-    return {question.fingerprint: question for question in await session.scalars(statement)}
+    return (await session.scalars(statement.order_by(Question.number))).all()

@@ -11,6 +11,7 @@ from kasauti.attempts.models import AttemptAnswer
 from kasauti.exam_papers.models import ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.service import lock_paper, lock_paper_shared, require_state
 from kasauti.questions.models import QuestionType
+from kasauti.questions.review import return_corrected_question
 from kasauti.results.bulk_queries import raise_work_memory
 from kasauti.results.challenges import resolve_challenges
 from kasauti.results.errors import KeyTypeMismatchError, KeyUnchangedError
@@ -127,6 +128,7 @@ async def correct_key(
     session.add(correction)
     for name, value in key:
         setattr(question, name, value)
+    await return_corrected_question(session, question.question_id, editor_id, request.reason, now)
     await session.flush()
 
     await evaluate_paper(session, paper, now)

@@ -5,7 +5,12 @@ from sqlalchemy import update
 
 from kasauti.questions.models import Question
 from tests.support.backend import read_error, read_json
-from tests.support.exam_papers import create_draft_paper, fetch_frozen_questions
+from tests.support.exam_papers import (
+    create_draft_paper,
+    create_scheduled_paper,
+    fetch_frozen_questions,
+    fetch_question_ids,
+)
 
 
 async def fetch_readiness(editor, paper):
@@ -114,3 +119,24 @@ async def test_empty_paper_passes_no_check_of_its_questions(backend, editor):
     readiness = await fetch_readiness(editor, await create_draft_paper(backend))
 
     assert [check["name"] for check in readiness["checks"]] == ["has_questions", "starts_in_future"]
+
+
+async def test_readiness_warns_of_repeated_options(backend, editor):
+    source = {"en": {"text": "Find x.", "options": ["1", "2", "2", "4"], "solution": ""}}
+    paper = await create_draft_paper(backend, questions=[{"source": source}, {}])
+
+    checks = (await fetch_readiness(editor, paper))["checks"]
+
+    assert {"name": "options_consistent", "isRequired": False, "failureCount": 1} in checks
+
+
+@pytest.mark.parametrize("bank_change", [{"correct_index": 3}, {"status": "changes_requested"}])
+async def test_scheduled_question_is_flagged_when_the_bank_disputes_it(backend, editor, bank_change):
+    paper = await create_scheduled_paper(backend, questions=2)
+    _first_id, second_id = await fetch_question_ids(backend, paper)
+    async with backend.begin_transaction() as session:
+        await session.execute(update(Question).where(Question.id == second_id).values(bank_change))
+
+    items = read_json(await editor.get(f"/staff/tests/{paper.id}/questions"))["items"]
+
+    assert [item["isDisputedInBank"] for item in items] == [False, True]

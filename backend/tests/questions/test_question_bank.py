@@ -258,3 +258,29 @@ async def test_question_in_a_paper_cannot_be_deleted(backend, editor):
         409,
         "question_in_use",
     )
+
+
+async def test_preview_warns_of_hindi_options_in_another_order(author):
+    source = {
+        "en": {"text": "Find x.", "options": ["1", "2", "3", "4"]},
+        "hi": {"text": "x ज्ञात कीजिए।", "options": ["2", "1", "3", "4"]},
+    }
+
+    warnings = (await post_preview(author, source=source))["warnings"]
+
+    assert [warning["field"] for warning in warnings] == ["option_a_hi", "option_b_hi"]
+
+
+async def test_numeric_key_longer_than_the_keypad_entry_is_refused(author):
+    body = build_question_body(type="numeric", numericMin="1234567.123456")
+
+    assert read_error(await author.post("/staff/questions", json=body)) == (422, "invalid_question")
+
+
+async def test_short_search_word_matches_only_the_start_of_a_word(author):
+    acid = await post_question(author, text="Find the pH of the acid")
+    await post_question(author, text="Name the sulphur acid")
+    force = await post_question(author, source={"hi": {"text": "बल ज्ञात कीजिए", "options": list("1234")}})
+
+    assert await list_excerpts(author, search="बल") == [force["excerpt"]]
+    assert await list_excerpts(author, search="ph acid") == [acid["excerpt"]]

@@ -10,39 +10,19 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.core.runtime import Runtime
-from kasauti.questions.drafts import QuestionDraft, calculate_fingerprint
+from kasauti.questions.drafts import QuestionDraft
+from kasauti.questions.imports.duplicates import flag_duplicates
 from kasauti.questions.imports.limits import IMPORT_RETENTION
 from kasauti.questions.imports.models import ImportStatus, QuestionImport, QuestionImportRow
-from kasauti.questions.imports.parser import ParsedRow, build_issue, parse_question_file
+from kasauti.questions.imports.parser import build_issue, parse_question_file
 from kasauti.questions.imports.schemas import ImportAnalysis, ImportIssue, ImportOptions
 from kasauti.questions.imports.service import HAS_ERRORS, delete_import_rows
 from kasauti.questions.rendering import render_drafts
-from kasauti.questions.search import find_questions_by_fingerprint
 
 ROWS_PER_STEP = 10
 FAILURE_MESSAGE = "The server could not process the file. Upload it again."
 
 logger = structlog.get_logger()
-
-
-async def flag_duplicates(
-    session: AsyncSession, question_import: QuestionImport, rows: list[ParsedRow]
-) -> set[int]:
-    """Warn about each row that repeats a bank question or an earlier row, and return their numbers."""
-    fingerprinted_rows = [
-        (row, calculate_fingerprint(row.draft)) for row in rows if row.draft and not row.errors
-    ]
-    bank_questions = await find_questions_by_fingerprint(
-        session, question_import.exam, [fingerprint for _, fingerprint in fingerprinted_rows]
-    )
-    originals = {key: f"Q{question.number} in the bank" for key, question in bank_questions.items()}
-    duplicate_numbers = set()
-    for row, fingerprint in fingerprinted_rows:
-        if original := originals.get(fingerprint):
-            row.warnings.append(ImportIssue(row=row.row_number, message=f"The question repeats {original}."))
-            duplicate_numbers.add(row.row_number)
-        originals.setdefault(fingerprint, f"row {row.row_number}")
-    return duplicate_numbers
 
 
 async def parse_import(session: AsyncSession, question_import: QuestionImport) -> None:
@@ -51,7 +31,7 @@ async def parse_import(session: AsyncSession, question_import: QuestionImport) -
     parsed = await run_in_threadpool(
         parse_question_file, question_import.file_content, question_import.exam, options
     )
-    duplicate_numbers = await flag_duplicates(session, question_import, parsed.rows)
+    duplicate_numbers = await flag_duplicates(session, question_import.exam, parsed.rows)
     session.add_all(
         QuestionImportRow(
             import_id=question_import.id,

@@ -106,5 +106,5 @@ class QuestionImportRowPreview(ApiModel):
 
 class ImportCommitRequest(ApiModel):
     skip_invalid_rows: bool = False
-    # Use the bank's question, with its key, for a row that repeats it.
+    # Use the bank's question for a row that repeats it with the same answer.
     reuse_duplicates: bool = False

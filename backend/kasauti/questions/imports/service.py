@@ -11,8 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasauti.accounts.models import TargetExam
 from kasauti.core.errors import NotFoundError
 from kasauti.core.rate_limits import RateLimit, enforce_rate_limit
-from kasauti.questions.drafts import MAX_SUBJECT_LENGTH, QuestionDraft, calculate_fingerprint
+from kasauti.questions.drafts import MAX_SUBJECT_LENGTH, QuestionDraft
 from kasauti.questions.errors import ImportAlreadyCommittedError, ImportFileTooLargeError, ImportNotReadyError
+from kasauti.questions.imports.duplicates import insert_missing_questions
 from kasauti.questions.imports.limits import MAX_FILE_SIZE_BYTES, MAX_LISTED_ISSUE_COUNT
 from kasauti.questions.imports.models import ImportStatus, QuestionImport, QuestionImportRow
 from kasauti.questions.imports.schemas import (
@@ -22,7 +23,6 @@ from kasauti.questions.imports.schemas import (
     QuestionImportDetail,
 )
 from kasauti.questions.rendering import RenderedDraft
-from kasauti.questions.search import find_questions_by_fingerprint
 from kasauti.questions.service import insert_questions
 
 MAX_FILE_NAME_LENGTH = 200
@@ -153,20 +153,3 @@ async def commit_import(
     question_import.committed_at = now
     question_import.committed_count = len(question_ids)
     return question_ids
-
-
-async def insert_missing_questions(
-    session: AsyncSession,
-    question_import: QuestionImport,
-    drafts: list[tuple[QuestionDraft, RenderedDraft]],
-    now: datetime,
-) -> list[UUID]:
-    """Return one question id per distinct draft, inserting only those that the bank lacks."""
-    distinct_drafts: dict[str, tuple[QuestionDraft, RenderedDraft]] = {}
-    for draft, rendered in drafts:
-        distinct_drafts.setdefault(calculate_fingerprint(draft), (draft, rendered))
-    questions = await find_questions_by_fingerprint(session, question_import.exam, list(distinct_drafts))
-    missing_drafts = [pair for fingerprint, pair in distinct_drafts.items() if fingerprint not in questions]
-    for question in await insert_questions(session, missing_drafts, question_import.author_id, now):
-        questions[question.fingerprint] = question
-    return [questions[fingerprint].id for fingerprint in distinct_drafts]
