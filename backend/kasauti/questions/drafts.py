@@ -1,6 +1,7 @@
 """A question as its author typed it, and the rules that the editor and the importer share."""
 
 import hashlib
+import re
 import unicodedata
 from decimal import Decimal
 from typing import Annotated
@@ -23,6 +24,7 @@ MAX_KEYPAD_ENTRY_LENGTH = 12
 
 OPTION_FIELDS = [f"option_{letter.lower()}" for letter in OPTION_LETTERS]
 FIELD_SUFFIXES = {Language.ENGLISH: "", Language.HINDI: "_hi"}
+EXTERNAL_IMAGE_PATTERN = re.compile(r"!\[[^\[\]]*\]\((?!upload:)|<img\b")
 
 
 def normalize_source_text(text: str) -> str:
@@ -173,6 +175,9 @@ def find_draft_warnings(draft: QuestionDraft) -> list[QuestionIssue]:
     if units and draft.topic and draft.topic not in units:
         messages["topic"] = f'"{draft.topic}" is not a unit of {draft.subject}, so it adds no coverage.'
     messages |= find_option_warnings(draft)
+    for field, source in list_source_fields(draft).items():
+        if EXTERNAL_IMAGE_PATTERN.search(source):
+            messages[field] = "Students will see the picture's address as text. Add it as a figure instead."
     return [QuestionIssue(field=field, message=message) for field, message in messages.items()]
 
 

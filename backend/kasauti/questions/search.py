@@ -27,14 +27,16 @@ MAX_DUPLICATE_COUNT = 3
 MIN_DUPLICATE_SIMILARITY = 0.75
 QUESTION_NUMBER_PATTERN = re.compile(r"[q#]([0-9]{1,9})")
 TRIGRAM_LENGTH = 3
-# An explicit list, because pg_trgm cannot use its index for a negated class or for `\m`.
-WORD_START_PATTERN = "(^|[ ({$])"
+WORD_DELIMITERS = " ({$"
 
 
 def build_word_condition(word: str) -> ColumnElement[bool]:
     """A short word has a trigram only at the start of a word. Matching it anywhere would scan the bank."""
     if len(word) < TRIGRAM_LENGTH and word[0].isalnum():
-        return Question.search_text.regexp_match(WORD_START_PATTERN + re.escape(word))
+        return or_(
+            Question.search_text.startswith(word, autoescape=True),
+            *(Question.search_text.contains(prefix + word, autoescape=True) for prefix in WORD_DELIMITERS),
+        )
     return Question.search_text.contains(word, autoescape=True)
 
 

@@ -26,6 +26,8 @@ SPANNING_CELL = re.compile(r"\\multi(column|row)(?:\[\w\])?\{(\d{1,2})\}\{[^{}]*
 LINE_BREAK = re.compile(r"\\\\(?: *\n|(?= |$))|\\newline\b\n?|(?<=[^\s:\\])\\\Z")
 STRAY_LATEX = re.compile(
     r"(?:\$|\\[(\[])[^$\n]{0,200}\\[a-zA-Z]{2}.*|\\[a-zA-Z]+\{.*|\\[a-zA-Z]{2}[^$\n]{0,200}\$"
+    # A bare command. After a letter or a colon, the backslash may belong to a file path.
+    r"|(?<![a-zA-Z:\\])\\[a-zA-Z]{2}.*"
 )
 
 

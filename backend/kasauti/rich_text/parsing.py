@@ -16,13 +16,22 @@ LINE_END: Node = {"type": "lineEnd"}
 # A statement label such as 1. (a) (iv) [P] II. (क), or a bullet.
 ITEM_MARKER = re.compile(r"([(\[]?(?:\d{1,2}|[A-Za-zक-ह]|[ivx]{2,4}|[IVX]{2,4})[.)\]]|[-*•]) +")
 DASH_BULLETS = ("-", "*")
+CELL_SEPARATOR = re.compile(r"(?<!\\)\|")
+HEADER_RULE = re.compile(r"(?=.*-)(?=.*\|)[-:| ]+")
 
 
-def escape_oversized_table(paragraph: str) -> str:
-    """Markdown pads short rows, so a few lines could otherwise expand to thousands of cells."""
+def count_cells(line: str) -> int:
+    return len(CELL_SEPARATOR.split(line.removeprefix("|").rstrip("| ")))
+
+
+def escape_invalid_table(paragraph: str) -> str:
+    """Keep a table as text if Markdown would pad it to too many cells, or drop the cells of a long row."""
     lines = paragraph.split("\n")
-    column_count = max(line.strip("| ").count("|") + 1 for line in lines)
-    return paragraph.replace("|", "&#124;") if column_count * len(lines) > MAX_TABLE_CELL_COUNT else paragraph
+    cell_counts = [count_cells(line) for line in lines]
+    is_oversized = max(cell_counts) * len(lines) > MAX_TABLE_CELL_COUNT
+    rule_index = next((index for index, line in enumerate(lines) if HEADER_RULE.fullmatch(line)), None)
+    has_long_row = rule_index is not None and max(cell_counts[rule_index:]) > cell_counts[rule_index]
+    return paragraph.replace("|", "&#124;") if is_oversized or has_long_row else paragraph
 
 
 def split_links(text: str, marks: Node) -> Iterator[Node]:
@@ -99,7 +108,7 @@ class SourceParser:
         self.detect_stray_latex(text)
         # Indentation has no meaning, and one "#" is a number sign, not a heading.
         text = re.sub(r"(?m)^#(?!#)", r"\\#", re.sub(r"(?m)^[ \t]+", "", text))
-        root = SyntaxTreeNode(MARKDOWN.parse("\n\n".join(map(escape_oversized_table, text.split("\n\n")))))
+        root = SyntaxTreeNode(MARKDOWN.parse("\n\n".join(map(escape_invalid_table, text.split("\n\n")))))
         return [block for child in root.children for block in self.convert_block(child)]
 
     def detect_stray_latex(self, text: str) -> None:

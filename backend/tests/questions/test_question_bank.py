@@ -284,3 +284,10 @@ async def test_short_search_word_matches_only_the_start_of_a_word(author):
 
     assert await list_excerpts(author, search="बल") == [force["excerpt"]]
     assert await list_excerpts(author, search="ph acid") == [acid["excerpt"]]
+
+
+@pytest.mark.parametrize("picture", ["![](https://example.com/graph.png)", '<img src="graph.png">'])
+async def test_preview_warns_of_a_picture_that_is_not_uploaded(author, picture):
+    warnings = (await post_preview(author, text=f"Read the graph. {picture}"))["warnings"]
+
+    assert [warning["field"] for warning in warnings] == ["question"]

@@ -2,6 +2,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from kasauti.rich_text.errors import MalformedFormulaError
 from kasauti.rich_text.nodes import iterate_nodes
 from kasauti.rich_text.parsing import SourceParser
 from kasauti.rich_text.service import extract_plain_text, render_lenient, render_strict
@@ -147,3 +148,15 @@ def test_any_source_parses_to_blocks_without_placeholders(source):
 
     assert {block["type"] for block in value} <= {"paragraph", "item", "table"}
     assert "\ufdd0" not in extract_plain_text(value)
+
+
+@pytest.mark.parametrize("source", [r"5\times10^3", r"angle \theta", r"\includegraphics[width=2cm]{a.png}"])
+async def test_command_outside_a_formula_is_malformed(source):
+    with pytest.raises(MalformedFormulaError):
+        await render_strict(source)
+
+
+async def test_table_row_wider_than_its_header_loses_no_text():
+    value = await render_strict("| List I | List II |\n|---|---|\n| P. |x| | modulus |")
+
+    assert "modulus" in extract_plain_text(value)

@@ -91,3 +91,7 @@ async def answer_import(backend, author, question_import, **options):
 
 async def commit_import(author, question_import, **body):
     return await author.post(f"/staff/question-imports/{question_import['id']}/commit", json=body or None)
+
+
+async def list_paper_questions(user, paper):
+    return read_json(await user.get(f"/staff/tests/{paper.id}/questions", params={"limit": 100}))["items"]
