@@ -8,19 +8,15 @@ import {
   importQuestions,
   SAMPLE_QUESTION_ROWS,
 } from '../support/examPapers.js';
-import { openConsole } from '../support/pages.js';
+import { clickButton, openConsole } from '../support/pages.js';
+import { selectMenuItem, selectOption } from '../support/questions.js';
 
 function getQuestionRows(page) {
   return page.getByRole('list', { name: 'Questions' }).getByRole('listitem');
 }
 
-async function chooseAction(page, name) {
-  await page.getByRole('button', { name: 'More' }).click();
-  await page.getByRole('menuitem', { name }).click();
-}
-
 function confirmDialog(page, name) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  return clickButton(page.getByRole('dialog'), name);
 }
 
 test('a test created from a pattern keeps exact marks and IST times in any time zone', async ({
@@ -30,15 +26,14 @@ test('a test created from a pattern keeps exact marks and IST times in any time 
   const editor = await createStaff('editor');
   await openConsole(page, editor, 'tests/new');
 
-  await page.getByRole('button', { name: 'Create draft' }).click();
+  await clickButton(page, 'Create draft');
   await expect(page.getByText('Enter a title.')).toBeVisible();
   await page.getByLabel('Title', { exact: true }).fill('Prelims Mock');
-  await page.getByRole('textbox', { name: 'Exam pattern' }).click();
-  await page.getByRole('option', { name: 'UPSC General Studies' }).click();
+  await selectOption(page, 'Exam pattern', /UPSC General Studies/);
   await page.getByLabel('Start (IST)').fill('2090-01-15T09:30');
   await page.getByLabel('Band 1: prize each').fill('5000');
   await expect(page.getByText('These prizes can cost more than the fees bring in.')).toBeVisible();
-  await page.getByRole('button', { name: 'Create draft' }).click();
+  await clickButton(page, 'Create draft');
 
   await expect(page.getByRole('heading', { name: 'Prelims Mock' })).toBeVisible();
   expect(await editor.get(`/staff/tests/${page.url().split('/').at(-1)}`)).toMatchObject({
@@ -57,18 +52,18 @@ test('an editor reorders, approves and schedules an imported paper', async ({ pa
   await openConsole(page, editor, `tests/${id}`);
   const rows = getQuestionRows(page);
 
-  await page.getByRole('button', { name: 'Remove question 4' }).click();
+  await clickButton(page, 'Remove question 4');
   await expect(rows).toHaveCount(3);
-  await page.getByRole('button', { name: 'Move question 1 down' }).click();
+  await clickButton(page, 'Move question 1 down');
   await expect(rows).toContainText(['Chemistry', 'Physics', 'Mathematics']);
   await rows.last().dragTo(rows.first(), { sourcePosition: { x: 20, y: 20 } });
   await expect(rows).toContainText(['Mathematics', 'Chemistry', 'Physics']);
 
   await expect(page.getByText('3 questions not approved')).toBeVisible();
-  await page.getByRole('button', { name: 'Approve all' }).click();
+  await clickButton(page, 'Approve all');
   await confirmDialog(page, 'Approve');
   await expect(page.getByText('Ready', { exact: true })).toBeVisible();
-  await page.getByRole('button', { name: 'Schedule' }).click();
+  await clickButton(page, 'Schedule');
   await confirmDialog(page, 'Schedule test');
 
   await expect(page.getByText('Scheduled', { exact: true })).toBeVisible();
@@ -87,7 +82,7 @@ test('an editor takes questions from the bank by hand and by missing unit', asyn
   const { id } = await createDraftTest(editor);
   await openConsole(page, editor, `tests/${id}`);
 
-  await page.getByRole('button', { name: 'Pick from bank' }).click();
+  await clickButton(page, 'Pick from bank');
   await page.getByLabel('Search the bank').fill('zeppelin');
   await page.getByRole('row', { name: 'zeppelin' }).getByRole('checkbox').check();
   await confirmDialog(page, 'Add 1 question');
@@ -96,7 +91,7 @@ test('an editor takes questions from the bank by hand and by missing unit', asyn
   await page.getByRole('tab', { name: 'Syllabus coverage' }).click();
   const unit = page.getByRole('listitem').filter({ hasText: 'Differential Equations' });
   await expect(unit).toContainText('Missing');
-  await page.getByRole('button', { name: 'Fill missing units of Mathematics' }).click();
+  await clickButton(page, 'Fill missing units of Mathematics');
   await page.getByLabel('Include questions from other tests').check();
   await confirmDialog(page, 'Add questions');
   await expect(unit).not.toContainText('Missing');
@@ -112,21 +107,21 @@ test('a test with a registration is renamed, rescheduled, cancelled and duplicat
   await page.getByLabel('Title', { exact: true }).fill('Sunday Mock');
   await page.getByRole('link', { name: 'Cancel' }).click();
   await confirmDialog(page, 'Back');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
-  await chooseAction(page, 'Reschedule');
+  await selectMenuItem(page, 'More', 'Reschedule');
   await page.getByLabel('New start (IST)').fill('2090-01-15T09:00');
   await confirmDialog(page, 'Reschedule');
   await expect(page.getByText(/JEE · 15 Jan 2090, 9:00\sam IST/)).toBeVisible();
 
-  await chooseAction(page, 'Cancel test');
+  await selectMenuItem(page, 'More', 'Cancel test');
   await page.getByLabel('Reason').fill('It clashes with the board exams.');
   await confirmDialog(page, 'Cancel test');
   await expect(page.getByText('Cancelled: It clashes with the board exams.')).toBeVisible();
   const { items: notifications } = await student.get('/notifications');
   expect(notifications.map(({ kind }) => kind)).toEqual(['test_cancelled', 'test_rescheduled']);
 
-  await chooseAction(page, 'Duplicate');
+  await selectMenuItem(page, 'More', 'Duplicate');
   await confirmDialog(page, 'Create copy');
   await expect(page.getByRole('heading', { name: 'Sunday Mock (copy)' })).toBeVisible();
   await expect(getQuestionRows(page)).toHaveCount(4);
@@ -137,10 +132,10 @@ test('saving the form keeps a field that a colleague changed meanwhile', async (
   const { id } = await createDraftTest(editor);
   await openConsole(page, editor, `tests/${id}/edit`);
 
-  await page.getByRole('button', { name: 'Remove band 2' }).click();
+  await clickButton(page, 'Remove band 2');
   await page.getByLabel('Marks for a wrong answer').fill('-4/3');
   await editor.patch(`/staff/tests/${id}`, { feeInr: 99 });
-  await page.getByRole('button', { name: 'Save' }).click();
+  await clickButton(page, 'Save');
 
   await expect(page.getByText('Test saved.')).toBeVisible();
   expect(await editor.get(`/staff/tests/${id}`)).toMatchObject({
@@ -148,4 +143,16 @@ test('saving the form keeps a field that a colleague changed meanwhile', async (
     marking: { wrongText: '-4/3' },
     prizeBands: [{ minPercentile: 90, prizeInr: 500 }],
   });
+});
+
+test('a scheduled test warns when the bank corrects one of its keys', async ({ page }) => {
+  const { id, editor, expert, questions } = await createScheduledTest();
+  const path = `/staff/questions/${questions[0].id}`;
+  const { draft, revision } = await expert.get(path);
+  await expert.put(path, { revision, draft: { ...draft, correctIndex: 3 } });
+
+  await openConsole(page, editor, `tests/${id}`);
+
+  await expect(page.getByText('The bank has a different key')).toBeVisible();
+  await expect(getQuestionRows(page).first()).toContainText('Disputed in the bank');
 });

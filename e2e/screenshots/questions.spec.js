@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
 import { signIn } from '../support/api.js';
 import {
@@ -9,15 +8,9 @@ import {
   importQuestions,
   SAMPLE_QUESTION_ROWS,
 } from '../support/examPapers.js';
-import { openConsole } from '../support/pages.js';
-import {
-  chooseQuestionFile,
-  getButton,
-  getTextbox,
-  selectMenuItem,
-  selectOption,
-} from '../support/questions.js';
-import { captureScreenshot } from '../support/screenshots.js';
+import { clickButton, openConsole } from '../support/pages.js';
+import { chooseQuestionFile, getTextbox, selectMenuItem, selectOption } from '../support/questions.js';
+import { captureConsolePage } from '../support/screenshots.js';
 
 const ROLLING_QUESTION_ROW = buildQuestionRow({
   topic: 'Rotational Motion',
@@ -26,7 +19,7 @@ const ROLLING_QUESTION_ROW = buildQuestionRow({
   question_hi:
     'द्रव्यमान $m$ और त्रिज्या $R$ का ठोस गोला $\\theta$ कोण वाले आनत तल पर बिना फिसले लुढ़कता है। उसके केंद्र का त्वरण है',
   options: ['', '\\tfrac{2}{3}', '\\tfrac{5}{7}', '\\tfrac{1}{2}'].map(
-    (factor) => `$${factor} g\\sin\\theta$`,
+    (factor) => `$${factor}g\\sin\\theta$`,
   ),
   answer: 'C',
   solution: 'For rolling, $a=\\dfrac{g\\sin\\theta}{1+I/mR^2}=\\tfrac{5}{7}g\\sin\\theta$.',
@@ -35,12 +28,7 @@ const ROWS = [ROLLING_QUESTION_ROW, ...SAMPLE_QUESTION_ROWS];
 
 async function capturePage(page, name, readyText) {
   await page.getByText(readyText).first().waitFor();
-  await captureScreenshot(page, `questions/${name}`);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${name} ${id}: ${nodes[0].html}`);
-  expect.soft(seriousViolations).toEqual([]);
+  await captureConsolePage(page, `questions/${name}`);
 }
 
 test('bank, editor and review', async ({ page }) => {
@@ -74,9 +62,9 @@ test('bank, editor and review', async ({ page }) => {
   await getTextbox(page, 'Option A').fill('$g\\cos\\theta$');
   draft.source.en.text = draft.source.en.text.replace('solid', 'uniform solid');
   await expert.put(path, { revision: 1, draft });
-  await getButton(page, 'Save for review').click();
+  await clickButton(page, 'Save for review');
   await capturePage(page, 'editor.conflict', 'Theirs');
-  await getButton(page, 'Use their version').click();
+  await clickButton(page, 'Use their version');
   await selectMenuItem(page, 'More actions', 'Revisions and reviews');
   await capturePage(page, 'revisions', 'Restore revision 1');
 
@@ -88,10 +76,10 @@ test('bank, editor and review', async ({ page }) => {
   await capturePage(page, 'editor.new', 'Start typing');
   await selectOption(page, 'Subject', 'Chemistry');
   await getTextbox(page, 'Question').fill('Match the lists.');
-  await getButton(page, 'Match list').click();
+  await clickButton(page, 'Match list');
   await page.keyboard.type('$\\ce{H2O}$');
   await getTextbox(page, 'Option A').fill('$\\frac{1}{$');
-  await getButton(page, 'Save for review').click();
+  await clickButton(page, 'Save for review');
   await page.getByText('Fix before saving').waitFor();
   await capturePage(page, 'editor.errors', 'is malformed');
 });
@@ -105,13 +93,13 @@ test('import', async ({ page }) => {
     '1;What is the unit of power?;Joule;Watt;Volt;Ohm;2\n2;What is the unit of charge?;Volt;Ohm;Coulomb;Tesla;3\n3;Find $\\frac{1}{$;Half;One;Two;Zero;1',
   );
   await capturePage(page, 'import.columns', 'What does each column hold?');
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: 'Numbers from 1' }).click();
   await capturePage(page, 'import.keys', 'How are the answers written?');
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await page.getByRole('radio', { name: 'Physics' }).click();
   await capturePage(page, 'import.subject', 'Which subject');
-  await getButton(page, 'Continue').click();
+  await clickButton(page, 'Continue');
   await capturePage(page, 'import.errors', 'is malformed');
 
   await page.getByRole('link', { name: 'Choose another file' }).click();
@@ -120,6 +108,6 @@ test('import', async ({ page }) => {
   await page.getByRole('link', { name: 'Upload again' }).click();
   await chooseQuestionFile(page, buildQuestionCsv(ROWS));
   await capturePage(page, 'import.preview', 'A solid sphere');
-  await getButton(page, 'Import 5 questions').click();
+  await clickButton(page, 'Import 5 questions');
   await capturePage(page, 'import.done', '5 questions imported');
 });

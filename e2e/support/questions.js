@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { clickButton } from './pages.js';
+
 /** Returns the body of POST /staff/questions. Its text is unique, since all specs share one bank. */
 export function buildQuestionDraft({ text = `Which is the unit of force? ${randomUUID()}`, ...fields } = {}) {
   return {
@@ -12,18 +14,14 @@ export function buildQuestionDraft({ text = `Which is the unit of force? ${rando
 }
 
 /** Chooses `content` as the file of the console's import page. */
-export function chooseQuestionFile(page, content) {
+export function chooseQuestionFile(page, content, name = 'questions.csv') {
   return page
     .getByLabel('Question file')
-    .setInputFiles({ name: 'questions.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+    .setInputFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
 export function getTextbox(page, name) {
   return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 export async function selectOption(page, label, optionName) {
@@ -32,6 +30,6 @@ export async function selectOption(page, label, optionName) {
 }
 
 export async function selectMenuItem(page, buttonName, itemName) {
-  await getButton(page, buttonName).click();
+  await clickButton(page, buttonName);
   await page.getByRole('menuitem', { name: itemName }).click();
 }

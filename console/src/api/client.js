@@ -21,7 +21,10 @@ apiClient.interceptors.response.use(
   (response) => response.data,
   async (error) => {
     const { response } = error;
-    if (response?.status === 401) setToken('');
+    // A late response to an older token must not end the current session.
+    if (response?.status === 401 && error.config.headers.Authorization === `Bearer ${getToken()}`) {
+      setToken('', { hasExpired: true });
+    }
     if (response?.data instanceof Blob && response.data.type === 'application/json') {
       response.data = JSON.parse(await response.data.text());
     }
@@ -30,7 +33,9 @@ apiClient.interceptors.response.use(
 );
 
 export async function downloadFile(path, fileName, params, method = 'get') {
-  const href = URL.createObjectURL(await apiClient.request({ url: path, method, params, responseType: 'blob' }));
+  const href = URL.createObjectURL(
+    await apiClient.request({ url: path, method, params, responseType: 'blob' }),
+  );
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   URL.revokeObjectURL(href);
 }

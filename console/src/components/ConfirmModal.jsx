@@ -3,7 +3,16 @@ import { isNotEmpty, useForm } from '@mantine/form';
 
 const MAX_REASON_LENGTH = 500;
 
-function ConfirmForm({ confirmLabel, reasonLabel, isDestructive, isLoading, onConfirm, onClose, children }) {
+function ConfirmForm({
+  confirmLabel,
+  reasonLabel,
+  isDestructive,
+  isConfirmDisabled,
+  isLoading,
+  onConfirm,
+  onClose,
+  children,
+}) {
   const form = useForm({
     initialValues: { reason: '' },
     validate: reasonLabel ? { reason: isNotEmpty('This is required.') } : {},
@@ -26,7 +35,12 @@ function ConfirmForm({ confirmLabel, reasonLabel, isDestructive, isLoading, onCo
           <Button variant="default" onClick={onClose}>
             Back
           </Button>
-          <Button type="submit" color={isDestructive ? 'red' : undefined} loading={isLoading}>
+          <Button
+            type="submit"
+            color={isDestructive ? 'red' : undefined}
+            disabled={isConfirmDisabled}
+            loading={isLoading}
+          >
             {confirmLabel}
           </Button>
         </Group>

@@ -3,9 +3,9 @@ import { isEmail, matches, useForm } from '@mantine/form';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../api/client';
-import { setToken } from '../api/token';
+import { isTokenExpired, setToken } from '../api/token';
 import BrandName from '../components/BrandName';
-import { ErrorNotice } from '../components/Notice';
+import Notice, { ErrorNotice } from '../components/Notice';
 
 function CodeForm({ email, onBack }) {
   const queryClient = useQueryClient();
@@ -57,11 +57,17 @@ export default function SignInPage() {
 
   return (
     <Center component="main" mih="100vh" p="md">
+      <title>Sign in · Kasauti console</title>
       <Card w={400} padding="xl">
         <BrandName />
         <Title order={1} mt="xl" mb="xs">
           Staff console
         </Title>
+        {isTokenExpired() && (
+          <Notice tone="warning" mb="md">
+            Your session has ended. Sign in again in this tab to continue, with any unsaved question.
+          </Notice>
+        )}
         {requestCode.isSuccess ? (
           <CodeForm email={requestCode.variables.email} onBack={requestCode.reset} />
         ) : (

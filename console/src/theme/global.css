@@ -15,6 +15,11 @@ body {
 :root .mantine-Input-input {
   background: var(--insetBackground);
 }
+:root .mantine-Radio-radio:not(:checked, :disabled),
+:root .mantine-RadioIndicator-indicator:not([data-checked]),
+:root .mantine-Checkbox-input:not(:checked, :disabled, [data-indeterminate]) {
+  border-color: var(--foregroundTertiary);
+}
 :root .mantine-InputWrapper-label {
   margin-bottom: 4px;
   font-size: 13px;

@@ -10,6 +10,20 @@ function repeatShade(color) {
   return Array(SHADE_COUNT).fill(color);
 }
 
+// Mantine's dark scale, lightest first. It colours menus, check boxes, skeletons and disabled controls.
+const DARK_SHADES = [
+  darkColors.foreground,
+  darkColors.foregroundSecondary,
+  darkColors.foregroundSecondary,
+  darkColors.foregroundTertiary,
+  darkColors.outline,
+  darkColors.outline,
+  darkColors.insetBackground,
+  darkColors.cardBackground,
+  darkColors.background,
+  darkColors.background,
+];
+
 export const theme = createTheme({
   fontFamily: FONT_FAMILY,
   headings: {
@@ -20,7 +34,11 @@ export const theme = createTheme({
       h3: { fontSize: '15px', fontWeight: '700' },
     },
   },
-  colors: { brand: repeatShade(lightColors.primary), red: repeatShade(lightColors.destructive) },
+  colors: {
+    dark: DARK_SHADES,
+    brand: repeatShade(lightColors.primary),
+    red: repeatShade(lightColors.destructive),
+  },
   primaryColor: 'brand',
   radius: { md: '10px', lg: `${radius.card}px` },
   defaultRadius: 'md',

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { IoArrowDown, IoArrowUp, IoClose, IoReorderTwo } from 'react-icons/io5';
 import { Link } from 'react-router';
 
+import StatusTag from '../../components/StatusTag';
 import DownloadMenu from '../questions/DownloadMenu';
 import ReviewStatusTag from '../questions/ReviewStatusTag';
 import { formatNounCount } from '../questions/labels';
@@ -91,6 +92,8 @@ export default function PaperQuestionList({ test, questions, canArrange }) {
               </Anchor>
               <QuestionDescription question={question} />
             </Box>
+            {question.hasOptionWarning && <StatusTag tone="warning">Check the options</StatusTag>}
+            {question.isDisputedInBank && <StatusTag tone="warning">Disputed in the bank</StatusTag>}
             {test.state === 'draft' && <ReviewStatusTag status={question.status} />}
             {canArrange && (
               <Group gap={0} wrap="nowrap">

@@ -10,10 +10,11 @@ import {
 import { Link, useOutletContext } from 'react-router';
 
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import StatusTag from '../../components/StatusTag';
 import PaperProgress, { ProgressMeter } from '../questions/editor/PaperProgress';
-import { TYPE_LABELS } from '../questions/labels';
+import { formatNounCount, TYPE_LABELS } from '../questions/labels';
 import { useReadiness, useTestQuestions } from './api';
 import BankPickerModal from './BankPickerModal';
 import FillModal from './FillModal';
@@ -94,6 +95,18 @@ function AddQuestionButtons({ test, questions, onFill }) {
   );
 }
 
+function DisputeNotice({ test, questions }) {
+  const disputedCount = questions.filter((question) => question.isDisputedInBank).length;
+  if (disputedCount === 0 || ['published', 'cancelled'].includes(test.state)) return null;
+  return (
+    <Notice tone="warning">
+      The bank has a different key, or a request for changes, for {formatNounCount(disputedCount, 'question')}
+      . This test uses the copy made when it was scheduled. If that copy is wrong, correct it on the Results
+      tab after the test and before the results are published.
+    </Notice>
+  );
+}
+
 function PaperBuilder({ test, questions, readiness: { isReady, checks, sections, coverage } }) {
   const [fillCriteria, setFillCriteria] = useState(null);
   const isDraft = test.state === 'draft';
@@ -103,6 +116,7 @@ function PaperBuilder({ test, questions, readiness: { isReady, checks, sections,
     <Grid>
       <Grid.Col span={{ base: 12, md: isDraft ? 8 : 12, lg: isDraft ? 8.5 : 12 }}>
         <Stack>
+          <DisputeNotice test={test} questions={questions} />
           {questions.length > 0 && <PaperProgress exam={test.exam} questions={questions} />}
           {isDraft && <AddQuestionButtons test={test} questions={questions} onFill={onFill} />}
           {questions.length > 0 ? (

@@ -11,6 +11,7 @@ const FAILURE_DESCRIPTIONS = {
   units_assigned: (count) => `${formatNounCount(count, 'question')} without a unit`,
   syllabus_covered: (count) => `${formatNounCount(count, 'unit')} missing`,
   pattern_matched: (count) => `${formatNounCount(count, 'section')} with a different count`,
+  options_consistent: (count) => `${formatNounCount(count, 'question')} with options to check`,
   questions_translated: (count) => `${formatNounCount(count, 'question')} in one language only`,
   solutions_written: (count) => `${formatNounCount(count, 'question')} without a solution`,
   questions_unused: (count) => `${formatNounCount(count, 'question')} used elsewhere`,

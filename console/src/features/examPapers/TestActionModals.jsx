@@ -26,6 +26,7 @@ export function ScheduleModal({ test, onClose }) {
       title="Schedule this test?"
       size="lg"
       confirmLabel="Schedule test"
+      isConfirmDisabled={!readinessQuery.data?.isReady}
       mutation={schedule}
       onConfirm={() => schedule.mutate()}
       onClose={onClose}

@@ -17,6 +17,7 @@ export const CHECK_LABELS = {
   units_assigned: 'Every question has a syllabus unit',
   syllabus_covered: 'Every unit is covered',
   pattern_matched: 'The paper follows the exam pattern',
+  options_consistent: 'Options are distinct and in one order',
   questions_translated: 'English and Hindi throughout',
   solutions_written: 'Every question has a solution',
   questions_unused: 'No question is in another test',

@@ -106,7 +106,7 @@ export default function PreviewStep({ questionImport, onReopen }) {
               radius="sm"
               label={
                 testId
-                  ? `Use the bank's question and key for ${formatNounCount(duplicateCount, 'duplicate')}, instead of adding a copy`
+                  ? `Use the bank's question for ${formatNounCount(duplicateCount, 'duplicate')}, instead of adding a copy`
                   : `Leave out ${formatNounCount(duplicateCount, 'duplicate')}`
               }
               checked={reuseDuplicates}
