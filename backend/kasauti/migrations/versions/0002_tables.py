@@ -164,6 +164,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "yearly_winnings",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("financial_year", sa.Integer(), nullable=False),
+        sa.Column("prize_count", sa.Integer(), nullable=False),
+        sa.Column("prizes_inr", sa.BigInteger(), nullable=False),
+        sa.Column("largest_prize_inr", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id", "financial_year", name=op.f("pk_yearly_winnings")),
+    )
+    op.create_index(
+        op.f("ix_yearly_winnings_financial_year_prizes_inr_user_id"),
+        "yearly_winnings",
+        ["financial_year", "prizes_inr", "user_id"],
+        unique=False,
+    )
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
         sa.Column("actor_id", sa.Uuid(), nullable=False),
@@ -1171,6 +1186,7 @@ def upgrade() -> None:
         ),
         sa.Column("idempotency_key", sa.Text(), nullable=True),
         sa.Column("is_closing_account", sa.Boolean(), nullable=False),
+        sa.Column("reissued_by_id", sa.Uuid(), nullable=True),
         sa.Column("reason", sa.Text(), nullable=True),
         sa.Column("bank_reference", sa.Text(), nullable=True),
         sa.Column("batch_id", sa.Integer(), nullable=True),
@@ -1199,6 +1215,7 @@ def upgrade() -> None:
         ),
         sa.CheckConstraint("amount_inr > 0", name=op.f("ck_withdrawals_positive_amount")),
         sa.ForeignKeyConstraint(["batch_id"], ["payout_batches.id"], name=op.f("fk_withdrawals_batch_id")),
+        sa.ForeignKeyConstraint(["reissued_by_id"], ["users.id"], name=op.f("fk_withdrawals_reissued_by_id")),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_withdrawals_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_withdrawals")),
         sa.UniqueConstraint("number", name=op.f("uq_withdrawals_number")),
@@ -1456,6 +1473,7 @@ def upgrade() -> None:
         "refunds",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
         sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_inr", sa.Integer(), nullable=False),
         sa.Column(
             "reason",
             sa.Enum(
@@ -1495,7 +1513,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("next_check_at IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_refunds_status_created_at_id"), "refunds", ["status", "created_at", "id"], unique=False
+        op.f("ix_refunds_status_created_at_id"),
+        "refunds",
+        ["status", "created_at", "id"],
+        unique=False,
+        postgresql_include=["amount_inr"],
     )
     op.create_index(
         "uq_refunds_payment_id",
