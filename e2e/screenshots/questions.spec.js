@@ -51,7 +51,6 @@ test('bank, editor and review', async ({ page }) => {
   await openConsole(page, editor, `tests/${id}/questions/${questions[0].id}`);
   await page.getByRole('img', { name: 'Correct answer' }).waitFor();
   await capturePage(page, 'review', 'Question 1 of 5');
-  await page.getByText('Side by side').click();
   await page.getByRole('button', { name: 'Preview in' }).click();
   await page.emulateMedia({ colorScheme: 'dark' });
   await capturePage(page, 'review.hindi.dark', 'Question (Hindi)');

@@ -19,6 +19,11 @@ def build_awaits_review_condition(reviewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
+def require_second_expert(question: Question, reviewer_id: UUID) -> None:
+    if question.is_written_by(reviewer_id):
+        raise SelfReviewError(f"user id={reviewer_id} wrote or last edited question id={question.id}")
+
+
 def record_review(
     session: AsyncSession,
     question: Question,
@@ -28,19 +33,6 @@ def record_review(
     now: datetime,
 ) -> None:
     """The caller holds the row lock of `question`."""
-    if question.is_written_by(reviewer_id):
-        raise SelfReviewError(f"user id={reviewer_id} wrote or last edited question id={question.id}")
-    apply_decision(session, question, reviewer_id, decision, comment, now)
-
-
-def apply_decision(
-    session: AsyncSession,
-    question: Question,
-    reviewer_id: UUID,
-    decision: ReviewStatus,
-    comment: str | None,
-    now: datetime,
-) -> None:
     question.status = decision
     session.add(
         QuestionReview(
@@ -80,4 +72,4 @@ async def return_corrected_question(
         Question, question_id, with_for_update={"key_share": True}, populate_existing=True
     )
     comment = f"Its key was corrected after a test. {reason}"
-    apply_decision(session, question, editor_id, ReviewStatus.CHANGES_REQUESTED, comment, now)
+    record_review(session, question, editor_id, ReviewStatus.CHANGES_REQUESTED, comment, now)

@@ -28,7 +28,7 @@ from kasauti.questions.rendering import (
     embed_solution_figures,
     render_drafts,
 )
-from kasauti.questions.review import build_awaits_review_condition, record_review
+from kasauti.questions.review import build_awaits_review_condition, record_review, require_second_expert
 from kasauti.questions.schemas import (
     QuestionBankOverview,
     QuestionDetail,
@@ -186,6 +186,7 @@ async def review_bank_question(
     question_id: UUID, body: QuestionReviewRequest, user: Expert, session: DatabaseSession, now: Now
 ) -> QuestionDetail:
     question = await service.lock_question(session, question_id, body.revision)
+    require_second_expert(question, user.id)
     record_review(session, question, user.id, body.decision, body.comment or None, now)
     add_audit_details(session, decision=body.decision, revision=body.revision)
     await session.flush()

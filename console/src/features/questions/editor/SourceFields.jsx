@@ -14,6 +14,12 @@ const SOURCE_STYLES = {
 };
 const LAYOUT_OPTIONS = buildSelectOptions({ ...LANGUAGE_LABELS, both: 'Side by side' });
 
+/** A bilingual question opens side by side, so that its reviewer reads both languages. */
+function getInitialLayout(values) {
+  if (!values.question_hi) return 'en';
+  return values.question ? 'both' : 'hi';
+}
+
 function NumericKeyFields({ values, error, onChange }) {
   const getInputProps = (name) => ({
     value: values[name],
@@ -34,7 +40,7 @@ function NumericKeyFields({ values, error, onChange }) {
 
 /** The texts in one language or both, and the key. `onLanguageChange` reports the language being edited. */
 export default function SourceFields({ values, errors, onChange, onLanguageChange }) {
-  const [layout, setLayout] = useState(!values.question && values.question_hi ? 'hi' : 'en');
+  const [layout, setLayout] = useState(() => getInitialLayout(values));
   const containerRef = useRef(null);
   const focusedInputRef = useRef(null);
   const languages = layout === 'both' ? Object.keys(LANGUAGE_LABELS) : [layout];

@@ -49,7 +49,7 @@ export default function ImportRows({ questionImport, children }) {
     selectedRowNumber ? row === selectedRowNumber : draft,
   );
 
-  function renderQuestion({ row, draft, excerpt, errors: rowErrors }) {
+  function renderQuestion({ row, draft, excerpt, errors: rowErrors, warnings: rowWarnings }) {
     const isSelected = row === selectedRow?.row;
     return (
       <>
@@ -71,6 +71,11 @@ export default function ImportRows({ questionImport, children }) {
         <Text size="xs" c={rowErrors.length > 0 ? 'var(--danger)' : 'dimmed'}>
           {rowErrors[0]?.message ?? [draft.subject, draft.topic].filter(Boolean).join(' · ')}
         </Text>
+        {rowWarnings.length > 0 && (
+          <Text size="xs" c="var(--warning)">
+            {rowWarnings.map(({ message }) => message).join(' ')}
+          </Text>
+        )}
       </>
     );
   }
