@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.accounts import SeedAccounts
 from kasauti.accounts.models import TargetExam, User
 from kasauti.chat.frames import SendFrame
-from kasauti.chat.sending import send_message
+from kasauti.chat.sending import SendRequest, send_messages
 from kasauti.chat.service import advance_read_position, get_membership, get_or_create_chat
 from kasauti.connections.service import insert_block, request_connection
 from kasauti.core.settings import Settings
@@ -151,7 +151,10 @@ async def seed_conversation(
         sent_at = started_at + timedelta(minutes=index)
         frame = await build_frame(session, settings, sender, chat_id, content, sent_at)
         if frame.text or frame.image_url or frame.post_id:
-            message_ids.append((await send_message(session, sender.id, frame, sent_at)).id)
+            [outcome] = await send_messages(session, [SendRequest(sender.id, frame)], sent_at)
+            if isinstance(outcome, Exception):
+                raise outcome
+            message_ids.append(outcome.id)
     for reader, unread_count in ((student, conversation.unread_count), (other, 0)):
         member = await get_membership(session, reader.id, chat_id)
         await advance_read_position(session, member, message_ids[-1 - unread_count])

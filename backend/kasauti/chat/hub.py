@@ -16,6 +16,7 @@ from kasauti.accounts.auth_sessions import REVOCATION_CHANNEL
 from kasauti.accounts.models import AuthSession
 from kasauti.chat import presence
 from kasauti.chat.frames import NotificationNewEvent, PresenceEvent, SyncEvent
+from kasauti.chat.sending import MessageBatcher
 from kasauti.chat.sockets import SocketRegistry, UserSocket
 from kasauti.core.database import CONNECTION_OPTIONS
 from kasauti.core.runtime import Runtime
@@ -44,6 +45,7 @@ class ChatHub:
         self.runtime = runtime
         self.process_id = uuid4()
         self.sockets = SocketRegistry()
+        self.message_batcher = MessageBatcher(runtime)
         self.is_listening = asyncio.Event()
         self.changed_user_ids: set[UUID] = set()
         self.has_presence_changes = asyncio.Event()
@@ -177,3 +179,4 @@ async def run_chat_hub(app: FastAPI) -> AsyncIterator[None]:
         for task in tasks:
             task.cancel()
         await asyncio.wait(tasks)
+        await hub.message_batcher.close()

@@ -23,7 +23,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasauti.chat.frames import PresenceEvent
 from kasauti.chat.models import UserPresence
 from kasauti.connections.models import ConnectionStatus, UserConnection
-from kasauti.notifications.events import publish_event
+from kasauti.notifications.events import publish_events
 
 HEARTBEAT_INTERVAL_SEC = 30
 # The users of a process that died appear online for at most this long.
@@ -90,6 +90,5 @@ async def publish_presences(
     for user_id, is_user_online, other_id in rows:
         recipient_ids[user_id].append(other_id)
         events[user_id] = PresenceEvent(user_id=user_id, is_online=is_user_online)
-    for user_id, event in events.items():
-        await publish_event(session, recipient_ids[user_id], event)
+    await publish_events(session, [(recipient_ids[user_id], event) for user_id, event in events.items()])
     return recipient_ids

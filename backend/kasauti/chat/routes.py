@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Path, Query, Response
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from kasauti.accounts.dependencies import CommunityMember, CurrentUser
 from kasauti.chat import service, socket_routes
@@ -96,4 +96,6 @@ async def mark_chat_read(
     chat_id: UUID, body: ChatReadRequest, user: CurrentUser, session: DatabaseSession
 ) -> None:
     member = await service.get_membership(session, user.id, chat_id)
+    # A crash may lose a read position. Waiting for the flush would hold the NOTIFY lock against messages.
+    await session.execute(text("SET LOCAL synchronous_commit = off"))
     await service.advance_read_position(session, member, body.message_id)

@@ -1,8 +1,9 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import Field
+from sqlalchemy import Row
 
 from kasauti.accounts.schemas import UserSummary
 from kasauti.chat.models import ChatMessage
@@ -24,7 +25,7 @@ class MessageResponse(ApiModel):
     post_id: UUID | None = None
 
     @classmethod
-    def from_message(cls, message: ChatMessage) -> Self:
+    def from_message(cls, message: ChatMessage | Row[*tuple[Any, ...]]) -> Self:
         """A hidden message keeps its position and has no content."""
         response = cls(
             id=message.id,

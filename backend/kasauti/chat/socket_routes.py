@@ -22,11 +22,10 @@ from kasauti.chat.frames import (
     TypingFrame,
 )
 from kasauti.chat.hub import ChatHub, run_chat_hub
-from kasauti.chat.sending import send_message, send_typing
+from kasauti.chat.sending import SendRequest, send_typing
 from kasauti.chat.sockets import CloseCode, SocketClosedError, UserSocket, receive_frame
 from kasauti.core.error_handlers import DATABASE_RETRY_AFTER_SEC
 from kasauti.core.errors import ApiError, InvalidRequestError, RequestTooLargeError, ServiceUnavailableError
-from kasauti.core.runtime import Runtime
 from kasauti.notifications.events import SocketEvent
 
 HANDSHAKE_TIMEOUT_SEC = 10
@@ -75,17 +74,17 @@ def build_error_event(data: str | bytes, error: ApiError) -> ErrorEvent:
     return ErrorEvent(client_id=client_id, code=error.code, message=error.message, details=error.details)
 
 
-async def handle_frame(runtime: Runtime, socket: UserSocket, data: str | bytes) -> SocketEvent | None:
+async def handle_frame(hub: ChatHub, socket: UserSocket, data: str | bytes) -> SocketEvent | None:
     """Return the reply. A message is acknowledged only after its commit."""
     try:
         frame = parse_frame(data)
         if isinstance(frame, PingFrame):
             return PongEvent()
-        async with runtime.session_factory.begin() as session:
-            if isinstance(frame, TypingFrame):
+        if isinstance(frame, TypingFrame):
+            async with hub.runtime.session_factory.begin() as session:
                 await send_typing(session, socket.user_id, frame.chat_id)
-                return None
-            message = await send_message(session, socket.user_id, frame, runtime.clock.now())
+            return None
+        message = await hub.message_batcher.execute(SendRequest(socket.user_id, frame))
         return MessageAckEvent(client_id=frame.client_id, message=message)
     except ApiError as error:
         return build_error_event(data, error)
@@ -100,7 +99,7 @@ async def serve_socket(websocket: WebSocket, hub: ChatHub) -> None:
     hub.add_socket(socket)
     try:
         while True:
-            if reply := await handle_frame(hub.runtime, socket, await socket.receive()):
+            if reply := await handle_frame(hub, socket, await socket.receive()):
                 socket.send(reply.encode())
     finally:
         hub.remove_socket(socket)

@@ -1,6 +1,7 @@
 """Fixed-window rate limits, stored in PostgreSQL so that every process counts together."""
 
 import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
@@ -28,23 +29,38 @@ class RateLimitCounter(Base):
 
 
 # Textual, because SQLAlchemy recompiles an ON CONFLICT construct on every execution.
-INCREMENT_COUNTER = text(
+INCREMENT_COUNTERS = text(
     """
-    INSERT INTO rate_limit_counters AS counter (key, request_count, resets_at) VALUES (:key, 1, :window_end)
+    INSERT INTO rate_limit_counters AS counter (key, request_count, resets_at)
+    SELECT key, count(*), :window_end FROM unnest(CAST(:keys AS text[])) key GROUP BY key ORDER BY key
     ON CONFLICT (key) DO UPDATE SET
-        request_count = CASE WHEN counter.resets_at <= :now THEN 1 ELSE counter.request_count + 1 END,
+        request_count = excluded.request_count
+            + CASE WHEN counter.resets_at <= :now THEN 0 ELSE counter.request_count END,
         resets_at = CASE WHEN counter.resets_at <= :now THEN excluded.resets_at ELSE counter.resets_at END
-    RETURNING request_count, resets_at
+    RETURNING key, request_count, resets_at
     """
 )
 
 
-async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: object, now: datetime) -> None:
-    """Count one request by `subject` in the caller's transaction, and raise past `limit.max_count`."""
-    parameters = {"key": f"{limit.name}:{subject}", "now": now, "window_end": now + limit.window}
-    request_count, resets_at = (await session.execute(INCREMENT_COUNTER, parameters)).one()
-    if request_count > limit.max_count:
-        raise RateLimitExceededError(
+async def count_requests(
+    session: AsyncSession, limit: RateLimit, subjects: Sequence[object], now: datetime
+) -> list[RateLimitExceededError | None]:
+    """Count one request per element of `subjects`, and return an error for each past `limit.max_count`."""
+    keys = [f"{limit.name}:{subject}" for subject in subjects]
+    parameters = {"keys": keys, "now": now, "window_end": now + limit.window}
+    errors = {
+        key: RateLimitExceededError(
             f"rate limit {limit.name} allows max_count={limit.max_count} per window={limit.window}",
             retry_after_sec=math.ceil((resets_at - now).total_seconds()),
         )
+        for key, request_count, resets_at in await session.execute(INCREMENT_COUNTERS, parameters)
+        if request_count > limit.max_count
+    }
+    return [errors.get(key) for key in keys]
+
+
+async def enforce_rate_limit(session: AsyncSession, limit: RateLimit, subject: object, now: datetime) -> None:
+    """Count one request by `subject` in the caller's transaction, and raise past `limit.max_count`."""
+    [error] = await count_requests(session, limit, [subject], now)
+    if error:
+        raise error

@@ -1,6 +1,7 @@
 """Publishes socket events to users on any API process, through PostgreSQL NOTIFY."""
 
 from collections.abc import Iterable
+from secrets import token_hex
 from uuid import UUID
 
 from sqlalchemy import Text, bindparam, func, select
@@ -25,12 +26,16 @@ class SocketEvent(ApiModel):
 
 
 def encode_payloads(user_ids: Iterable[UUID], event: SocketEvent) -> list[str]:
-    """Split `<user ids> <frame>` into payloads, each prefixed with the number of payloads that follow it."""
+    """Split `<user ids> <frame>` into payloads of `<number of payloads that follow> <nonce> <chunk>`.
+
+    PostgreSQL drops a payload that equals an earlier one of the transaction, which the nonce prevents.
+    """
     text = f"{','.join(map(str, user_ids))} {event.encode()}"
     chunks = [
         text[start : start + CHUNK_CHARACTER_COUNT] for start in range(0, len(text), CHUNK_CHARACTER_COUNT)
     ]
-    return [f"{len(chunks) - number} {chunk}" for number, chunk in enumerate(chunks, start=1)]
+    nonce = token_hex(8)
+    return [f"{len(chunks) - number} {nonce} {chunk}" for number, chunk in enumerate(chunks, start=1)]
 
 
 class PayloadDecoder:
@@ -41,7 +46,7 @@ class PayloadDecoder:
 
     def decode_payload(self, payload: str) -> tuple[list[UUID], str] | None:
         """Return the recipients and the frame once `payload` completes an event."""
-        remaining_count, _, chunk = payload.partition(" ")
+        remaining_count, _, chunk = payload.split(" ", 2)
         self.chunks.append(chunk)
         if remaining_count != "0":
             return None
@@ -50,7 +55,14 @@ class PayloadDecoder:
         return list(map(UUID, user_ids.split(","))), frame
 
 
+async def publish_events(session: AsyncSession, events: Iterable[tuple[list[UUID], SocketEvent]]) -> None:
+    """Send each event to every open socket of its user ids when the transaction commits."""
+    payloads = [
+        payload for user_ids, event in events if user_ids for payload in encode_payloads(user_ids, event)
+    ]
+    if payloads:
+        await session.execute(NOTIFY_STATEMENT, {"payloads": payloads})
+
+
 async def publish_event(session: AsyncSession, user_ids: list[UUID], event: SocketEvent) -> None:
-    """Send `event` to every open socket of `user_ids` when the transaction commits."""
-    if user_ids:
-        await session.execute(NOTIFY_STATEMENT, {"payloads": encode_payloads(user_ids, event)})
+    await publish_events(session, [(user_ids, event)])

@@ -4,8 +4,8 @@ import pytest
 from sqlalchemy import event, text
 from sqlalchemy.exc import DataError, OperationalError
 
-from kasauti.attempts import batching
 from kasauti.attempts.batching import StatementBatcher
+from kasauti.core import batching
 from tests.support.attempts import build_answer
 from tests.support.backend import read_json
 

@@ -5,7 +5,7 @@ import json
 from uuid import uuid4
 
 from kasauti.chat.frames import SendFrame
-from kasauti.chat.sending import send_message
+from kasauti.chat.sending import SendRequest, send_messages
 from tests.support.backend import read_json
 from tests.support.connections import connect_users
 
@@ -26,7 +26,10 @@ async def store_message(backend, sender, chat_id, text="Hello", **fields):
     """Send a message without a socket, and return its `MessageResponse`."""
     frame = SendFrame.model_validate(build_send_frame(chat_id, text, **fields))
     async with backend.begin_transaction() as session:
-        return await send_message(session, sender.id, frame, backend.clock.now())
+        [outcome] = await send_messages(session, [SendRequest(sender.id, frame)], backend.clock.now())
+    if isinstance(outcome, Exception):
+        raise outcome
+    return outcome
 
 
 async def list_messages(user, chat_id, **parameters):
