@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import TargetExam, User
-from kasauti.contributions.errors import OnboardingRequiredError, OwnContributionError
+from kasauti.contributions.errors import OwnContributionError
 from kasauti.contributions.models import Contribution, ContributionVote
 from kasauti.contributions.reading import ContributionT, get_contribution, lock_visible
 from kasauti.contributions.schemas import ContributionRequest
@@ -23,14 +23,14 @@ POST_RATE_LIMIT = RateLimit("post", max_count=30, window=timedelta(hours=1))
 REPLY_RATE_LIMIT = RateLimit("reply", max_count=60, window=timedelta(hours=1))
 EDIT_RATE_LIMIT = RateLimit("edit", max_count=60, window=timedelta(hours=1))
 VOTE_RATE_LIMIT = RateLimit("vote", max_count=120, window=timedelta(minutes=1))
+DEFAULT_EXAM = TargetExam.JEE
 
 Columns = dict[str, Any]
 
 
 def get_target_exam(user: User) -> TargetExam:
-    if user.target_exam is None:
-        raise OnboardingRequiredError(f"user id={user.id} has no target_exam")
-    return user.target_exam
+    """The API accepts contributions before onboarding, and each one needs an exam."""
+    return user.target_exam or DEFAULT_EXAM
 
 
 def check_subject(exam: TargetExam, subject: str | None) -> None:

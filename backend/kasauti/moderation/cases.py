@@ -16,7 +16,7 @@ from kasauti.core.rate_limits import RateLimit, enforce_rate_limit
 from kasauti.moderation.errors import InvalidCaseStatusError
 from kasauti.moderation.models import AbuseReport, CaseStatus, ModerationCase
 from kasauti.moderation.schemas import AbuseReportRequest, CaseDetail, CaseSummary
-from kasauti.moderation.snapshots import capture_target
+from kasauti.moderation.snapshots import capture_edited_version, capture_target, has_text_changed
 
 REPORT_RATE_LIMIT = RateLimit("abuse_report", max_count=20, window=timedelta(hours=1))
 MAX_LISTED_REPORT_COUNT = 50
@@ -33,9 +33,8 @@ async def file_report(
         raise OwnContributionError(f"{request.target_type} id={request.target_id} belongs to the reporter")
 
     key = {"target_type": request.target_type, "target_id": str(request.target_id)}
-    snapshot = target.snapshot.model_dump(mode="json")
     opening = {
-        "snapshot": snapshot,
+        "snapshot": target.snapshot.model_dump(mode="json"),
         "image_id": target.image_id,
         "status": CaseStatus.OPEN,
         "status_changed_at": now,
@@ -51,9 +50,7 @@ async def file_report(
     report = AbuseReport(**report_key, reason=request.reason, details=request.details, created_at=now)
     await session.merge(report)
 
-    is_edited = case.image_id != target.image_id or any(
-        case.snapshot[name] != snapshot[name] for name in ("title", "body")
-    )
+    is_edited = case.image_id != target.image_id or has_text_changed(case, target.snapshot)
     if case.status != CaseStatus.OPEN and (is_new_reporter or is_edited or case.status == CaseStatus.HIDDEN):
         for name, value in opening.items():
             setattr(case, name, value)
@@ -96,10 +93,13 @@ async def build_case_detail(session: AsyncSession, case: ModerationCase) -> Case
         ModerationCase.id != case.id,
     )
     context_user_ids = [entry.author_id for entry in summary.snapshot.context]
+    # A reopened case can have another image, so its id is in the URL that browsers cache.
+    image_url = f"/staff/moderation-cases/{case.id}/image?version={case.image_id}"
     return CaseDetail.model_validate(
         {
             **dict(summary),
-            "image_url": f"/staff/moderation-cases/{case.id}/image" if case.image_id else None,
+            "image_url": image_url if case.image_id else None,
+            "current_version": await capture_edited_version(session, case),
             "reports": reports.all(),
             "author_hidden_count": await session.scalar(hidden_count),
             "context_users": (await session.scalars(select(User).where(User.id.in_(context_user_ids)))).all(),

@@ -14,7 +14,9 @@ from kasauti.feed.comments import refresh_comment_count
 from kasauti.feed.models import PostComment
 from kasauti.forum.answers import lock_question_of_answer, refresh_answer_summary
 from kasauti.moderation.models import ModerationCase, TargetType
+from kasauti.moderation.schemas import ProfileChangedEvent
 from kasauti.moderation.snapshots import CONTRIBUTION_MODELS
+from kasauti.notifications.events import publish_event
 
 
 async def set_profile_hidden(session: AsyncSession, case: ModerationCase, *, is_hidden: bool) -> None:
@@ -23,6 +25,7 @@ async def set_profile_hidden(session: AsyncSession, case: ModerationCase, *, is_
     old_name, new_name = (reported_name, neutral_name) if is_hidden else (neutral_name, reported_name)
     statement = update(User).filter_by(id=case.author_id, display_name=old_name, deleted_at=None)
     await session.execute(statement.values(display_name=new_name))
+    await publish_event(session, [case.author_id], ProfileChangedEvent())
 
 
 async def set_contribution_hidden_at(

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Self
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
@@ -8,6 +8,7 @@ from kasauti.accounts.schemas import UserSummary
 from kasauti.chat.schemas import MAX_MESSAGE_ID
 from kasauti.core.schemas import ApiModel
 from kasauti.moderation.models import CaseStatus, ReportReason, TargetType
+from kasauti.notifications.events import SocketEvent
 from kasauti.rich_text.service import RichText
 
 Explanation = Annotated[str, StringConstraints(strip_whitespace=True, max_length=500)]
@@ -69,6 +70,8 @@ class AbuseReportResponse(ApiModel):
 
 class CaseDetail(CaseSummary):
     image_url: str | None
+    # Set when the text was edited after `snapshot` was taken.
+    current_version: TargetSnapshot | None
     # The newest reports.
     reports: list[AbuseReportResponse]
     # How many other cases about this author ended in hiding.
@@ -86,3 +89,9 @@ class SuspensionResponse(ApiModel):
     editor: UserSummary
     reason: str
     created_at: datetime
+
+
+class ProfileChangedEvent(SocketEvent):
+    """Tells a user to reload their profile, because a moderator changed their suspension or name."""
+
+    type: Literal["profile.changed"] = "profile.changed"

@@ -14,7 +14,7 @@ from kasauti.contributions.reading import get_visible
 from kasauti.core.errors import NotFoundError
 from kasauti.feed.models import Post, PostComment
 from kasauti.forum.models import ForumAnswer, ForumQuestion
-from kasauti.moderation.models import TargetType
+from kasauti.moderation.models import ModerationCase, TargetType
 from kasauti.moderation.schemas import AbuseReportRequest, ContextEntry, TargetSnapshot
 from kasauti.rich_text.nodes import build_text_node
 
@@ -107,3 +107,18 @@ async def capture_target(
     model = CONTRIBUTION_MODELS[request.target_type]
     contribution = await get_visible(session, model, reporter_id, request.target_id)
     return await capture_contribution(session, contribution)
+
+
+def has_text_changed(case: ModerationCase, snapshot: TargetSnapshot) -> bool:
+    return (case.snapshot["title"], case.snapshot["body"]) != (snapshot.title, snapshot.body)
+
+
+async def capture_edited_version(session: AsyncSession, case: ModerationCase) -> TargetSnapshot | None:
+    """Return the target's current text, unless it is deleted or equals the snapshot of `case`."""
+    if case.target_type not in CONTRIBUTION_MODELS:
+        return None
+    target = await session.get_one(CONTRIBUTION_MODELS[case.target_type], UUID(case.target_id))
+    if target.deleted_at:
+        return None
+    snapshot = (await capture_contribution(session, target)).snapshot
+    return snapshot if has_text_changed(case, snapshot) else None

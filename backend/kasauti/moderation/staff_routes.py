@@ -17,7 +17,14 @@ from kasauti.moderation.cases import SELECT_CASES, build_case_detail, change_cas
 from kasauti.moderation.errors import StaffSuspensionError
 from kasauti.moderation.hiding import set_target_hidden_at
 from kasauti.moderation.models import CaseStatus, ModerationCase, TargetType, UserSuspension
-from kasauti.moderation.schemas import CaseDetail, CaseSummary, SuspensionRequest, SuspensionResponse
+from kasauti.moderation.schemas import (
+    CaseDetail,
+    CaseSummary,
+    ProfileChangedEvent,
+    SuspensionRequest,
+    SuspensionResponse,
+)
+from kasauti.notifications.events import publish_event
 from kasauti.uploads.service import build_image_response
 
 router = APIRouter(tags=["staff: moderation"])
@@ -111,6 +118,7 @@ async def suspend_user(
         UserSuspension(user_id=user_id, editor_id=editor.id, reason=body.reason, created_at=user.suspended_at)
     )
     add_audit_details(session, reason=body.reason)
+    await publish_event(session, [user_id], ProfileChangedEvent())
 
 
 @router.delete("/suspensions/{user_id}", status_code=204)
@@ -118,3 +126,4 @@ async def lift_suspension(user_id: UUID, _editor: Editor, session: DatabaseSessi
     user = await lock_user(session, user_id)
     user.suspended_at = None
     await session.execute(delete(UserSuspension).filter_by(user_id=user_id))
+    await publish_event(session, [user_id], ProfileChangedEvent())

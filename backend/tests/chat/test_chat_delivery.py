@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 from sqlalchemy import delete, update
@@ -11,6 +12,8 @@ from kasauti.chat.service import set_message_hidden_at
 from kasauti.connections.models import UserConnection
 from tests.support.backend import read_error
 from tests.support.chat import build_send_frame, list_messages, store_message
+from tests.support.community import create_post
+from tests.support.connections import insert_block
 
 
 async def test_message_is_acknowledged_and_delivered(student, friend, chat_id, open_socket):
@@ -190,3 +193,25 @@ async def test_hidden_message_loses_its_content_on_open_sockets(
     updated_message = (await recipient.receive_event("message.updated"))["message"]
     assert (updated_message["isHidden"], updated_message["text"]) == (True, None)
     assert await list_messages(friend, chat_id) == [updated_message]
+
+
+async def test_post_that_the_sender_cannot_see_is_not_shared(backend, student, chat_id, open_socket):
+    author = await backend.create_student()
+    post = await create_post(author)
+    await insert_block(backend, author, student)
+    sender = await open_socket(student)
+
+    replies = [await sender.send_message(chat_id, postId=post_id) for post_id in (post["id"], str(uuid4()))]
+
+    assert [reply.get("code") for reply in replies] == ["not_found", "not_found"]
+    assert await list_messages(student, chat_id) == []
+
+
+async def test_resend_is_acknowledged_after_the_shared_post_is_deleted(student, friend, chat_id, open_socket):
+    post = await create_post(friend)
+    sender = await open_socket(student)
+    ack = await sender.send_message(chat_id, clientId="share", postId=post["id"])
+    await friend.delete(f"/posts/{post['id']}")
+
+    assert await sender.send_message(chat_id, clientId="share", postId=post["id"]) == ack
+    assert ack["message"]["postId"] == post["id"]

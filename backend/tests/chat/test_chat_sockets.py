@@ -169,3 +169,15 @@ async def test_client_that_stops_reading_is_closed():
     with pytest.raises(SocketClosedError, match="TRY_AGAIN_LATER"):
         await socket.receive()
     socket.writer_task.cancel()
+
+
+async def test_suspension_and_its_end_are_pushed_to_the_student(
+    backend, student, open_socket, list_delivered_types
+):
+    editor = await backend.create_staff("editor")
+    client = await open_socket(student)
+
+    await editor.put(f"/staff/suspensions/{student.id}", json={"reason": "Spam"})
+    await editor.delete(f"/staff/suspensions/{student.id}")
+
+    assert (await list_delivered_types(student, client)).count("profile.changed") == 2

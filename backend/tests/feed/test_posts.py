@@ -142,3 +142,11 @@ async def test_editor_edits_filters_and_deletes_curated_posts(backend, student):
     assert read_error(await student.delete(path)) == (403, "role_required")
     await editor.delete(path)
     assert await list_ids(student, "/posts") == []
+
+
+async def test_user_without_onboarding_posts_and_reads_the_feed(backend):
+    author, reader = [await backend.create_student(target_exam=None, display_name=None) for _ in range(2)]
+
+    post = await create_post(author, kind="post")
+
+    assert await list_ids(reader, "/posts") == [post["id"]]

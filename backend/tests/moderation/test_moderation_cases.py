@@ -144,3 +144,27 @@ async def test_reporting_is_rate_limited(student, offender):
         await post_report(student, "profile", offender.id)
 
     assert read_error(await post_report(student, "profile", offender.id)) == (429, "rate_limit_exceeded")
+
+
+async def test_reopened_case_has_a_new_image_url(student, editor, offender):
+    images = [{"imageId": (await upload_image(offender))["id"]} for _ in range(2)]
+    answer = await create_answer(offender, await ask_question(student), **images[0])
+    case_path = await open_case(student, editor, "answer", answer["id"])
+    first_url = read_json(await editor.get(case_path))["imageUrl"]
+    await editor.post(f"{case_path}/dismiss")
+
+    await offender.put(f"/forum/answers/{answer['id']}", json={"text": "Edited", **images[1]})
+    await post_report(student, "answer", answer["id"])
+
+    assert read_json(await editor.get(case_path))["imageUrl"] != first_url
+
+
+async def test_case_shows_an_edit_made_after_the_report(student, editor, offender):
+    answer = await create_answer(offender, await ask_question(student), "Mild text")
+    case_path = await open_case(student, editor, "answer", answer["id"])
+    assert read_json(await editor.get(case_path))["currentVersion"] is None
+
+    await offender.put(f"/forum/answers/{answer['id']}", json={"text": "Rude text"})
+
+    case = read_json(await editor.get(case_path))
+    assert (case["snapshot"]["excerpt"], case["currentVersion"]["excerpt"]) == ("Mild text", "Rude text")
