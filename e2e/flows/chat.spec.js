@@ -1,12 +1,9 @@
-import { fileURLToPath } from 'node:url';
-
 import { expect, test } from '@playwright/test';
 
 import { createStudent } from '../support/api.js';
 import { createChat, sendMessage, storeMessages } from '../support/chat.js';
+import { chooseSampleImage, SAMPLE_IMAGE_WIDTH } from '../support/images.js';
 import { getVisibleText, openApp } from '../support/pages.js';
-
-const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
 
 async function openSecondApp(browser, user, path) {
   const page = await browser.newPage();
@@ -87,12 +84,13 @@ test('a photo is delivered, and a block then closes the open chat', async ({ pag
   await openApp(page, riya, path);
   const arjunPage = await openSecondApp(browser, arjun, 'chats');
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Attach a photo').click();
-  await (await fileChooser).setFiles(IMAGE_PATH);
+  await chooseSampleImage(page);
   await getButton(page, 'Send').click();
   await arjunPage.getByRole('button', { name: /Riya S\..*1 unread, Photo/ }).click();
-  await expect(arjunPage.getByRole('img', { name: 'Photo' })).toHaveJSProperty('naturalWidth', 1024);
+  await expect(arjunPage.getByRole('img', { name: 'Photo' })).toHaveJSProperty(
+    'naturalWidth',
+    SAMPLE_IMAGE_WIDTH,
+  );
 
   await getButton(page, 'More options').click();
   await page.getByRole('dialog').getByText('Block').click();

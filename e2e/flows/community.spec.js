@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 
 import { expect, test } from '@playwright/test';
 
 import { createStaff, createStudent } from '../support/api.js';
+import { createChat } from '../support/chat.js';
+import { chooseSampleImage, SAMPLE_IMAGE_WIDTH, uploadSampleImage } from '../support/images.js';
 import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 
-const IMAGE_PATH = fileURLToPath(new URL('../../frontend/assets/icon.png', import.meta.url));
+function expectSampleImage(scope) {
+  return expect(scope.locator('img')).toHaveJSProperty('naturalWidth', SAMPLE_IMAGE_WIDTH);
+}
 
 test('a draft survives a failure and a restart, and is posted with a formula and a photo', async ({
   page,
@@ -14,9 +17,7 @@ test('a draft survives a failure and a restart, and is posted with a formula and
   await openApp(page, await createStudent(), 'community');
   await clickButton(page, 'New post');
   await page.getByLabel('Your post').fill('Remember $v^2 = u^2 + 2as$');
-  const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Attach a photo');
-  await (await fileChooser).setFiles(IMAGE_PATH);
+  await chooseSampleImage(page);
   await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await page.route('**/posts', (route) => route.abort());
   await clickButton(page, 'Post');
@@ -34,7 +35,7 @@ test('a draft survives a failure and a restart, and is posted with a formula and
   await getVisibleText(page, 'Community', { exact: true }).click();
   const card = page.getByRole('article').first();
   await expect(card.getByRole('button', { name: 'Comments, 1' })).toBeVisible();
-  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 1024);
+  await expectSampleImage(card);
 });
 
 test('a question gets suggestions, an expert answer and an acceptance, and is found by search', async ({
@@ -94,6 +95,7 @@ test('markup shows as text in the app and the console, and a hidden post leaves 
   await expect(report.locator('a, script')).toHaveCount(0);
   await clickButton(report, 'Hide post');
   await consolePage.getByText('Hidden.').waitFor();
+  await consolePage.close();
 
   await page.reload();
   await expect(page.getByText('This is no longer available.')).toBeVisible();
@@ -104,11 +106,65 @@ test('a curated post from the console reaches the feed of its exam', async ({ pa
   await clickButton(page, 'New post');
   await page.getByRole('textbox', { name: 'Text' }).fill('Revise **optics** this week');
   await expect(page.getByRole('region', { name: 'Preview' })).toContainText('Revise optics this week');
+  await chooseSampleImage(page, 'Image');
+  await clickButton(page, 'Remove image');
+  await chooseSampleImage(page, 'Image');
+  await expectSampleImage(page.getByRole('region', { name: 'Preview' }));
   await clickButton(page, 'Publish');
   await page.getByText('Post published.').waitFor();
+  await clickButton(page.getByRole('row').filter({ hasText: 'Revise optics' }), 'Edit');
+  await expectSampleImage(page.getByRole('region', { name: 'Preview' }));
 
   await openApp(page, await createStudent({ interests: ['Chemistry'] }), 'community');
-  await expect(page.getByRole('article').filter({ hasText: 'Revise optics' })).toContainText(
-    'Kasauti editors',
-  );
+  const card = page.getByRole('article').filter({ hasText: 'Revise optics' });
+  await expect(card).toContainText('Kasauti editors');
+  await expectSampleImage(card.getByRole('button', { name: 'Open photo' }));
+});
+
+test('an editor sees a reported photo and a later edit, and suspends its author', async ({
+  page,
+  browser,
+}) => {
+  const [author, reader, editor] = await Promise.all([
+    createStudent(),
+    createStudent(),
+    createStaff('editor'),
+  ]);
+  const title = `Answer key ${randomUUID()}`;
+  const body = { title, subject: 'Physics', imageId: (await uploadSampleImage(author)).id };
+  const question = await author.post('/forum/questions', body);
+  await reader.post('/abuse-reports', { targetType: 'question', targetId: question.id, reason: 'cheating' });
+  await author.put(`/forum/questions/${question.id}`, { ...body, text: 'Pay me for the rest' });
+  await openApp(page, author, `questions/${question.id}`);
+  await expect(page.getByRole('button', { name: 'Write an answer' })).toBeVisible();
+
+  const consolePage = await browser.newPage();
+  await openConsole(consolePage, editor, 'moderation');
+  await consolePage.getByRole('button', { name: title }).click();
+  const report = consolePage.getByRole('region', { name: 'Selected report' });
+  await expectSampleImage(report);
+  await expect(report).toContainText('Pay me for the rest');
+  await clickButton(report, 'Suspend');
+  await consolePage.getByRole('textbox', { name: 'Reason' }).fill('Sells answer keys');
+  await clickButton(consolePage, 'Suspend student');
+
+  await expect(getVisibleText(page, 'Your community access is suspended')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Write an answer' })).toHaveCount(0);
+  await consolePage.close();
+});
+
+test('a post is shared into a chat, and is unavailable there once deleted', async ({ page }) => {
+  const { riya, arjun, path } = await createChat();
+  const post = await riya.post('/posts', { text: 'Lens formula in one line' });
+  await openApp(page, riya, `posts/${post.id}`);
+  await clickButton(page, 'Share');
+  await clickButton(page, 'Send to Arjun K.');
+  await expect.poll(async () => (await arjun.get('/chats/unread-count')).unreadCount).toBe(1);
+
+  await openApp(page, arjun, path);
+  await expect(getVisibleText(page, 'Lens formula in one line')).toBeVisible();
+  await riya.delete(`/posts/${post.id}`);
+  await getVisibleText(page, 'Post by Riya S.').click();
+
+  await expect(getVisibleText(page, 'This is no longer available.')).toBeVisible();
 });

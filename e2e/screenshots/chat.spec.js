@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
@@ -89,16 +91,18 @@ test('empty states', async ({ page }) => {
   await captureScreenshot(page, 'people/blocked.empty');
 });
 
-test('query states', async ({ browser }) => {
-  const { riya, arjun, path } = await createChat();
-  const pathsByName = {
-    'chat/list': 'chats',
-    'chat/thread': path,
-    'people/suggestions': 'people',
-    'people/profile': `users/${arjun.userId}`,
-    'people/blocked': 'blocked',
-    'notifications/inbox': 'notifications',
-  };
-  for (const [name, screenPath] of Object.entries(pathsByName))
-    await captureQueryStates(browser, riya, screenPath, name);
-});
+// An absent id is enough, because no request is answered.
+const STATE_PATHS = {
+  'chat/list': 'chats',
+  'chat/thread': `chats/${randomUUID()}`,
+  'people/suggestions': 'people',
+  'people/profile': `users/${randomUUID()}`,
+  'people/blocked': 'blocked',
+  'notifications/inbox': 'notifications',
+};
+
+for (const [name, path] of Object.entries(STATE_PATHS)) {
+  test(`query states of ${name}`, async ({ browser }) => {
+    await captureQueryStates(browser, await createStudent(), path, name);
+  });
+}

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
+import { chooseSampleImage, uploadSampleImage } from '../support/images.js';
 import { getVisibleText, openApp, openConsole } from '../support/pages.js';
 import {
   captureConsolePage,
@@ -49,10 +50,14 @@ test('compose', async ({ page }) => {
     .fill('The period of a pendulum ignores its mass: $$T = 2\\pi\\sqrt{l/g}$$');
   await page.getByRole('radio', { name: 'Physics' }).click();
   await captureVariants(page, 'community/compose');
+  await chooseSampleImage(page);
+  await page.getByRole('button', { name: 'Remove photo' }).waitFor();
   await page.reload();
   await clickFirstButton(page, 'Preview');
   await page.getByTestId('rich-text').filter({ hasText: 'pendulum' }).waitFor();
   await captureScreenshot(page, 'community/compose.preview');
+  await clickFirstButton(page, 'Open photo');
+  await captureScreenshot(page, 'community/photo');
 });
 
 test('forum', async ({ page }) => {
@@ -131,4 +136,26 @@ test('console', async ({ page }) => {
   await clickFirstButton(page, 'Edit');
   await page.getByRole('region', { name: 'Preview' }).locator('svg').first().waitFor();
   await captureConsolePage(page, 'community/console-curated-form');
+});
+
+test('reported photo and suspension', async ({ page }) => {
+  const [author, editor] = [await createStudent(), await signIn('editor@kasauti.example')];
+  const imageId = (await uploadSampleImage(author)).id;
+  const body = { title: 'Who wants this answer key?', subject: 'Physics', imageId };
+  const { id } = await author.post('/forum/questions', body);
+  await (
+    await signInStudent()
+  ).post('/abuse-reports', { targetType: 'question', targetId: id, reason: 'cheating' });
+  await author.put(`/forum/questions/${id}`, { ...body, title: 'Is this diagram correct?' });
+  await editor.put(`/staff/suspensions/${author.userId}`, { reason: 'Sells answer keys' });
+
+  await openApp(page, author, `questions/${id}`);
+  await captureAfterText(page, 'No answers yet', 'question.suspended', captureScreenshot);
+  await openApp(page, author, `questions/${randomUUID()}`);
+  await captureAfterText(page, 'no longer available', 'question.missing', captureScreenshot);
+
+  await openConsole(page, editor, 'moderation');
+  await clickFirstButton(page, body.title);
+  await page.getByRole('img', { name: 'Attached image' }).waitFor();
+  await captureConsolePage(page, 'community/console-reported-photo');
 });

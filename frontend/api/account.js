@@ -2,6 +2,8 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
 import { clearCredentials, storeCredentials, storeProfile, useAuthStore } from '../stores/authStore';
+import { clearDrafts } from '../stores/draftStore';
+import { clearOutbox } from '../stores/outboxStore';
 import { setLanguage } from '../stores/preferencesStore';
 import { apiClient } from './client';
 
@@ -72,5 +74,14 @@ export function useDeletionCheck() {
 }
 
 export function useDeleteAccount() {
-  return useMutation({ mutationFn: () => apiClient.delete('/me'), onSuccess: useClearAccount() });
+  const clearAccount = useClearAccount();
+  return useMutation({
+    mutationFn: () => apiClient.delete('/me'),
+    // Sign-out keeps these for the same account's next sign-in.
+    onSuccess() {
+      clearDrafts();
+      clearOutbox();
+      return clearAccount();
+    },
+  });
 }

@@ -5,7 +5,7 @@ import { cacheMessage } from './chatMessages';
 import { chatKeys } from './chats';
 import { notificationKeys } from './notifications';
 import { mapPagedItems } from './pagination';
-import { invalidateRelations } from './people';
+import { invalidateRelations, peopleKeys } from './people';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 
@@ -59,6 +59,11 @@ function handleRead(queryClient, { chatId, userId, messageId }) {
 function catchUp(queryClient) {
   queryClient.invalidateQueries({ queryKey: chatKeys.all });
   queryClient.invalidateQueries({ queryKey: notificationKeys.all });
+  queryClient.invalidateQueries({ queryKey: peopleKeys.all });
+}
+
+function reloadProfile(queryClient) {
+  queryClient.invalidateQueries({ queryKey: ['me'] });
 }
 
 const EVENT_HANDLERS = {
@@ -79,9 +84,9 @@ const EVENT_HANDLERS = {
       () => ({ isOnline }),
     ),
   'connection.changed': invalidateRelations,
+  'profile.changed': reloadProfile,
   // The profile request then gets 401, which signs the user out.
-  closed: (queryClient, { code }) =>
-    code === UNAUTHENTICATED_CLOSE_CODE && queryClient.invalidateQueries({ queryKey: ['me'] }),
+  closed: (queryClient, { code }) => code === UNAUTHENTICATED_CLOSE_CODE && reloadProfile(queryClient),
 };
 
 /** Applies an event of `chatSocket` to the query cache and the stores. */

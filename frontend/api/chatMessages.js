@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { removeStoredEntries } from '../stores/outboxStore';
 import { chatKeys } from './chats';
 import { apiClient } from './client';
 
@@ -66,6 +67,7 @@ export function useMessages(chatId) {
       const received = cached?.length
         ? await fetchMissedMessages(chatId, cached)
         : (await fetchMessagePage(chatId, { limit: HISTORY_PAGE_SIZE })).items;
+      removeStoredEntries(received);
       // The socket may have added messages during the request.
       return mergeMessages(queryClient.getQueryData(queryKey), received);
     },

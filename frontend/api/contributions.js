@@ -22,7 +22,7 @@ const TOGGLES = {
 };
 
 /** Applies `update` to one contribution in every list and detail query that holds it. */
-export function updateCachedContribution(queryClient, type, id, update) {
+function updateCachedContribution(queryClient, type, id, update) {
   const updateItem = (item) => (item?.id === id ? update(item) : item);
   queryClient.setQueriesData({ queryKey: CONTRIBUTION_TYPES[type].rootKey }, (data) => {
     if (!data?.pages) return data?.id === id ? update(data) : undefined;
@@ -61,7 +61,10 @@ export function useToggle(type, id, toggleName) {
       if (queryClient.isMutating({ mutationKey: [variables.targetUrl] }) > 1) return;
       // A refetch that started earlier may have overwritten the optimistic value.
       applyValue({ ...variables, isSet: error ? !variables.isSet : variables.isSet });
-      if (toggleName === 'save')
+      // The contribution was hidden or deleted, or its author blocked the user.
+      if (error?.status === 404)
+        queryClient.invalidateQueries({ queryKey: CONTRIBUTION_TYPES[type].rootKey });
+      else if (toggleName === 'save')
         queryClient.invalidateQueries({ queryKey: ['posts', 'list', { filter: 'saved' }] });
     },
   });

@@ -33,6 +33,7 @@ export function useForumQuestion(questionId) {
   return useQuery({
     queryKey: forumKeys.detail(questionId),
     queryFn: () => apiClient.get(`/forum/questions/${questionId}`),
+    staleTime: 0,
   });
 }
 

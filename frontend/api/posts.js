@@ -24,8 +24,12 @@ export function usePosts(params) {
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PostResponse']>} */
-export function usePost(postId) {
-  return useQuery({ queryKey: postKeys.detail(postId), queryFn: () => apiClient.get(`/posts/${postId}`) });
+export function usePost(postId, queryOptions) {
+  return useQuery({
+    queryKey: postKeys.detail(postId),
+    queryFn: () => apiClient.get(`/posts/${postId}`),
+    ...queryOptions,
+  });
 }
 
 export function useComments(postId) {

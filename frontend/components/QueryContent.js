@@ -4,12 +4,21 @@ import { getErrorMessage } from '../utils/labels';
 import EmptyPlaceholder from './EmptyPlaceholder';
 import Skeleton from './Skeleton';
 
+/** Whether the server reports the resource as missing: hidden, deleted or across a block. */
+export function isResourceMissing(query) {
+  return query.error?.status === 404;
+}
+
+/** Returns the data of `query`, without the cached copy of a missing resource. */
+export function getAvailableData(query) {
+  return isResourceMissing(query) ? undefined : query.data;
+}
+
 /** Calls `children` with the query's data, and shows the loading, offline or error state until it has some. */
 export default function QueryContent({ query, skeleton = <Skeleton />, children }) {
   const { t } = useTranslation();
-  const isGone = query.error?.status === 404;
 
-  if (isGone)
+  if (isResourceMissing(query))
     return <EmptyPlaceholder icon="eye-off-outline" tone="neutral" title={getErrorMessage(query.error)} />;
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {

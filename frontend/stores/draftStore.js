@@ -5,9 +5,11 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { useAuthStore } from './authStore';
 
-/** Unsent posts, comments, questions and answers of one account. */
+const EMPTY_DRAFTS = { userId: null, drafts: {} };
+
+/** The unsent posts, comments, questions, answers and messages of one account. */
 export const useDraftStore = create(
-  persist(() => ({ userId: null, drafts: {} }), {
+  persist(() => EMPTY_DRAFTS, {
     name: 'community-drafts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
@@ -28,6 +30,10 @@ export function getDraft(draftKey) {
   return getOwnDrafts()[draftKey];
 }
 
+export function useDraftValues(draftKey) {
+  return useDraftStore(() => getDraft(draftKey)?.values);
+}
+
 /** Each change gets a new `idempotencyKey`, so only the resend of an unchanged draft is deduplicated. */
 export function storeDraft(draftKey, values) {
   setDrafts({ ...getOwnDrafts(), [draftKey]: { values, idempotencyKey: randomUUID() } });
@@ -37,4 +43,8 @@ export function removeDraft(draftKey) {
   const drafts = { ...getOwnDrafts() };
   delete drafts[draftKey];
   setDrafts(drafts);
+}
+
+export function clearDrafts() {
+  useDraftStore.setState(EMPTY_DRAFTS);
 }

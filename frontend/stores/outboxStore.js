@@ -17,7 +17,7 @@ import { getServerTimeMs } from '../services/serverClock';
  * @property {{ code: string, details: object } | null} error Set when refused. Only the user retries it.
  */
 
-const EMPTY_OUTBOX = { userId: null, entries: [], draftsByChatId: {} };
+const EMPTY_OUTBOX = { userId: null, entries: [] };
 
 export const useOutboxStore = create(
   persist(() => EMPTY_OUTBOX, {
@@ -53,12 +53,25 @@ export function updateOutboxEntry(clientId, changes) {
   );
 }
 
+/** Uploads the image again, because the server deletes an upload that no message uses. */
+export function retryOutboxEntry(clientId) {
+  updateOutboxEntry(clientId, { error: null, uploadUrl: undefined });
+}
+
+/** Removes the entries that the server stored as one of `messages`, although their ack was lost. */
+export function removeStoredEntries(messages) {
+  const storedClientIds = new Set(messages.map(({ clientId }) => clientId));
+  const isStored = ({ clientId }) => storedClientIds.has(clientId);
+  // A write before `restoreOutbox` has finished would overwrite the stored outbox.
+  if (useOutboxStore.getState().entries.some(isStored)) {
+    updateEntries((entries) => entries.filter((entry) => !isStored(entry)));
+  }
+}
+
 export function removeOutboxEntry(clientId) {
   updateEntries((entries) => entries.filter((entry) => entry.clientId !== clientId));
 }
 
-export function setDraft(chatId, text) {
-  useOutboxStore.setState(({ draftsByChatId }) => ({
-    draftsByChatId: { ...draftsByChatId, [chatId]: text || undefined },
-  }));
+export function clearOutbox() {
+  useOutboxStore.setState(EMPTY_OUTBOX);
 }

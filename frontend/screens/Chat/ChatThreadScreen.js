@@ -7,13 +7,14 @@ import { useMessages } from '../../api/chatMessages';
 import { useChat, useIsSocketReady, useMarkChatRead } from '../../api/chats';
 import { usePublicProfile } from '../../api/people';
 import Notice from '../../components/Notice';
-import QueryContent from '../../components/QueryContent';
+import QueryContent, { getAvailableData } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import Skeleton, { SkeletonBlock } from '../../components/Skeleton';
 import { useProfile } from '../../stores/authStore';
 import { radius, spacing } from '../../theme/metrics';
+import SuspensionGuard from '../Community/SuspensionGuard';
 import ConnectionFooter from '../People/ConnectionFooter';
-import Composer from './Composer';
+import MessageComposer from './MessageComposer';
 import MessageList from './MessageList';
 import ThreadHeader from './ThreadHeader';
 
@@ -45,10 +46,12 @@ function UnconnectedFooter({ userId }) {
 
 function ThreadFooter({ chat }) {
   const { t } = useTranslation('chat');
-  const { isSuspended } = useProfile();
   if (chat.user.isDeleted) return <Notice tone="neutral" message={t('thread.deletedUser')} />;
-  if (isSuspended) return <Notice tone="warning" message={t('errors.account_suspended')} />;
-  return chat.isConnected ? <Composer chatId={chat.id} /> : <UnconnectedFooter userId={chat.user.id} />;
+  return (
+    <SuspensionGuard>
+      {chat.isConnected ? <MessageComposer chatId={chat.id} /> : <UnconnectedFooter userId={chat.user.id} />}
+    </SuspensionGuard>
+  );
 }
 
 /** The socket is ready only in the foreground, and becoming ready again repeats a receipt that failed. */
@@ -67,7 +70,7 @@ function ChatThread({ chatId }) {
   const { t } = useTranslation('chat');
   const chatQuery = useChat(chatId);
   const messagesQuery = useMessages(chatId);
-  const chat = chatQuery.error?.status === 404 ? undefined : chatQuery.data;
+  const chat = getAvailableData(chatQuery);
   useReadReceipt(chatId, messagesQuery.data);
 
   return (

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { clearDrafts } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { buildErrorBody, buildPage } from '../../testing/builders';
 import { buildChat, buildMessage, buildPublicProfile } from '../../testing/chatBuilders';
@@ -55,6 +56,7 @@ function buildMessages(count) {
 beforeEach(() => {
   FakeWebSocket.install();
   useOutboxStore.setState(useOutboxStore.getInitialState());
+  clearDrafts();
   storedMessages = buildMessages(1);
   mockApi.onGet('/chats/chat-1/messages').reply(replyWithMessages);
   mockApi.onPost('/chats/chat-1/read').reply(204);
@@ -102,6 +104,18 @@ it('shows a message with a lost ack and three missed ones once each', async () =
   expect(screen.getAllByText(/^Line [0-9]$/)).toHaveLength(5);
 });
 
+it('drops a refused resend of a message that the server had stored', async () => {
+  const { socket } = await openThread();
+  const clientId = sendText(socket, 'Line 2');
+  storedMessages.push(buildMessage(2, { senderId: 'user-1', clientId }));
+
+  socket.emitEvent({ type: 'error', clientId, code: 'not_connected', details: {} });
+  socket.emitEvent({ type: 'sync' });
+
+  await screen.findByLabelText(/Line 2.*Sent$/);
+  expect(useOutboxStore.getState().entries).toEqual([]);
+});
+
 it('fetches every missing page when a message arrives after a gap', async () => {
   const { socket, listCachedIds } = await openThread();
   storedMessages = buildMessages(150);
@@ -146,6 +160,15 @@ it('links http addresses only', async () => {
   fireEvent.press(screen.getByRole('link'));
 
   expect(services.browser.openLink).toHaveBeenCalledWith('https://ncert.nic.in/book');
+});
+
+it('offers Report on a long press of a link', async () => {
+  storedMessages = [buildMessage(1, { text: 'Line https://example.com/answer-key' })];
+  await openThread();
+
+  act(() => screen.getByRole('link').props.onLongPress());
+
+  expect(screen.getByText('Report message')).toBeTruthy();
 });
 
 it('previews a shared post, and says when one is unavailable', async () => {

@@ -7,6 +7,7 @@ import ActionButton from '../../components/ActionButton';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import QueryContent from '../../components/QueryContent';
 import Skeleton from '../../components/Skeleton';
+import SuspensionGuard from '../Community/SuspensionGuard';
 
 /** The accepted connections inside a sheet. `renderUser` returns a keyed row, and `onLeave` closes the sheet. */
 export default function ConnectionPicker({ renderUser, onLeave }) {
@@ -20,28 +21,30 @@ export default function ConnectionPicker({ renderUser, onLeave }) {
   }
 
   return (
-    <QueryContent query={query} skeleton={<Skeleton cardCount={3} />}>
-      {(connections) => (
-        <View>
-          {connections.map(({ user }) => renderUser(user))}
-          {connections.length === 0 && (
-            <EmptyPlaceholder
-              icon="people-outline"
-              title={t('picker.empty')}
-              actionLabel={t('findPeople')}
-              onAction={findPeople}
-            />
-          )}
-          {query.hasNextPage && (
-            <ActionButton
-              variant="text"
-              label={t('picker.showMore')}
-              isLoading={query.isFetchingNextPage}
-              onPress={() => query.fetchNextPage()}
-            />
-          )}
-        </View>
-      )}
-    </QueryContent>
+    <SuspensionGuard>
+      <QueryContent query={query} skeleton={<Skeleton cardCount={3} />}>
+        {(connections) => (
+          <View>
+            {connections.map(({ user }) => renderUser(user))}
+            {connections.length === 0 && (
+              <EmptyPlaceholder
+                icon="people-outline"
+                title={t('picker.empty')}
+                actionLabel={t('findPeople')}
+                onAction={findPeople}
+              />
+            )}
+            {query.hasNextPage && (
+              <ActionButton
+                variant="text"
+                label={t('picker.showMore')}
+                isLoading={query.isFetchingNextPage}
+                onPress={() => query.fetchNextPage()}
+              />
+            )}
+          </View>
+        )}
+      </QueryContent>
+    </SuspensionGuard>
   );
 }

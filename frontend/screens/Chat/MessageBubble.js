@@ -7,7 +7,7 @@ import { buildImageSource } from '../../api/uploads';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Row from '../../components/Row';
-import { updateOutboxEntry } from '../../stores/outboxStore';
+import { retryOutboxEntry } from '../../stores/outboxStore';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
 import { formatDate } from '../../utils/dates';
@@ -36,7 +36,7 @@ function SendFailure({ entry, onOpenMenu }) {
           isCompact
           icon="refresh"
           label={t('actions.retry')}
-          onPress={() => updateOutboxEntry(entry.clientId, { error: null })}
+          onPress={() => retryOutboxEntry(entry.clientId)}
         />
       </Row>
     </View>
@@ -89,7 +89,9 @@ export default function MessageBubble({ message, status, onOpenImage, onOpenMenu
         )}
         {postId && <SharedPost postId={postId} />}
         {isHidden && <AppText color="foregroundTertiary">{summary}</AppText>}
-        {text ? <MessageText text={text} color={isFilled ? 'onPrimary' : 'foreground'} /> : null}
+        {text ? (
+          <MessageText text={text} color={isFilled ? 'onPrimary' : 'foreground'} onLongPress={openMenu} />
+        ) : null}
         <Row justify="flex-end" gap={spacing.xs}>
           <AppText variant="small" weight={400} color={detailColor}>
             {time}

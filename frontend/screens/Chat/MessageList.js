@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useLoadOlderMessages } from '../../api/chatMessages';
 import ActionButton from '../../components/ActionButton';
@@ -61,11 +61,6 @@ export default function MessageList({ chat, messages }) {
     isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < END_TOLERANCE;
   }
 
-  function openMenu(message) {
-    Keyboard.dismiss();
-    setMenuMessage(message);
-  }
-
   function renderRow({ item: { message, status, startsDay } }) {
     return (
       <View style={styles.row}>
@@ -74,7 +69,12 @@ export default function MessageList({ chat, messages }) {
             {formatDay(message.createdAt, 'date')}
           </AppText>
         )}
-        <MessageBubble message={message} status={status} onOpenImage={setViewedImage} onOpenMenu={openMenu} />
+        <MessageBubble
+          message={message}
+          status={status}
+          onOpenImage={setViewedImage}
+          onOpenMenu={setMenuMessage}
+        />
       </View>
     );
   }

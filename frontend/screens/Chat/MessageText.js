@@ -6,8 +6,8 @@ import { useServices } from '../../services/ServicesContext';
 // Sentence punctuation after a link is not part of it. The group makes `split` keep the links, at odd indexes.
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,!?;:)।])/;
 
-/** Plain text in which only http and https links are tappable. */
-export default function MessageText({ text, color }) {
+/** Plain text in which only http and https links are tappable. A link takes the touch, so it needs `onLongPress` too. */
+export default function MessageText({ text, color, onLongPress }) {
   const { browser } = useServices();
   return (
     <AppText color={color}>
@@ -15,7 +15,13 @@ export default function MessageText({ text, color }) {
         index % 2 === 0 ? (
           part
         ) : (
-          <Text key={index} role="link" style={styles.link} onPress={() => browser.openLink(part)}>
+          <Text
+            key={index}
+            role="link"
+            style={styles.link}
+            onPress={() => browser.openLink(part)}
+            onLongPress={onLongPress}
+          >
             {part}
           </Text>
         ),

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import Avatar from '../../components/Avatar';
-import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
-import { getUserName } from '../../utils/labels';
+import UserRow from '../../components/UserRow';
 import ConnectionPicker from './ConnectionPicker';
 import useChatNavigation from './useChatNavigation';
 
@@ -20,14 +18,7 @@ export default function NewChatSheet({ isOpen, onClose }) {
     <Sheet isOpen={isOpen} title={t('newChat')} onClose={onClose}>
       <ConnectionPicker
         onLeave={onClose}
-        renderUser={(user) => (
-          <ListRow
-            key={user.id}
-            leading={<Avatar user={user} />}
-            title={getUserName(user)}
-            onPress={() => selectUser(user.id)}
-          />
-        )}
+        renderUser={(user) => <UserRow key={user.id} user={user} onPress={() => selectUser(user.id)} />}
       />
     </Sheet>
   );

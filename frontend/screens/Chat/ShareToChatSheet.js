@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenChat } from '../../api/chats';
 import ActionButton from '../../components/ActionButton';
-import Avatar from '../../components/Avatar';
-import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
+import UserRow from '../../components/UserRow';
 import { enqueueMessage } from '../../stores/outboxStore';
 import { getErrorMessage, getUserName } from '../../utils/labels';
 import ConnectionPicker from './ConnectionPicker';
@@ -21,9 +20,8 @@ function RecipientRow({ user, postId }) {
     );
 
   return (
-    <ListRow
-      leading={<Avatar user={user} />}
-      title={name}
+    <UserRow
+      user={user}
       subtitle={openChat.error && getErrorMessage(openChat.error)}
       trailing={
         <ActionButton

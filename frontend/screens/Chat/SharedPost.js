@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePost } from '../../api/posts';
 import AppText from '../../components/AppText';
 import IconTile from '../../components/IconTile';
+import { getAvailableData, isResourceMissing } from '../../components/QueryContent';
 import Row from '../../components/Row';
 import { spacing } from '../../theme/metrics';
 import { getAuthorName } from '../Community/authors';
@@ -11,9 +12,9 @@ import { getAuthorName } from '../Community/authors';
 /** Loads the post as the reader, so one that is hidden from them shows no excerpt. */
 export default function SharedPost({ postId }) {
   const { t } = useTranslation('chat');
-  const { data, error } = usePost(postId);
-  const isUnavailable = error?.status === 404;
-  const post = isUnavailable ? undefined : data;
+  const query = usePost(postId);
+  const isUnavailable = isResourceMissing(query);
+  const post = getAvailableData(query);
 
   return (
     <Row gap={spacing.md} style={styles.post}>

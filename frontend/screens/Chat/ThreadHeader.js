@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsSocketReady } from '../../api/chats';
+import { useIsOnline } from '../../api/queryClient';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Divider from '../../components/Divider';
@@ -16,6 +17,8 @@ import UserMenu from '../People/UserMenu';
 function usePresence(chat) {
   const isSocketReady = useIsSocketReady();
   const isTyping = useIsTyping(chat.id);
+  const isDeviceOnline = useIsOnline();
+  if (!isDeviceOnline) return null;
   if (!isSocketReady) return 'connecting';
   if (isTyping) return 'typing';
   return chat.isOnline ? 'online' : null;

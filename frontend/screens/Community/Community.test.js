@@ -4,7 +4,8 @@ import { useAuthStore } from '../../stores/authStore';
 import { getDraft, storeDraft, useDraftStore } from '../../stores/draftStore';
 import { useToastStore } from '../../stores/toastStore';
 import { buildErrorBody, buildPage, buildProfile } from '../../testing/builders';
-import { buildAuthor, buildForumQuestion, buildPost } from '../../testing/communityBuilders';
+import { buildOtherUser } from '../../testing/chatBuilders';
+import { buildForumQuestion, buildPost } from '../../testing/communityBuilders';
 import { mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderWithProviders';
 import CommunityScreen from './CommunityScreen';
@@ -32,7 +33,7 @@ beforeEach(() => useDraftStore.setState({ drafts: {} }));
 
 describe('feed', () => {
   it('names the editors and a deleted author', async () => {
-    const deletedAuthor = buildAuthor({ displayName: null, isDeleted: true });
+    const deletedAuthor = buildOtherUser({ displayName: null, isDeleted: true });
     renderFeed(
       buildPost({ kind: 'curated', author: null }),
       buildPost({ id: 'post-2', author: deletedAuthor }),
@@ -53,6 +54,17 @@ describe('feed', () => {
 
     expect(await screen.findByRole('button', { name: 'Like, 4' })).toBeOnTheScreen();
     expect(useToastStore.getState().toast.tone).toBe('danger');
+  });
+
+  it('removes a post that a like reveals to be hidden', async () => {
+    mockApi.onPut('/posts/post-1/like').reply(404, buildErrorBody('not_found'));
+    renderFeed(buildPost());
+    await screen.findByText('Revise optics');
+    mockApi.onGet('/posts').reply(200, buildPage([]));
+
+    await pressButton('Like, 4');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });
 
   it('shows markup and a javascript: link as text', async () => {
@@ -108,6 +120,14 @@ describe('composer', () => {
     expect(secondBody).toEqual(firstBody);
     expect(getDraft('post')).toBeUndefined();
     expect(services.imagePicker.pickImage).not.toHaveBeenCalled();
+  });
+
+  it('tells a suspended student before they write', () => {
+    useAuthStore.setState({ profile: buildProfile({ isSuspended: true }) });
+    renderScreen(ComposePostScreen);
+
+    expect(screen.getByText(/community access is suspended/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Post' })).toBeNull();
   });
 
   it('keeps a draft from the next account on the device', () => {

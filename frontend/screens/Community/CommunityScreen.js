@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../components/IconButton';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import SegmentedControl from '../../components/SegmentedControl';
-import { useProfile } from '../../stores/authStore';
 import { spacing } from '../../theme/metrics';
 import ForumPanel from '../Forum/ForumPanel';
 import PeoplePanel from '../People/PeoplePanel';
 import FeedPanel from './FeedPanel';
+import SuspensionGuard from './SuspensionGuard';
 
 const SECTIONS = [
   { name: 'feed', Panel: FeedPanel, collection: 'posts' },
@@ -20,7 +19,6 @@ const SECTIONS = [
 
 export default function CommunityScreen({ navigation, route }) {
   const { t } = useTranslation('community');
-  const { isSuspended } = useProfile();
   const { name, Panel, collection } =
     SECTIONS.find((section) => section.name === route.params?.section) ?? SECTIONS[0];
   const searchButton = (
@@ -40,7 +38,7 @@ export default function CommunityScreen({ navigation, route }) {
           value={name}
           onChange={(section) => navigation.setParams({ section })}
         />
-        {isSuspended && <Notice tone="warning" message={t('errors.account_suspended')} />}
+        <SuspensionGuard />
       </View>
       <Panel />
     </Screen>

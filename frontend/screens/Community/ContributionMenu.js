@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDeleteContribution } from '../../api/contributions';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -48,11 +48,6 @@ export default function ContributionMenu({ type, contribution, onEdit, onDeleted
   const openPanel = (name) => setPanel({ id, name });
   const closePanel = () => setPanel(null);
 
-  function openMenu() {
-    Keyboard.dismiss();
-    openPanel('menu');
-  }
-
   function startEdit() {
     closePanel();
     onEdit();
@@ -65,14 +60,14 @@ export default function ContributionMenu({ type, contribution, onEdit, onDeleted
         size={18}
         color="foregroundTertiary"
         label={t(`menu.${type}`)}
-        onPress={openMenu}
+        onPress={() => openPanel('menu')}
       />
       <Sheet isOpen={panelName === 'menu'} onClose={closePanel}>
         <View>
           {isOwn && onEdit && <ListRow icon="create" title={t('actions.edit')} onPress={startEdit} />}
           <ListRow
             icon={isOwn ? 'trash' : 'flag'}
-            tone="danger"
+            tone={isOwn ? 'danger' : 'warning'}
             title={t(isOwn ? 'actions.delete' : `report.titles.${type}`)}
             onPress={() => openPanel(isOwn ? 'delete' : 'report')}
           />

@@ -16,6 +16,7 @@ import { withOpacity } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
 import AttachedImage from './AttachedImage';
+import SuspensionGuard from './SuspensionGuard';
 
 /**
  * The frame of a post, question or answer that is being written: `children`, the photo, then `options`.
@@ -48,7 +49,7 @@ export default function DraftScreen({ title, draft, mutation, submitLabel, onSub
     />
   );
   const footer = (
-    <>
+    <SuspensionGuard>
       <ErrorNotice error={upload.error ?? mutation.error} />
       <Row align="stretch">
         <ActionButton
@@ -67,7 +68,7 @@ export default function DraftScreen({ title, draft, mutation, submitLabel, onSub
           style={styles.submitButton}
         />
       </Row>
-    </>
+    </SuspensionGuard>
   );
 
   return (

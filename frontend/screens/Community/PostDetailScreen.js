@@ -3,27 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useComments, usePost } from '../../api/posts';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import { getAvailableData } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
-import { useProfile } from '../../stores/authStore';
 import CommentComposer from './CommentComposer';
 import PostCard from './PostCard';
 import ReplyCard from './ReplyCard';
-import ThreadList, { getAvailableData } from './ThreadList';
+import SuspensionGuard from './SuspensionGuard';
+import ThreadList from './ThreadList';
 
 export default function PostDetailScreen({ navigation, route }) {
   const { t } = useTranslation('community');
   const { postId } = route.params;
-  const { isSuspended } = useProfile();
-  const postQuery = usePost(postId);
+  const postQuery = usePost(postId, { staleTime: 0 });
   const commentQuery = useComments(postId);
   const inputRef = useRef(null);
-  const canComment = getAvailableData(postQuery) !== undefined && !isSuspended;
+  const footer = getAvailableData(postQuery) && (
+    <SuspensionGuard>
+      <CommentComposer key={postId} postId={postId} inputRef={inputRef} />
+    </SuspensionGuard>
+  );
 
   return (
-    <Screen
-      title={t('postTitle')}
-      footer={canComment && <CommentComposer key={postId} postId={postId} inputRef={inputRef} />}
-    >
+    <Screen title={t('postTitle')} footer={footer}>
       <ThreadList
         parentQuery={postQuery}
         replyQuery={commentQuery}

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSearch } from '../../api/search';
-import Avatar from '../../components/Avatar';
 import ContentCard from '../../components/ContentCard';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
-import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
-import { getSyllabusLabel, getUserName } from '../../utils/labels';
+import UserRow from '../../components/UserRow';
+import { getSyllabusLabel } from '../../utils/labels';
 import QuestionList from '../Forum/QuestionList';
 import PostList from './PostList';
 
@@ -15,9 +14,8 @@ function UserList(listProps) {
   const navigation = useNavigation();
   const renderUser = ({ item: user }) => (
     <ContentCard variant="list">
-      <ListRow
-        leading={<Avatar user={user} />}
-        title={getUserName(user)}
+      <UserRow
+        user={user}
         subtitle={[user.targetExam, ...user.interests.map(getSyllabusLabel)].join(' · ')}
         onPress={() => navigation.navigate('UserProfile', { userId: user.id })}
       />

@@ -1,13 +1,8 @@
 import AppText from '../../components/AppText';
 import PagedList from '../../components/PagedList';
-import QueryContent from '../../components/QueryContent';
+import QueryContent, { getAvailableData } from '../../components/QueryContent';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
-
-/** Returns the data of `query`, unless the server now reports it as hidden, deleted or blocked. */
-export function getAvailableData(query) {
-  return query.error?.status === 404 ? undefined : query.data;
-}
 
 /** A post or question above the list of its replies. A refresh refetches both. */
 export default function ThreadList({ parentQuery, replyQuery, renderParent, renderHeading, ...listProps }) {

@@ -2,12 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../stores/draftStore';
 import { buildPage } from '../../testing/builders';
-import {
-  buildAuthor,
-  buildForumAnswer,
-  buildForumQuestion,
-  buildParagraphs,
-} from '../../testing/communityBuilders';
+import { buildForumAnswer, buildForumQuestion, buildParagraphs } from '../../testing/communityBuilders';
+import { buildOtherUser } from '../../testing/chatBuilders';
 import { mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderWithProviders';
 import CommunityScreen from '../Community/CommunityScreen';
@@ -41,7 +37,7 @@ it('requests the chosen subject and sort', async () => {
 });
 
 it('shows the expert badge and offers Accept to nobody but the asker', async () => {
-  const answer = buildForumAnswer({ author: buildAuthor({ id: 'user-3', isExpert: true }) });
+  const answer = buildForumAnswer({ author: buildOtherUser({ id: 'user-3', isExpert: true }) });
   renderThreadScreen(ForumQuestionScreen, buildForumQuestion(), answer);
 
   expect(await screen.findByText('Expert')).toBeOnTheScreen();
@@ -56,7 +52,7 @@ it('lets the asker accept an answer', async () => {
   });
   renderThreadScreen(
     ForumQuestionScreen,
-    buildForumQuestion({ author: buildAuthor({ id: 'user-1' }) }),
+    buildForumQuestion({ author: buildOtherUser({ id: 'user-1' }) }),
     answer,
   );
 

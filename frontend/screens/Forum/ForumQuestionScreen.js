@@ -5,6 +5,7 @@ import { useForumAnswers, useForumQuestion } from '../../api/forum';
 import ActionButton from '../../components/ActionButton';
 import ContentCard from '../../components/ContentCard';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import { getAvailableData } from '../../components/QueryContent';
 import RichText from '../../components/RichText';
 import Screen from '../../components/Screen';
 import { useServices } from '../../services/ServicesContext';
@@ -16,7 +17,8 @@ import ActionBar, { CountButton, UpvoteButton } from '../Community/ActionBar';
 import AttachedImage from '../Community/AttachedImage';
 import AuthorLine from '../Community/AuthorLine';
 import ContributionMenu from '../Community/ContributionMenu';
-import ThreadList, { getAvailableData } from '../Community/ThreadList';
+import SuspensionGuard from '../Community/SuspensionGuard';
+import ThreadList from '../Community/ThreadList';
 import AnswerCard from './AnswerCard';
 import QuestionTitle from './QuestionTitle';
 import TestQuestionQuote from './TestQuestionQuote';
@@ -64,13 +66,15 @@ export default function ForumQuestionScreen({ navigation, route }) {
   const answerQuery = useForumAnswers(questionId);
   const question = getAvailableData(questionQuery);
   const isViewerAsker = question?.author.id === profile.id;
-  const footer = question && !profile.isSuspended && (
-    <ActionButton
-      variant={isViewerAsker ? 'secondary' : 'primary'}
-      icon="create-outline"
-      label={t('answer.title')}
-      onPress={() => navigation.navigate('WriteAnswer', { questionId })}
-    />
+  const footer = question && (
+    <SuspensionGuard>
+      <ActionButton
+        variant={isViewerAsker ? 'secondary' : 'primary'}
+        icon="create-outline"
+        label={t('answer.title')}
+        onPress={() => navigation.navigate('WriteAnswer', { questionId })}
+      />
+    </SuspensionGuard>
   );
 
   return (

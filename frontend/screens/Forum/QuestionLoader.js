@@ -1,8 +1,7 @@
 import { useForumQuestion } from '../../api/forum';
-import QueryContent from '../../components/QueryContent';
+import QueryContent, { getAvailableData } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { getAvailableData } from '../Community/ThreadList';
 
 /** Calls `children` with the question, and until then shows its state on a screen named `title`. */
 export default function QuestionLoader({ questionId, title, children }) {

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useBlockedUsers, useUnblockUser } from '../../api/people';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
-import Avatar from '../../components/Avatar';
 import ContentCard from '../../components/ContentCard';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
-import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
+import UserRow from '../../components/UserRow';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { formatDate } from '../../utils/dates';
 import { getUserName } from '../../utils/labels';
@@ -24,9 +23,8 @@ function BlockedUserCard({ block: { user, createdAt } }) {
 
   return (
     <ContentCard variant="list">
-      <ListRow
-        leading={<Avatar user={user} size={44} />}
-        title={name}
+      <UserRow
+        user={user}
         subtitle={t('blocked.since', { date: formatDate(createdAt, 'dayMonth') })}
         trailing={
           <ActionButton

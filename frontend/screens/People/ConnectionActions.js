@@ -19,7 +19,8 @@ export function getRelation(connection, ownId) {
 /** The next step with `user`. Message is offered only for an accepted connection. */
 export default function ConnectionActions({ user, connection, isCompact }) {
   const { t } = useTranslation('people');
-  const relation = getRelation(connection, useProfile().id);
+  const { id: ownId, isSuspended } = useProfile();
+  const relation = getRelation(connection, ownId);
   const change = useChangeConnection();
   const { openChat, isOpening } = useChatNavigation();
 
@@ -37,7 +38,7 @@ export default function ConnectionActions({ user, connection, isCompact }) {
         label={t(`connection.${name}`)}
         isCompact={isCompact}
         isLoading={change.isPending && change.variables.action === action}
-        disabled={change.isPending}
+        disabled={change.isPending || (isSuspended && action !== 'delete')}
         onPress={changeConnection}
         {...buttonProps}
       />
@@ -62,6 +63,7 @@ export default function ConnectionActions({ user, connection, isCompact }) {
       label={t('connection.message')}
       isCompact={isCompact}
       isLoading={isOpening}
+      disabled={isSuspended}
       onPress={() => openChat(user.id)}
     />
   );

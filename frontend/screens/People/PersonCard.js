@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import Avatar from '../../components/Avatar';
 import ContentCard from '../../components/ContentCard';
-import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import StatusTag from '../../components/StatusTag';
+import UserRow from '../../components/UserRow';
 import { LANGUAGE_NAMES } from '../../locales/i18n';
 import { useProfile } from '../../stores/authStore';
-import { spacing } from '../../theme/metrics';
-import { getSyllabusLabel, getUserName } from '../../utils/labels';
+import { getSyllabusLabel } from '../../utils/labels';
 import ConnectionActions, { getRelation } from './ConnectionActions';
 
 function SuggestionReasons({ suggestion: { sharedTestCount, sharedInterests, sharedLanguage } }) {
@@ -43,9 +41,8 @@ export default function PersonCard({ person }) {
   return (
     <ContentCard>
       <Row>
-        <ListRow
-          leading={<Avatar user={user} size={44} />}
-          title={getUserName(user)}
+        <UserRow
+          user={user}
           subtitle={exam && t(isSuggestion ? 'reasons.exam' : 'preparingFor', { exam })}
           trailing={hasTwoActions ? undefined : false}
           style={styles.identity}
@@ -60,5 +57,5 @@ export default function PersonCard({ person }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { flex: 1, paddingVertical: 0, gap: spacing.md },
+  identity: { flex: 1, paddingVertical: 0 },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBlockUser, useChangeConnection } from '../../api/people';
 import ConfirmDialog from '../../components/ConfirmDialog';
@@ -21,11 +21,6 @@ export default function UserMenu({ user, connection, onViewProfile }) {
   const change = useChangeConnection();
   const name = getUserName(user);
   const closePanel = () => setOpenPanel(null);
-
-  function openMenu() {
-    Keyboard.dismiss();
-    setOpenPanel('menu');
-  }
 
   function viewProfile() {
     closePanel();
@@ -61,7 +56,12 @@ export default function UserMenu({ user, connection, onViewProfile }) {
 
   return (
     <>
-      <IconButton icon="ellipsis-vertical" size={20} label={t('menu.open')} onPress={openMenu} />
+      <IconButton
+        icon="ellipsis-vertical"
+        size={20}
+        label={t('menu.open')}
+        onPress={() => setOpenPanel('menu')}
+      />
       <Sheet isOpen={openPanel === 'menu'} title={name} onClose={closePanel}>
         <View>
           {onViewProfile && <ListRow icon="person" title={t('menu.viewProfile')} onPress={viewProfile} />}

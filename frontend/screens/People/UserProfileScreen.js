@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { usePublicProfile } from '../../api/people';
-import QueryContent from '../../components/QueryContent';
+import QueryContent, { getAvailableData } from '../../components/QueryContent';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
@@ -17,7 +17,7 @@ export default function UserProfileScreen({ route }) {
   const { userId } = route.params;
   const isOwn = useProfile().id === userId;
   const query = usePublicProfile(userId);
-  const profile = query.error?.status === 404 ? undefined : query.data;
+  const profile = getAvailableData(query);
 
   if (!profile) {
     return (

@@ -45,6 +45,26 @@ function Entry({ user, time, tag, children }) {
   );
 }
 
+function Snapshot({ snapshot: { title, body, linkUrl, createdAt }, imageUrl }) {
+  return (
+    <Paper withBorder p="md" radius="md" bg="var(--insetBackground)">
+      <Stack gap="xs">
+        {title && <Text fw={700}>{title}</Text>}
+        {body.length > 0 && <RichText value={body} />}
+        {imageUrl && <ApiImage path={imageUrl} />}
+        {linkUrl && (
+          <Text size="sm" ff="monospace">
+            {linkUrl}
+          </Text>
+        )}
+        <Text size="xs" c="dimmed">
+          {formatDateTime(createdAt)}
+        </Text>
+      </Stack>
+    </Paper>
+  );
+}
+
 function DecisionButton({ caseId, decision, ...buttonProps }) {
   const mutation = useCaseDecision(caseId, decision);
   return (
@@ -101,22 +121,13 @@ function CaseDetail({ moderationCase }) {
         </Section>
       )}
       <Section title="As it was when reported">
-        <Paper withBorder p="md" radius="md" bg="var(--insetBackground)">
-          <Stack gap="xs">
-            {snapshot.title && <Text fw={700}>{snapshot.title}</Text>}
-            {snapshot.body.length > 0 && <RichText value={snapshot.body} />}
-            {imageUrl && <ApiImage path={imageUrl} />}
-            {snapshot.linkUrl && (
-              <Text size="sm" ff="monospace">
-                {snapshot.linkUrl}
-              </Text>
-            )}
-            <Text size="xs" c="dimmed">
-              {formatDateTime(snapshot.createdAt)}
-            </Text>
-          </Stack>
-        </Paper>
+        <Snapshot snapshot={snapshot} imageUrl={imageUrl} />
       </Section>
+      {moderationCase.currentVersion && (
+        <Section title="Edited since then to">
+          <Snapshot snapshot={moderationCase.currentVersion} />
+        </Section>
+      )}
       <Section title="Author">
         <Group justify="space-between">
           <div>

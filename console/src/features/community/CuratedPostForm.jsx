@@ -130,6 +130,8 @@ export default function CuratedPostForm({ post, onClose }) {
           <TextInput label="Link" type="url" placeholder="https://" {...form.getInputProps('linkUrl')} />
           <Group align="flex-end" gap="xs">
             <FileInput
+              // A remount lets the same file be chosen again.
+              key={form.values.image?.id}
               label="Image"
               placeholder={form.values.image ? 'Replace the image' : 'Choose an image'}
               accept="image/png,image/jpeg,image/webp"
