@@ -108,9 +108,10 @@ class OneTimeCode(Base):
 
 class AuditEntry(Base):
     __tablename__ = "audit_entries"
+    __table_args__ = (Index(None, "actor_id", "id"),)
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     action: Mapped[str] = mapped_column(index=True)
     details: Mapped[dict[str, Any]]
     created_at: Mapped[datetime]

@@ -51,8 +51,9 @@ async def find_matching_numbers(
     statement = statement.order_by(model.number.desc()).limit(row_count)
 
     window_start = before_number - SCAN_WINDOW_ROW_COUNT
-    window_statement = statement.where(model.number >= window_start, model.search_vector.bool_op("@@")(query))
-    numbers = list(await session.scalars(window_statement))
+    # IS TRUE keeps the GIN index out of this plan, and the subquery parses `query` once instead of per row.
+    is_window_match = model.search_vector.bool_op("@@")(select(query).scalar_subquery()).is_(True)
+    numbers = list(await session.scalars(statement.where(model.number >= window_start, is_window_match)))
     if len(numbers) == row_count or window_start <= 1:
         return numbers
 

@@ -65,7 +65,8 @@ def is_candidate(viewer: User, paper_ids: ColumnElement[list[UUID]]) -> ColumnEl
     pool = union(
         select(participants.c.user_id).select_from(papers).join(participants, true()), *newest_students
     )
-    return User.id.in_(pool)
+    # An array makes the planner probe the primary key. With IN it can choose to scan every user.
+    return User.id == any_(func.array(pool.scalar_subquery()))
 
 
 async def fetch_suggestions(session: AsyncSession, viewer: User, page: PageRequest) -> Page[SuggestedUser]:

@@ -64,6 +64,7 @@ class Payment(Base):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "method", "created_at", "id"),
         Index(None, "next_check_at", postgresql_where=text("next_check_at IS NOT NULL")),
         CheckConstraint("amount_inr > 0", name="positive_amount"),
         CheckConstraint("status <> 'pending' OR next_check_at IS NOT NULL", name="pending_is_scheduled"),

@@ -59,7 +59,7 @@ class Withdrawal(EncryptedDestinationColumns, Base):
         UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "user_id", "number"),
         Index(None, "status", "number"),
-        Index(None, "batch_id", "number"),
+        Index(None, "batch_id", "number", postgresql_include=["status", "amount_inr"]),
         Index(None, "destination_fingerprint", "user_id"),
         CheckConstraint("amount_inr > 0", name="positive_amount"),
         CheckConstraint("(status IN ('rejected', 'returned')) = (reason IS NOT NULL)", name="reason"),
