@@ -26,10 +26,13 @@ UNITS_PER_EM = 200
 SCALE = UNITS_PER_EM / 1000
 RULE_THICKNESS = 50
 MIN_PART_WIDTH = 4 * UNITS_PER_EM
+MIN_PART_WIDTH_IN_BRACKETS = 9 * UNITS_PER_EM
 MAX_PART_SIZE = 100 * UNITS_PER_EM
 MAX_PATH_LENGTH = 150_000
 # The space that `<mjx-break size>` stands for, in em.
 BREAK_WIDTHS_EM = [0, 0.111, 0.167, 0.222, 0.278, 0.333]
+# The change in nesting depth for ( [ ) ], by the hexadecimal code point in a glyph's `data-c`.
+BRACKET_DEPTH_CHANGES = {"28": 1, "5B": 1, "29": -1, "5D": -1}
 NUMBER = re.compile(r"-?\d*\.?\d+(?:e-?\d+)?")
 TRANSFORM = re.compile(r"(translate|scale|matrix)\(([^)]*)\)")
 
@@ -121,17 +124,24 @@ def read_break_width(element: Element) -> float:
     return sum(1 + spacing for spacing in parse_numbers(attributes.get("style", ""))) * UNITS_PER_EM
 
 
+def count_unclosed_brackets(element: Element) -> int:
+    depth_change = BRACKET_DEPTH_CHANGES.get(element["attributes"].get("data-c"), 0)
+    return depth_change + sum(map(count_unclosed_brackets, element["children"]))
+
+
 def flatten_formula(elements: list[Element], font: FallbackFont) -> list[Node]:
-    """Return the parts of a formula. Runs narrower than MIN_PART_WIDTH are joined to the next one."""
+    """Return the parts of a formula. A narrow run joins the next one, so that `(x - 1)` stays whole."""
     parts = [Part()]
+    bracket_depth = 0
     for element in elements:
         if element["tag"] != "svg":
             parts[-1].width += read_break_width(element)
             continue
         if "viewBox" not in element["attributes"]:
             raise UnsupportedFormulaError("full-width environments are not supported; use aligned")
-        if parts[-1].width >= MIN_PART_WIDTH:
+        if parts[-1].width >= (MIN_PART_WIDTH_IN_BRACKETS if bracket_depth > 0 else MIN_PART_WIDTH):
             parts.append(Part())
+        bracket_depth += count_unclosed_brackets(element)
         part = parts[-1]
         view_x, _, view_width, _ = parse_numbers(element["attributes"]["viewBox"])
         transform = Transform(SCALE, 0, 0, SCALE, part.width - view_x * SCALE, 0)

@@ -74,6 +74,10 @@ async def test_long_formula_has_line_break_points():
     assert len(formula["parts"]) >= 3
 
 
+async def test_short_bracket_has_no_line_break_point():
+    assert len((await render_formula("123456789(x - 1)"))["parts"]) == 1
+
+
 async def test_formula_alone_is_larger_than_in_a_sentence():
     (alone,) = (await render_formula(r"\frac{1}{2}"))["parts"]
     (paragraph,) = await render_strict(r"$\frac{1}{2}$ of it")
