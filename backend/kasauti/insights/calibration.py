@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.attempts.models import AttemptAnswer
 from kasauti.exam_papers.models import ExamPaper, FrozenQuestion
+from kasauti.insights.history import build_non_blank_condition
 from kasauti.insights.item_response import FloatArray, fit_item_parameters
 from kasauti.insights.models import PaperCalibration
 from kasauti.results.models import AttemptResult, PaperEvaluation
@@ -26,10 +27,7 @@ async def fetch_outcome_rows(session: AsyncSession, paper: ExamPaper) -> Sequenc
     """
     sample = (
         select(AttemptResult.attempt_id)
-        .where(
-            AttemptResult.exam_paper_id == paper.id,
-            AttemptResult.correct_count + AttemptResult.wrong_count > 0,
-        )
+        .where(AttemptResult.exam_paper_id == paper.id, build_non_blank_condition(paper.id))
         .order_by(AttemptResult.attempt_id)
         .limit(MAX_SAMPLE_SIZE)
         .subquery()

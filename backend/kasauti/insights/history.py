@@ -1,10 +1,11 @@
 """The queries that the prediction and the report share."""
 
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, func, select
 
-from kasauti.exam_papers.models import ExamPaper
+from kasauti.exam_papers.models import ExamPaper, FrozenQuestion
 from kasauti.insights.evidence import PaperFormat
 from kasauti.results.lookups import IS_PUBLISHED, PaperAttempt
 from kasauti.results.models import AttemptResult
@@ -22,6 +23,17 @@ def build_paper_format(paper: ExamPaper) -> PaperFormat:
     )
 
 
+def build_non_blank_condition(exam_paper_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """`AttemptResult.correct_count` includes the voided questions, also for a blank attempt."""
+    voided_count = (
+        select(func.count())
+        .where(FrozenQuestion.exam_paper_id == exam_paper_id, FrozenQuestion.is_voided)
+        .correlate_except(FrozenQuestion)
+        .scalar_subquery()
+    )
+    return AttemptResult.correct_count + AttemptResult.wrong_count > voided_count
+
+
 def select_past_results(own: PaperAttempt, *columns: Any) -> Select[*tuple[Any, ...]]:  # noqa: ANN401
     """Select from the student's earlier published results in the same exam, most recent first.
 
@@ -32,7 +44,7 @@ def select_past_results(own: PaperAttempt, *columns: Any) -> Select[*tuple[Any, 
         .join_from(AttemptResult, ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
         .where(
             AttemptResult.user_id == own.attempt.user_id,
-            AttemptResult.correct_count + AttemptResult.wrong_count > 0,
+            build_non_blank_condition(ExamPaper.id),
             IS_PUBLISHED,
             ExamPaper.exam == own.paper.exam,
             ExamPaper.start_at < own.paper.start_at,

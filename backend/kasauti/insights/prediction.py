@@ -13,8 +13,11 @@ COVERAGE = 0.8
 CENTRAL_TAIL = (1 - COVERAGE) / 2
 TAIL_CANDIDATES = [step / 100 for step in range(1, 20)]
 
+# benchmarks/insight_evaluation.py fits QUESTION_NOISE_VARIANCE, ACCURACY_SLOPE and TYPICAL_EASINESS.
+# Every other constant is an assumption.
+
 # A normal score is the standard normal quantile of a rank. These variances are relative to that of ability.
-# Fitted by benchmarks/insight_evaluation.py. Divided by the question count, it is one test's noise.
+# Divided by the question count, it is one test's noise.
 QUESTION_NOISE_VARIANCE = 9.5
 # Guessing makes low scores noisier than high ones. This is the decay per unit of normal score.
 NOISE_DECAY = 0.25
@@ -172,19 +175,18 @@ def count_allowed_corrections(paper: PaperFormat) -> int:
 
 
 def predict_from_provisional_result(paper: PaperFormat, result: ProvisionalResult) -> PredictedRanges:
-    """A correction can also move the other scores, so the percentile margin is not limited by own answers."""
     ranked_score, correction_count = result.ranked_score, count_allowed_corrections(paper)
     score, swing = ranked_score.score_numerator, paper.correct_numerator - paper.wrong_numerator
     low = score - swing * min(correction_count, result.correct_count)
     high = min(score + swing * correction_count, paper.question_count * paper.correct_numerator)
     percentile = ranked_score.calculate_percentile(score)
+    # One correction can move this score and the others in opposite directions, which is 2 x swing.
+    margin = swing * max(2, correction_count)
     percentile_low = min(
-        ranked_score.calculate_percentile(score - swing * correction_count),
-        percentile - MIN_PERCENTILE_MARGIN,
+        ranked_score.calculate_percentile(score - margin), percentile - MIN_PERCENTILE_MARGIN
     )
     percentile_high = max(
-        ranked_score.calculate_percentile(score + swing * correction_count),
-        percentile + MIN_PERCENTILE_MARGIN,
+        ranked_score.calculate_percentile(score + margin), percentile + MIN_PERCENTILE_MARGIN
     )
     return PredictedRanges(
         predicted_score_low=round(low / paper.marks_denominator, 2),

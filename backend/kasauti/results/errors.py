@@ -25,6 +25,10 @@ class OpenChallengesError(ApiError):
     code = "open_challenges"
 
 
+class PayoutChangedError(ApiError):
+    code = "payout_changed"
+
+
 class NoOpenChallengeError(ApiError):
     code = "no_open_challenge"
 

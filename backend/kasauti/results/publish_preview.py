@@ -14,6 +14,7 @@ from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.prizes import get_prize_bands
 from kasauti.registrations.counters import get_registered_count
 from kasauti.results.challenges import count_open_challenges
+from kasauti.results.errors import PayoutChangedError
 from kasauti.results.models import AttemptResult, PaperEvaluation
 from kasauti.results.score_distribution import build_score_distribution
 from kasauti.results.staff_schemas import PrizeBandOutcome, PublicationStatus, PublishPreview
@@ -67,6 +68,16 @@ async def fetch_publish_preview(session: AsyncSession, paper: ExamPaper, now: da
         ],
         distribution=build_score_distribution(paper, score_counts) if score_counts else None,
     )
+
+
+async def require_payout(session: AsyncSession, paper: ExamPaper, expected_payout_inr: int) -> None:
+    """The caller holds the lock of `paper`, so no correction can follow the check."""
+    payout = select(func.coalesce(func.sum(AttemptResult.prize_inr), 0))
+    payout_inr = await session.scalar(payout.where(AttemptResult.exam_paper_id == paper.id))
+    if payout_inr != expected_payout_inr:
+        raise PayoutChangedError(
+            f"test id={paper.id} has payoutInr={payout_inr}, not expectedPayoutInr={expected_payout_inr}"
+        )
 
 
 async def fetch_export_rows(session: AsyncSession, paper: ExamPaper) -> Iterator[Sequence[CellValue]]:

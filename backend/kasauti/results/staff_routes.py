@@ -11,7 +11,12 @@ from kasauti.exam_papers.service import get_paper, lock_paper, require_state
 from kasauti.results import challenge_staff_routes, reconciliation_routes
 from kasauti.results.item_analysis import fetch_item_analysis
 from kasauti.results.lookups import fetch_question_solution, require_released_key
-from kasauti.results.publish_preview import build_publication_status, fetch_export_rows, fetch_publish_preview
+from kasauti.results.publish_preview import (
+    build_publication_status,
+    fetch_export_rows,
+    fetch_publish_preview,
+    require_payout,
+)
 from kasauti.results.publishing import publish_paper
 from kasauti.results.schemas import QuestionSolution
 from kasauti.results.staff_schemas import ItemAnalysis, PublicationStatus, PublishPreview, ResultsHoldRequest
@@ -47,8 +52,17 @@ async def set_results_hold(
 
 
 @router.post("/tests/{test_id}/publish")
-async def publish_results(test_id: UUID, _: Editor, session: DatabaseSession, now: Now) -> PublicationStatus:
-    paper = await get_paper(session, test_id)
+async def publish_results(
+    test_id: UUID,
+    _: Editor,
+    session: DatabaseSession,
+    now: Now,
+    expected_payout_inr: Annotated[int | None, Query(alias="expectedPayoutInr", ge=0)] = None,
+) -> PublicationStatus:
+    """With `expectedPayoutInr`, it is refused if a correction has changed the payout since the preview."""
+    paper = await lock_paper(session, test_id)
+    if expected_payout_inr is not None:
+        await require_payout(session, paper, expected_payout_inr)
     await publish_paper(session, paper, now)
     return build_publication_status(paper, now)
 

@@ -108,3 +108,23 @@ async def test_prediction_needs_a_submitted_or_auto_submitted_attempt(backend, s
     backend.clock.time = paper.end_at
 
     assert read_json(await student.get(path))["predictedScoreHigh"] == 0
+
+
+async def test_blank_attempt_with_a_voided_question_is_not_history(backend, student):
+    editor = await backend.create_staff("editor")
+    past = await create_evaluated_paper(backend, build_answer_rows(0, 2), students=[student])
+    correction = {"questionId": past.question_ids[0], "isVoided": True, "reason": "No option is correct."}
+    read_json(await editor.post(f"{past.staff_path}/key-corrections", json=correction))
+    await backend.advance_to(past.paper.results_at)
+    live = await create_attempted_paper(backend, [[CORRECT]], students=[student])
+    await backend.advance_to(live.paper.start_at)
+
+    assert (await read_prediction(live.participants[0]))["basis"]["pastPercentiles"] == []
+
+
+async def test_provisional_band_allows_for_a_correction_that_swaps_two_ranks(backend):
+    evaluated = await create_evaluated_paper(backend, [[CORRECT, WRONG], [CORRECT, CORRECT]])
+
+    bands = [(await read_prediction(each))["predictedPercentileBand"] for each in evaluated.participants]
+
+    assert bands == ["0-50", "0-51"]

@@ -158,3 +158,16 @@ async def test_item_analysis_flags_a_miskeyed_question_until_it_is_corrected(bac
     await backend.run_jobs()
     corrected = read_json(await editor.get(analysis_path))["items"][0]
     assert (corrected["suspectKeyReasons"], corrected["discrimination"]) == ([], 1)
+
+
+async def test_publishing_refuses_a_payout_that_a_correction_has_changed(editor, evaluated):
+    publish_path = f"{evaluated.staff_path}/publish"
+    read_json(await post_correction(editor, evaluated, {"acceptedChoices": [0, 1]}))
+
+    response = await editor.post(publish_path, params={"expectedPayoutInr": 110})
+
+    assert read_error(response) == (409, "payout_changed")
+    assert await evaluated.read_field("rank") == [None] * 4
+    assert (
+        read_json(await editor.post(publish_path, params={"expectedPayoutInr": 20}))["state"] == "published"
+    )

@@ -90,3 +90,16 @@ async def test_solution_of_another_paper_is_not_found(backend):
     response = await published.participants[0].request("GET", f"/solutions/{upcoming.question_ids[0]}")
 
     assert read_error(response) == (404, "not_found")
+
+
+@pytest.mark.parametrize("path", ["/response-sheet", "/solutions/{question_id}", "/result", "/leaderboard"])
+async def test_test_cancelled_after_evaluation_shows_no_key_or_rank(backend, editor, path):
+    attempted = await create_evaluated_paper(backend, [[CORRECT]])
+    read_json(await editor.post(f"{attempted.staff_path}/cancel", json={"reason": "The paper was leaked."}))
+
+    response = await attempted.participants[0].request(
+        "GET", path.format(question_id=attempted.question_ids[0])
+    )
+
+    assert response.status_code == 409
+    assert await attempted.read_field("rank") == [None]

@@ -68,7 +68,7 @@ function PublishButton({ preview }) {
           preview.payoutInr > 0 ? `Publish and pay ${formatRupees(preview.payoutInr)}` : 'Publish'
         }
         isLoading={publishResults.isPending}
-        onConfirm={() => publishResults.mutate(undefined, { onSuccess: modal.close })}
+        onConfirm={() => publishResults.mutate(preview.payoutInr, { onSuccess: modal.close })}
         onClose={modal.close}
       >
         <Text size="sm">

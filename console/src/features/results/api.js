@@ -75,7 +75,8 @@ export function useSetResultsHold(testId) {
 
 export function usePublishResults(testId) {
   return useMutation({
-    mutationFn: () => apiClient.post(`/staff/tests/${testId}/publish`),
+    mutationFn: (expectedPayoutInr) =>
+      apiClient.post(`/staff/tests/${testId}/publish`, null, { params: { expectedPayoutInr } }),
     meta: { successMessage: 'Results published and prizes credited.' },
   });
 }

@@ -3,6 +3,7 @@ export default {
   grace_period_not_over: 'Answers are still arriving. Evaluation starts two minutes after the test ends.',
   open_challenges: ({ openChallengeCount }) =>
     `Resolve the open challenges before publishing. Still open: ${openChallengeCount}.`,
+  payout_changed: 'A key correction has changed the payout. Check the new amount before you publish.',
   no_open_challenge: 'These challenges have already been resolved.',
   key_type_mismatch: 'That kind of key does not fit this question.',
   key_unchanged: 'The question already has this key.',
