@@ -4,7 +4,7 @@ import { advanceClockTo } from '../support/api.js';
 import { answerQuestions, createRegistration, openPlayer, submitInPlayer } from '../support/attempts.js';
 import { createScheduledTest } from '../support/examPapers.js';
 import { setInsightEngineMode } from '../support/insights.js';
-import { getVisibleText, openApp } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp } from '../support/pages.js';
 import { advancePastGracePeriod, sitTest } from '../support/results.js';
 
 test.afterEach(() => setInsightEngineMode('real'));
@@ -25,6 +25,11 @@ test('acceptance 10: an estimate follows submission, and the result replaces it'
   await page.reload();
   await expect(getVisibleText(page, 'Room for 1 key correction')).toBeVisible();
   await expect(getVisibleText(page, '2 – 12')).toBeVisible();
+
+  await clickButton(page, 'Check my answers');
+  await expect(getVisibleText(page, 'Provisional score')).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(getVisibleText(page, 'Room for 1 key correction')).toBeVisible();
 
   await advanceClockTo(liveTest.resultsAt, 1);
   await page.reload();
@@ -50,4 +55,7 @@ test('acceptance 12: a failed report offers Retry, and then lists tips', async (
 
   await page.getByRole('button', { name: 'Solution to question 3' }).first().click();
   await expect(getVisibleText(page, /antiderivative/).first()).toBeVisible();
+
+  await clickButton(page, 'Discuss this question');
+  await expect(getVisibleText(page, `${scheduledTest.title} · Question 3`)).toBeVisible();
 });

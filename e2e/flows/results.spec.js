@@ -107,8 +107,10 @@ test('a challenged key is corrected, and changes score, rank and prize', async (
     for (const text of ['75.00', 'Rank 1', 'You · 16', 'You won ₹100']) {
       await expect(getVisibleText(page, text, { exact: true })).toBeVisible();
     }
-    await clickButton(page, 'Solutions');
-    await page.getByRole('tab', { name: 'Question 2, Correct' }).click();
+    await openApp(page, student, 'notifications');
+    await getVisibleText(page, /challenge/i)
+      .first()
+      .click();
     await expect(getVisibleText(page, 'The key changed from B to C.')).toBeVisible();
     await expect(getVisibleText(page, 'Challenge accepted')).toBeVisible();
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { isTestFinal } from '../utils/testSchedule';
 import { apiClient } from './client';
 import { usePagedQuery } from './pagination';
 
@@ -7,7 +8,6 @@ import { usePagedQuery } from './pagination';
 
 const PUBLICATION_POLL_INTERVAL_MS = 30_000;
 const STATISTICS_POLL_INTERVAL_MS = 15_000;
-const FINAL_TEST_STATES = ['published', 'cancelled'];
 
 export const resultKeys = {
   all: ['attempts'],
@@ -37,7 +37,7 @@ export function useAttempt(attemptId, { isPolling = false } = {}) {
     queryKey: resultKeys.detail(attemptId),
     queryFn: () => apiClient.get(`/attempts/${attemptId}`),
     refetchInterval: ({ state }) =>
-      isPolling && !FINAL_TEST_STATES.includes(state.data?.test.state) && PUBLICATION_POLL_INTERVAL_MS,
+      isPolling && !(state.data && isTestFinal(state.data.test)) && PUBLICATION_POLL_INTERVAL_MS,
   });
 }
 

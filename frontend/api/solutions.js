@@ -53,6 +53,12 @@ export function useCreateChallenge(attemptId) {
       apiClient.post(`/attempts/${attemptId}/challenges`, body),
     onSuccess: (challenge, { questionId }) =>
       updateSheetRow(queryClient, attemptId, questionId, { challenge }),
+    onError(error) {
+      // An earlier request was stored although its response was lost.
+      if (error.code === 'duplicate_challenge') {
+        queryClient.invalidateQueries({ queryKey: solutionKeys.sheet(attemptId) });
+      }
+    },
   });
 }
 

@@ -13,9 +13,9 @@ import Row from '../../components/Row';
 import Skeleton from '../../components/Skeleton';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
+import { OPTION_LETTERS } from '../../utils/answerKeys';
 import { getTestTitle } from '../../utils/labels';
 
-const OPTION_LETTERS = 'ABCD';
 const FONT_SIZE = 14;
 
 /** The published test question that `reference` (`{ testId, testQuestionId }`) names. */

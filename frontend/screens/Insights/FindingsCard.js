@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
 import ListRow from '../../components/ListRow';
 import { formatMarks } from '../../utils/numbers';
+import QuestionLinks from './QuestionLinks';
 
 const FINDING_APPEARANCES = {
   within_reach: { icon: 'locate', tone: 'insight' },
@@ -18,19 +19,19 @@ export default function FindingsCard({ findings, onOpenQuestion }) {
   return (
     <ContentCard title={t('findings.title')}>
       {findings.map(({ kind, questions, lostMarks }) => (
-        <ListRow
-          key={kind}
-          {...FINDING_APPEARANCES[kind]}
-          title={t(`findings.${kind}`)}
-          subtitle={questions.map(({ number }) => t('questions.short', { number })).join(', ')}
-          trailing={
-            <AppText variant="section" color="danger" isTabular>
-              {formatMarks(-lostMarks)}
-            </AppText>
-          }
-          onPress={() => onOpenQuestion(questions[0].questionId)}
-          style={styles.row}
-        />
+        <View key={kind}>
+          <ListRow
+            {...FINDING_APPEARANCES[kind]}
+            title={t(`findings.${kind}`)}
+            trailing={
+              <AppText variant="section" color="danger" isTabular>
+                {formatMarks(-lostMarks)}
+              </AppText>
+            }
+            style={styles.row}
+          />
+          <QuestionLinks questions={questions} onOpenQuestion={onOpenQuestion} />
+        </View>
       ))}
       {findings.length > 1 && (
         <AppText variant="caption" color="foregroundTertiary">

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePrediction } from '../../api/insights';
 import { useAttempt } from '../../api/results';
+import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
@@ -17,11 +18,11 @@ import StatusTag from '../../components/StatusTag';
 import { radius } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 import { formatMarks } from '../../utils/numbers';
+import { isTestFinal } from '../../utils/testSchedule';
+import useAreResultsDue from '../Results/useAreResultsDue';
 import InsightLabel from './InsightLabel';
 import PercentileScale from './PercentileScale';
 import PredictionBasis from './PredictionBasis';
-
-const FINAL_TEST_STATES = ['published', 'cancelled'];
 
 function PredictionSkeleton() {
   return (
@@ -63,6 +64,7 @@ function EstimateCard({ prediction }) {
 function PredictionBody({ attempt, refetchAttempt }) {
   const { t } = useTranslation('insights');
   const query = usePrediction(attempt);
+  const isDue = useAreResultsDue(attempt.test);
   const isExpired = query.error?.code === 'prediction_expired';
 
   useEffect(() => {
@@ -79,7 +81,7 @@ function PredictionBody({ attempt, refetchAttempt }) {
                 icon="checkmark-done"
                 tone="success"
                 title={t('prediction.submitted')}
-                subtitle={t('prediction.resultsAt', {
+                subtitle={t(isDue ? 'results:pending.dueTitle' : 'prediction.resultsAt', {
                   time: formatDate(attempt.test.resultsAt, 'weekdayDateTime'),
                 })}
               />
@@ -112,12 +114,20 @@ function ReplacedPrediction({ attempt }) {
   );
 }
 
-export default function PredictionScreen({ route }) {
+export default function PredictionScreen({ navigation, route }) {
   const { t } = useTranslation('insights');
-  const query = useAttempt(route.params.attemptId, { isPolling: true });
-  const hasPrediction = query.data && !FINAL_TEST_STATES.includes(query.data.test.state);
+  const { attemptId } = route.params;
+  const query = useAttempt(attemptId, { isPolling: useIsFocused() });
+  const hasPrediction = query.data && !isTestFinal(query.data.test);
+  const footer = query.data?.test.state === 'evaluated' && (
+    <ActionButton
+      label={t('results:pending.openSheet')}
+      onPress={() => navigation.navigate('ResponseSheet', { attemptId })}
+    />
+  );
+
   return (
-    <Screen title={t('prediction.title')}>
+    <Screen title={t('prediction.title')} footer={footer}>
       {hasPrediction ? (
         <PredictionBody attempt={query.data} refetchAttempt={query.refetch} />
       ) : (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPrediction } from '../../testing/insightBuilders';
 import { mockApi } from '../../testing/mockApi';
@@ -48,4 +48,14 @@ it('is replaced when the results publish between its two requests', async () => 
   renderScreen(PredictionScreen, { params });
 
   expect(await screen.findByRole('button', { name: 'See your result' })).toBeVisible();
+});
+
+it('leads to the response sheet once the provisional key is out', async () => {
+  mockApi.onGet(ATTEMPT_PATH).reply(200, buildPendingAttempt('evaluated', { state: 'evaluated' }));
+  mockApi.onGet(`${ATTEMPT_PATH}/prediction`).reply(200, buildPrediction({ keyCorrectionCount: 2 }));
+  const { onNavigate } = renderScreen(PredictionScreen, { params });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Check my answers' }));
+
+  expect(onNavigate).toHaveBeenCalledWith({ name: 'ResponseSheet', params });
 });

@@ -6,8 +6,7 @@ import Touchable from '../../components/Touchable';
 import { withOpacity } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
-
-const OPTION_LETTERS = 'ABCD';
+import { OPTION_LETTERS } from '../../utils/answerKeys';
 
 export default function OptionRow({ index, value, fontSize, isSelected, onPress, onFigurePress }) {
   const styles = useThemedStyles(createStyles);

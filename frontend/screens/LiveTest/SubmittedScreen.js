@@ -19,10 +19,10 @@ import { useAreAttemptsLoaded, useAttemptRecord } from '../../stores/attemptStor
 import { spacing } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
+import { getGracePeriodEndMs } from '../../utils/testSchedule';
 import AttemptRedirect from './AttemptRedirect';
 import useIsDisconnected from './useIsDisconnected';
 
-const GRACE_PERIOD_MS = 120_000;
 const OUTCOME_APPEARANCE = {
   submitted: { icon: 'checkmark-done', tone: 'success' },
   auto_submitted: { icon: 'checkmark-done', tone: 'success' },
@@ -103,7 +103,7 @@ function Outcome({ record }) {
           </AppText>
           <AppText color="foregroundSecondary" align="center">
             {t(`submitted.${outcome}.${messageName}`, {
-              time: formatDate(Date.parse(test.endAt) + GRACE_PERIOD_MS, 'time'),
+              time: formatDate(getGracePeriodEndMs(test), 'time'),
             })}
           </AppText>
         </View>

@@ -21,7 +21,11 @@ describe('describeNotification', () => {
     ['test_cancelled', TEST_PARAMETERS, 'tests/t'],
     ['test_rescheduled', { ...TEST_PARAMETERS, startAt: '2027-01-17T04:30:00Z' }, 'tests/t'],
     ['result_published', { ...TEST_PARAMETERS, percentile: 25 }, 'results/a'],
-    ['challenge_resolved', { ...TEST_PARAMETERS, isAccepted: false }, 'results/a'],
+    [
+      'challenge_resolved',
+      { ...TEST_PARAMETERS, isAccepted: false },
+      'results/a/solutions?filter=challenged',
+    ],
     ['prize_credited', { ...TEST_PARAMETERS, amountInr: 500 }, 'wallet'],
     ['payment_refunded', { ...TEST_PARAMETERS, amountInr: 49, method: 'card' }, 'payments'],
     ['withdrawal_updated', { withdrawalId: 'w', amountInr: 300, status: 'returned' }, 'withdrawals/w'],

@@ -13,7 +13,7 @@ const KIND_PRESENTERS = {
   challenge_resolved: ({ attemptId, isAccepted }) => ({
     icon: 'flag',
     tone: isAccepted ? 'success' : 'neutral',
-    path: `results/${attemptId}`,
+    path: `results/${attemptId}/solutions?filter=challenged`,
     variant: isAccepted ? 'accepted' : 'rejected',
   }),
   prize_credited: () => ({ icon: 'trophy', tone: 'warning', path: 'wallet' }),

@@ -11,6 +11,7 @@ import { spacing } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
 import { formatMarks, formatPercentile } from '../../utils/numbers';
+import useAreResultsDue from './useAreResultsDue';
 
 const STATE_APPEARANCES = {
   in_progress: { tone: 'danger', icon: 'radio-button-on' },
@@ -42,12 +43,13 @@ function PublishedSummary({ attempt }) {
 function PendingSummary({ attempt }) {
   const { t } = useTranslation('results');
   const state = attempt.test.state === 'cancelled' ? 'cancelled' : attempt.state;
+  const isDue = useAreResultsDue(attempt.test);
   return (
     <>
       <StatusTag {...STATE_APPEARANCES[state]} label={t(`states.${state}`)} />
       {state !== 'cancelled' && (
         <AppText variant="caption" color="foregroundSecondary">
-          {t('list.resultsOn', {
+          {t(isDue ? 'pending.dueTitle' : 'list.resultsOn', {
             date: formatDate(attempt.test.resultsAt, 'dayMonth'),
             time: formatDate(attempt.test.resultsAt, 'time'),
           })}

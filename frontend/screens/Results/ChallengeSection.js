@@ -1,7 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { useCreateChallenge } from '../../api/solutions';
 import ActionButton from '../../components/ActionButton';
@@ -41,12 +42,13 @@ function ChallengeCard({ challenge }) {
   );
 }
 
-/** `drafts` maps question ids to unsent reasons, which outlive the sheet and a move to another question. */
+/** `drafts` is a store of reasons by question id, which outlive a move to another question. */
 function ChallengeForm({ attemptId, row, drafts }) {
   const { t } = useTranslation('results');
   const [isOpen, setIsOpen] = useState(false);
-  const { control, handleSubmit } = useForm({ defaultValues: { reason: drafts.get(row.questionId) ?? '' } });
-  const hasDraft = useWatch({ control, name: 'reason' }) !== '';
+  const { control, handleSubmit } = useForm({
+    defaultValues: { reason: drafts.getState()[row.questionId] ?? '' },
+  });
   const createChallenge = useCreateChallenge(attemptId);
 
   return (
@@ -57,7 +59,6 @@ function ChallengeForm({ attemptId, row, drafts }) {
         label={t('challenge.start')}
         onPress={() => setIsOpen(true)}
       />
-      <DiscardGuard hasUnsavedChanges={hasDraft} />
       <Sheet
         isOpen={isOpen}
         title={t('challenge.title', { number: row.number })}
@@ -70,7 +71,7 @@ function ChallengeForm({ attemptId, row, drafts }) {
           control={control}
           name="reason"
           rules={{
-            onChange: ({ target }) => drafts.set(row.questionId, target.value),
+            onChange: ({ target }) => drafts.setState({ [row.questionId]: target.value }),
             validate: (reason) =>
               reason.trim().length >= MIN_REASON_LENGTH ||
               t('challenge.tooShort', { length: MIN_REASON_LENGTH }),
@@ -94,9 +95,19 @@ function ChallengeForm({ attemptId, row, drafts }) {
   );
 }
 
-export default function ChallengeSection({ attemptId, row, drafts, isProvisional }) {
+function canChallenge(sheet, row) {
+  return sheet.isProvisional && !row.challenge && !row.key.isVoided;
+}
+
+/** Asks before the student leaves with an unsent reason for any question of `sheet`. */
+export function ChallengeDraftGuard({ sheet, drafts }) {
+  const hasDraft = useStore(drafts, (reasons) =>
+    sheet.rows.some((row) => canChallenge(sheet, row) && Boolean(reasons[row.questionId])),
+  );
+  return <DiscardGuard hasUnsavedChanges={hasDraft} />;
+}
+
+export default function ChallengeSection({ attemptId, sheet, row, drafts }) {
   if (row.challenge) return <ChallengeCard challenge={row.challenge} />;
-  return isProvisional && !row.key.isVoided ? (
-    <ChallengeForm attemptId={attemptId} row={row} drafts={drafts} />
-  ) : null;
+  return canChallenge(sheet, row) ? <ChallengeForm attemptId={attemptId} row={row} drafts={drafts} /> : null;
 }

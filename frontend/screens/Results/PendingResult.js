@@ -10,17 +10,17 @@ import RowGroup from '../../components/RowGroup';
 import ScoreDistribution, { buildMotifCounts } from '../../components/ScoreDistribution';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
-import { useServerTime } from '../../services/serverClock';
+import { countAnswered } from '../../stores/attemptRecord';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
+import { getGracePeriodEndMs } from '../../utils/testSchedule';
+import useAreResultsDue from './useAreResultsDue';
 
 const MOTIF_COUNTS = buildMotifCounts(32);
-const GRACE_PERIOD_MS = 2 * 60 * 1000;
-const CLOCK_INTERVAL_MS = 10_000;
 
 function ResultsTimeCard({ test }) {
   const { t } = useTranslation('results');
-  const isDue = useServerTime(CLOCK_INTERVAL_MS) >= Date.parse(test.resultsAt);
+  const isDue = useAreResultsDue(test);
   return (
     <ContentCard variant="hero">
       <AppText variant="label" color="heroForeground">
@@ -43,10 +43,8 @@ function ProgressRows({ attempt }) {
   const { test } = attempt;
   const isInProgress = attempt.state === 'in_progress';
   const isEvaluated = attempt.state === 'evaluated';
-  const answeredCount = Object.values(attempt.answers).filter(
-    (answer) => answer.choice !== null || answer.numericValue !== null,
-  ).length;
-  const keyTime = formatDate(Date.parse(test.endAt) + GRACE_PERIOD_MS, 'time');
+  const answeredCount = countAnswered(attempt);
+  const keyTime = formatDate(getGracePeriodEndMs(test), 'time');
 
   return (
     <RowGroup>

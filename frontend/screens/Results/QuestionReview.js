@@ -54,7 +54,7 @@ function CorrectionNotice({ correction }) {
   return <Notice icon="key" message={`${message} ${reason}`} />;
 }
 
-function QuestionFigures({ row }) {
+function QuestionStatistics({ row }) {
   const { t } = useTranslation('results');
   const stats = [
     { value: formatSeconds(row.timeSpentSec), label: t('solutions.yourTime') },
@@ -99,6 +99,7 @@ export default function QuestionReview({
       <>
         <RichText value={text} fontSize={TEXT_VARIANTS.question.fontSize} onFigurePress={setFigure} />
         <ReviewedAnswer row={row} options={options} onFigurePress={setFigure} />
+        {sheet.isProvisional && <Notice tone="warning" icon="key" message={t('solutions.provisionalKey')} />}
         {row.corrections.map((correction, index) => (
           <CorrectionNotice key={index} correction={correction} />
         ))}
@@ -138,13 +139,8 @@ export default function QuestionReview({
       <QueryContent query={query} skeleton={<Skeleton heroHeight={96} />}>
         {renderQuestion}
       </QueryContent>
-      <QuestionFigures row={row} />
-      <ChallengeSection
-        attemptId={attemptId}
-        row={row}
-        drafts={challengeDrafts}
-        isProvisional={sheet.isProvisional}
-      />
+      <QuestionStatistics row={row} />
+      <ChallengeSection attemptId={attemptId} sheet={sheet} row={row} drafts={challengeDrafts} />
       {!sheet.isProvisional && (
         <ActionButton
           variant="secondary"

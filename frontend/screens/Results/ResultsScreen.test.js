@@ -46,3 +46,11 @@ it('switches the trend to a subject, skipping tests without it', async () => {
   expect(screen.getByText('Down 4.00')).toBeVisible();
   expect(screen.getByLabelText('Your percentiles, oldest first: 88.00, 84.00')).toBeVisible();
 });
+
+it('shows no past results time for a test whose publishing is delayed', async () => {
+  renderResults([
+    buildPendingAttempt('evaluated', { state: 'evaluated', resultsAt: '2020-01-10T12:30:00Z' }),
+  ]);
+
+  expect(await screen.findByText('Final checks under way')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 
 import { useResponseSheet, useSetBookmark, useSolution } from '../../api/solutions';
 import ActionButton from '../../components/ActionButton';
@@ -15,6 +16,7 @@ import Skeleton from '../../components/Skeleton';
 import { playSelectionHaptic } from '../../services/haptics';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme/metrics';
+import { ChallengeDraftGuard } from './ChallengeSection';
 import QuestionReview from './QuestionReview';
 import QuestionStrip from './QuestionStrip';
 
@@ -24,7 +26,17 @@ const FILTERS = {
   skipped: (row) => row.outcome === 'skipped',
   marked: (row) => row.marked,
   correct: (row) => row.outcome === 'correct',
+  challenged: (row) => row.challenge !== null,
 };
+
+function buildFilterOptions(t, rows) {
+  return Object.entries(FILTERS)
+    .filter(([name, matches]) => name !== 'challenged' || rows.some(matches))
+    .map(([name, matches]) => ({
+      value: name,
+      label: `${t(`solutions.filters.${name}`)} ${rows.filter(matches).length}`,
+    }));
+}
 
 function BookmarkButton({ attemptId, row }) {
   const { t } = useTranslation('results');
@@ -59,7 +71,7 @@ export default function SolutionsScreen({ route }) {
   const [filter, setFilter] = useState(Object.hasOwn(FILTERS, initialFilter) ? initialFilter : 'all');
   const [selectedId, setSelectedId] = useState(initialQuestionId);
   const [chosenLanguage, setChosenLanguage] = useState(null);
-  const [challengeDrafts] = useState(() => new Map());
+  const [challengeDrafts] = useState(() => createStore(() => ({})));
 
   const sheet = query.data;
   const rows = sheet?.rows.filter(FILTERS[filter]) ?? [];
@@ -104,14 +116,7 @@ export default function SolutionsScreen({ route }) {
     >
       {sheet && (
         <View style={styles.navigation}>
-          <FilterChips
-            value={filter}
-            onChange={changeFilter}
-            options={Object.entries(FILTERS).map(([name, matches]) => ({
-              value: name,
-              label: `${t(`solutions.filters.${name}`)} ${sheet.rows.filter(matches).length}`,
-            }))}
-          />
+          <FilterChips value={filter} onChange={changeFilter} options={buildFilterOptions(t, sheet.rows)} />
           {row && <QuestionStrip key={filter} rows={rows} selectedIndex={index} onSelect={setSelectedId} />}
         </View>
       )}
@@ -138,6 +143,7 @@ export default function SolutionsScreen({ route }) {
           }
         </QueryContent>
       </ScrollBody>
+      {sheet && <ChallengeDraftGuard sheet={sheet} drafts={challengeDrafts} />}
     </Screen>
   );
 }

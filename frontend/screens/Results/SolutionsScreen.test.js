@@ -14,10 +14,12 @@ import ResponseSheetScreen from './ResponseSheetScreen';
 import SolutionsScreen from './SolutionsScreen';
 
 const REASON = 'Option A is correct too.';
+const OPEN_CHALLENGE = { status: 'open', reason: REASON, resolution: null };
+const SHEET_PATH = '/attempts/attempt-1/response-sheet';
 
 function renderSheet(Component, sheetOverrides, params) {
   const options = ['Joule', 'Newton', 'Watt', 'Pascal'].map(buildParagraph);
-  mockApi.onGet('/attempts/attempt-1/response-sheet').reply(200, buildResponseSheet(sheetOverrides));
+  mockApi.onGet(SHEET_PATH).reply(200, buildResponseSheet(sheetOverrides));
   mockApi.onGet(/solutions/).reply(({ url }) => [
     200,
     {
@@ -132,9 +134,7 @@ it('reverts a bookmark that fails to save', async () => {
 });
 
 it('sends a challenge and shows it as sent', async () => {
-  mockApi
-    .onPost('/attempts/attempt-1/challenges')
-    .reply(201, { status: 'open', reason: REASON, resolution: null });
+  mockApi.onPost('/attempts/attempt-1/challenges').reply(201, OPEN_CHALLENGE);
   renderSheet(SolutionsScreen, { isProvisional: true });
 
   await sendChallenge(REASON);
@@ -172,4 +172,36 @@ it('keeps the reason when a challenge is refused', async () => {
 
   expect(await screen.findByText(/can no longer be challenged/)).toBeVisible();
   expect(screen.getByDisplayValue(REASON)).toBeVisible();
+});
+
+it('asks before leaving with an unsent reason for another question', async () => {
+  renderSheet(SolutionsScreen, { isProvisional: true });
+  await pressButton('Challenge this key');
+  await userEvent.paste(screen.getByLabelText('Why is the key wrong?'), REASON);
+  await pressButton('Next');
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeVisible();
+});
+
+it('shows the stored challenge when a repeated request is refused as a duplicate', async () => {
+  mockApi.onPost(/challenges/).reply(409, buildErrorBody('duplicate_challenge'));
+  renderSheet(SolutionsScreen, { isProvisional: true });
+  await screen.findByText('Text of question-1');
+  const rows = [buildSheetRow(1, { challenge: OPEN_CHALLENGE })];
+  mockApi.onGet(SHEET_PATH).reply(200, buildResponseSheet({ isProvisional: true, rows }));
+
+  await sendChallenge(REASON);
+
+  expect(await screen.findByText('Challenge sent')).toBeVisible();
+});
+
+it('opens at the challenged questions, and labels their key as provisional', async () => {
+  const rows = [buildSheetRow(1), buildSheetRow(2, { challenge: OPEN_CHALLENGE })];
+  renderSheet(SolutionsScreen, { isProvisional: true, rows }, { filter: 'challenged' });
+
+  expect(await screen.findByText('Text of question-2')).toBeVisible();
+  expect(screen.getByRole('tab', { name: 'Challenged 1' })).toBeVisible();
+  expect(screen.getByText(/This key is provisional/)).toBeVisible();
 });

@@ -24,11 +24,11 @@ function selectSeries(points, subject) {
 
 function ChangeTag({ change }) {
   const { t } = useTranslation('results');
-  if (change === 0) return <StatusTag icon="remove" label={t('trend.unchanged')} />;
+  if (change === 0) return <StatusTag tone="primary" icon="remove" label={t('trend.unchanged')} />;
   const isUp = change > 0;
   return (
     <StatusTag
-      tone={isUp ? 'success' : 'neutral'}
+      tone={isUp ? 'success' : 'warning'}
       icon={isUp ? 'trending-up' : 'trending-down'}
       label={t(isUp ? 'trend.up' : 'trend.down', { change: formatPercentile(Math.abs(change)) })}
     />

@@ -5,7 +5,8 @@ import { darkColors } from '../../../../frontend/theme/colors';
 import { formatSignedMarks } from '../../../../frontend/utils/numbers';
 import RichText from '../../components/RichText';
 import StatusTag from '../../components/StatusTag';
-import { formatKey, LANGUAGE_LABELS, OPTION_LETTERS } from './labels';
+import { formatKey, LANGUAGE_LABELS } from './labels';
+import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
 import classes from './PhonePreview.module.css';
 
 const QUESTION_FONT_SIZE = 17;

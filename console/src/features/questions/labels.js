@@ -1,6 +1,6 @@
+import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
 import { formatCount } from '../../../../frontend/utils/numbers';
 
-export const OPTION_LETTERS = ['A', 'B', 'C', 'D'];
 export const EXAMS = ['JEE', 'NEET', 'UPSC'];
 export const LANGUAGE_LABELS = { en: 'English', hi: 'हिन्दी' };
 export const TYPE_LABELS = { single: 'Single choice', numeric: 'Numeric' };

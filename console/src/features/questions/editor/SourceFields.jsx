@@ -2,7 +2,8 @@ import { Group, Input, Radio, SegmentedControl, SimpleGrid, Stack, Textarea, Tex
 import { useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 
-import { buildSelectOptions, LANGUAGE_LABELS, listTextFields, OPTION_LETTERS } from '../labels';
+import { buildSelectOptions, LANGUAGE_LABELS, listTextFields } from '../labels';
+import { OPTION_LETTERS } from '../../../../../frontend/utils/answerKeys';
 import InsertToolbar from './InsertToolbar';
 
 const MAX_TEXT_LENGTH = 10_000;
