@@ -189,7 +189,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(op.f("ix_audit_entries_action"), "audit_entries", ["action"], unique=False)
-    op.create_index(op.f("ix_audit_entries_actor_id"), "audit_entries", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_actor_id_id"), "audit_entries", ["actor_id", "id"], unique=False)
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
@@ -965,6 +965,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_payments_exam_paper_id"), "payments", ["exam_paper_id"], unique=False)
     op.create_index(op.f("ix_payments_gateway_reference"), "payments", ["gateway_reference"], unique=False)
     op.create_index(
+        op.f("ix_payments_method_created_at_id"), "payments", ["method", "created_at", "id"], unique=False
+    )
+    op.create_index(
         op.f("ix_payments_next_check_at"),
         "payments",
         ["next_check_at"],
@@ -1224,7 +1227,11 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
-        op.f("ix_withdrawals_batch_id_number"), "withdrawals", ["batch_id", "number"], unique=False
+        op.f("ix_withdrawals_batch_id_number"),
+        "withdrawals",
+        ["batch_id", "number"],
+        unique=False,
+        postgresql_include=["status", "amount_inr"],
     )
     op.create_index(
         op.f("ix_withdrawals_destination_fingerprint_user_id"),
