@@ -22,7 +22,7 @@ const TOGGLES = {
 };
 
 /** Applies `update` to one contribution in every list and detail query that holds it. */
-function updateCachedContribution(queryClient, type, id, update) {
+export function updateCachedContribution(queryClient, type, id, update) {
   const updateItem = (item) => (item?.id === id ? update(item) : item);
   queryClient.setQueriesData({ queryKey: CONTRIBUTION_TYPES[type].rootKey }, (data) => {
     if (!data?.pages) return data?.id === id ? update(data) : undefined;

@@ -19,12 +19,13 @@ function getTestQuestionPath({ testId, testQuestionId }) {
 }
 
 /** @param {{ sort?: Schemas['ForumSort'], subject?: string | null, authorId?: string }} params */
-export function useForumQuestions(params) {
+export function useForumQuestions(params, queryOptions) {
   return usePagedQuery({
     queryKey: forumKeys.list(params),
     path: '/forum/questions',
     params,
     meta: { persist: !params.authorId },
+    ...queryOptions,
   });
 }
 

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from './client';
-import { useContributionMutation } from './contributions';
+import { updateCachedContribution, useContributionMutation } from './contributions';
 import { usePagedQuery } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
@@ -14,12 +14,13 @@ export const postKeys = {
 };
 
 /** @param {{ filter?: Schemas['FeedFilter'], authorId?: string }} params */
-export function usePosts(params) {
+export function usePosts(params, queryOptions) {
   return usePagedQuery({
     queryKey: postKeys.list(params),
     path: '/posts',
     params,
     meta: { persist: !params.authorId },
+    ...queryOptions,
   });
 }
 
@@ -42,8 +43,19 @@ export function useCreatePost() {
   );
 }
 
+/** Updates the count in the feed without a refetch, which could reorder the feed. */
 export function useCreateComment(postId) {
-  return useContributionMutation('comment', (/** @type {Schemas['ContributionRequest']} */ body) =>
-    apiClient.post(`/posts/${postId}/comments`, body),
-  );
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (/** @type {Schemas['ContributionRequest']} */ body) =>
+      apiClient.post(`/posts/${postId}/comments`, body),
+    onSuccess() {
+      updateCachedContribution(queryClient, 'post', postId, (post) => ({
+        ...post,
+        commentCount: post.commentCount + 1,
+      }));
+      queryClient.invalidateQueries({ queryKey: postKeys.detail(postId) });
+      queryClient.invalidateQueries({ queryKey: postKeys.comments(postId) });
+    },
+  });
 }

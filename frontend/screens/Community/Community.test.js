@@ -67,6 +67,21 @@ describe('feed', () => {
     expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
   });
 
+  it.each([
+    [0, 2],
+    [900, 1],
+  ])('at scroll offset %i has made %i requests after the app resumes', async (offset, expectedCount) => {
+    const { queryClient } = renderFeed(buildPost());
+    await screen.findByText('Revise optics');
+    const [list] = screen.UNSAFE_getAllByProps({ keyboardDismissMode: 'on-drag' });
+    act(() => list.props.onScroll({ nativeEvent: { contentOffset: { y: offset } } }));
+
+    await act(async () => queryClient.getQueryCache().onFocus());
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(mockApi.history.get.filter(({ url }) => url === '/posts')).toHaveLength(expectedCount);
+  });
+
   it('shows markup and a javascript: link as text', async () => {
     renderFeed(buildPost({ text: '<script>alert(1)</script>', linkUrl: 'javascript:alert(1)' }));
 

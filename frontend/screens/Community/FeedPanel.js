@@ -8,6 +8,7 @@ import FilterChips from '../../components/FilterChips';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { useProfile } from '../../stores/authStore';
 import PostList from './PostList';
+import useRefetchPause from './useRefetchPause';
 
 const FILTER_ICONS = {
   for_you: 'newspaper-outline',
@@ -21,7 +22,8 @@ export default function FeedPanel() {
   const navigation = useNavigation();
   const { isSuspended } = useProfile();
   const [filter, setFilter] = useState('for_you');
-  const query = usePosts({ filter });
+  const { queryOptions, onScroll } = useRefetchPause();
+  const query = usePosts({ filter }, queryOptions);
   const options = Object.keys(FILTER_ICONS).map((value) => ({ value, label: t(`filters.${value}`) }));
   const composePost = () => navigation.navigate('ComposePost', { isResource: filter === 'resources' });
   const emptyActions = {
@@ -33,6 +35,7 @@ export default function FeedPanel() {
     <>
       <PostList
         query={query}
+        onScroll={onScroll}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={<FilterChips options={options} value={filter} onChange={setFilter} />}
         empty={

@@ -7,6 +7,7 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import FilterChips from '../../components/FilterChips';
 import FloatingButton, { FLOATING_BUTTON_CLEARANCE } from '../../components/FloatingButton';
 import { useProfile } from '../../stores/authStore';
+import useRefetchPause from '../Community/useRefetchPause';
 import useSubjectOptions from '../Community/useSubjectOptions';
 import QuestionList from './QuestionList';
 import SortTabs from './SortTabs';
@@ -20,7 +21,8 @@ export default function ForumPanel() {
   const subjectOptions = useSubjectOptions();
   // A change of exam can remove the selected subject.
   const subject = subjectOptions.some(({ value }) => value === selectedSubject) ? selectedSubject : null;
-  const query = useForumQuestions({ subject, sort });
+  const { queryOptions, onScroll } = useRefetchPause();
+  const query = useForumQuestions({ subject, sort }, queryOptions);
   const askQuestion = () => navigation.navigate('AskQuestion', subject ? { subject } : {});
   const emptyKey = sort === 'unanswered' ? 'empty.unanswered' : 'empty.all';
 
@@ -28,6 +30,7 @@ export default function ForumPanel() {
     <>
       <QuestionList
         query={query}
+        onScroll={onScroll}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         header={
           <>
