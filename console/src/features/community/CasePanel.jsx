@@ -124,7 +124,7 @@ function CaseDetail({ moderationCase }) {
         <Snapshot snapshot={snapshot} imageUrl={imageUrl} />
       </Section>
       {moderationCase.currentVersion && (
-        <Section title="Edited since then to">
+        <Section title="After a later edit">
           <Snapshot snapshot={moderationCase.currentVersion} />
         </Section>
       )}
