@@ -32,7 +32,8 @@ GC_ALLOCATION_THRESHOLD = 50_000
 def configure_garbage_collector() -> None:
     """By default a few waiting requests trigger a collection, and a full one scans every module."""
     gc.freeze()
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # By default the middle generation waits for 11 collections, which with 2,500 sockets is a 300 ms pause.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD, 0)
 
 
 @asynccontextmanager
