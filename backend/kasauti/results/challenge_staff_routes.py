@@ -15,7 +15,7 @@ from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.service import lock_paper, require_state
 from kasauti.results.challenges import IS_OPEN, resolve_challenges
 from kasauti.results.corrections import correct_key, preview_correction
-from kasauti.results.errors import NoOpenChallengeError
+from kasauti.results.errors import ChallengeCountChangedError, NoOpenChallengeError
 from kasauti.results.models import ChallengeStatus, KeyChallenge
 from kasauti.results.schemas import ChallengeResponse, KeyCorrectionResponse
 from kasauti.results.staff_schemas import (
@@ -109,6 +109,10 @@ async def reject_challenges(
     )
     if rejected_count == 0:
         raise NoOpenChallengeError(f"test id={test_id} question id={body.question_id} has no open challenge")
+    if body.expected_count not in (None, rejected_count):
+        raise ChallengeCountChangedError(
+            f"test id={test_id} has {rejected_count} open challenges, not expectedCount={body.expected_count}"
+        )
     add_audit_details(session, **dict(body), rejected_count=rejected_count)
     return ChallengeRejectionResponse(rejected_count=rejected_count)
 

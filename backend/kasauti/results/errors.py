@@ -29,6 +29,10 @@ class PayoutChangedError(ApiError):
     code = "payout_changed"
 
 
+class ChallengeCountChangedError(ApiError):
+    code = "challenge_count_changed"
+
+
 class NoOpenChallengeError(ApiError):
     code = "no_open_challenge"
 

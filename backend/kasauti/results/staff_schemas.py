@@ -55,6 +55,9 @@ class CorrectionPreview(ApiModel):
 class ChallengeRejectionRequest(ApiModel):
     question_id: UUID | None = Field(description="Null rejects the open challenges to every question.")
     reason: EditorReason
+    expected_count: int | None = Field(
+        None, ge=1, description="Any other number of open challenges is refused."
+    )
 
 
 class ChallengeRejectionResponse(ApiModel):

@@ -101,3 +101,16 @@ async def test_either_a_challenge_or_a_concurrent_publication_succeeds(editor, e
     )
 
     assert sorted(response.is_success for response in responses) == [False, True]
+
+
+async def test_rejecting_all_is_refused_if_a_challenge_arrived_since_the_count(editor, evaluated):
+    challenger = evaluated.participants[0]
+    for question_id in evaluated.question_ids:
+        await challenger.challenge(question_id)
+    body = {"questionId": None, "reason": "The key stands.", "expectedCount": 1}
+
+    response = await editor.post(f"{evaluated.staff_path}/challenge-rejections", json=body)
+
+    assert read_error(response) == (409, "challenge_count_changed")
+    assert read_json(await editor.get("/staff/key-challenges/count")) == {"count": 2}
+    assert await list_notifications(challenger.student) == []

@@ -10,6 +10,8 @@ export default function RejectChallengesButton({ testId, questionId, openCount }
   const [isOpen, modal] = useDisclosure();
   const rejectChallenges = useRejectChallenges(testId);
   const label = `Reject ${formatNounCount(openCount, 'challenge')}`;
+  // A challenge that arrives meanwhile may concern a question that the editor has not checked.
+  const expectedCount = questionId ? null : openCount;
 
   return (
     <>
@@ -22,7 +24,9 @@ export default function RejectChallengesButton({ testId, questionId, openCount }
         reasonLabel="Reply to the students"
         confirmLabel="Reject and keep the key"
         isLoading={rejectChallenges.isPending}
-        onConfirm={(reason) => rejectChallenges.mutate({ questionId, reason }, { onSuccess: modal.close })}
+        onConfirm={(reason) =>
+          rejectChallenges.mutate({ questionId, reason, expectedCount }, { onSuccess: modal.close })
+        }
         onClose={modal.close}
       >
         <Text size="sm">
