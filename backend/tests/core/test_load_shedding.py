@@ -1,5 +1,4 @@
 import asyncio
-from uuid import uuid4
 
 import httpx
 import pytest
@@ -8,7 +7,8 @@ from starlette.responses import Response
 from kasauti.middleware import load_shedding
 from kasauti.middleware.load_shedding import LoadSheddingMiddleware
 
-SYNC_PATH = f"/attempts/{uuid4()}/answers"
+OBJECT_ID = "00000000-0000-4000-8000-000000000001"
+SYNC_PATH = f"/attempts/{OBJECT_ID}/answers"
 
 
 @pytest.fixture
@@ -32,7 +32,7 @@ async def client_with_pending_sync(monkeypatch):
         await sync
 
 
-@pytest.mark.parametrize("path", ["/posts", "/attempts", f"/attempts/{uuid4()}/result"])
+@pytest.mark.parametrize("path", ["/posts", "/attempts", f"/attempts/{OBJECT_ID}/result"])
 async def test_pending_syncs_displace_other_requests(client_with_pending_sync, path):
     assert (await client_with_pending_sync.get(path)).status_code == 503
 
@@ -40,10 +40,10 @@ async def test_pending_syncs_displace_other_requests(client_with_pending_sync, p
 @pytest.mark.parametrize(
     ("method", "path"),
     [
-        ("GET", f"/tests/{uuid4()}/paper"),
+        ("GET", f"/tests/{OBJECT_ID}/paper"),
         ("POST", "/attempts"),
         ("PUT", SYNC_PATH),
-        ("POST", f"/attempts/{uuid4()}/submit"),
+        ("POST", f"/attempts/{OBJECT_ID}/submit"),
         ("GET", "/time"),
         ("HEAD", "/health"),
         ("GET", "/ready"),
