@@ -27,11 +27,11 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  forbidImportsFrom(['screens', 'navigation'], ['dev', 'testing']),
-  forbidImportsFrom(['components', 'api', 'stores'], ['screens', 'navigation', 'dev', 'testing']),
+  forbidImportsFrom(['screens', 'navigation'], ['dev', 'tests']),
+  forbidImportsFrom(['components', 'api', 'stores'], ['screens', 'navigation', 'dev', 'tests']),
   forbidImportsFrom(['services', 'theme', 'utils'], ['screens', 'components', 'api', 'stores', 'dev']),
   {
-    files: ['**/*.test.js', 'frontend/testing/**'],
+    files: ['**/*.test.js', 'frontend/tests/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {

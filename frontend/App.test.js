@@ -1,9 +1,9 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 
 import App from './App';
-import { buildErrorBody, buildPage, buildProfile } from './testing/builders';
-import { createFakeServices } from './testing/fakeServices';
-import { mockApi } from './testing/mockApi';
+import { buildErrorBody, buildPage, buildProfile } from './tests/builders';
+import { createFakeServices } from './tests/fakeServices';
+import { mockApi } from './tests/mockApi';
 
 const SIGN_IN_HEADLINE = 'Know your rank before exam day';
 

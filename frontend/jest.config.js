@@ -18,7 +18,7 @@ module.exports = {
     testMatch: ['<rootDir>/**/*.test.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/tests/setup.js'],
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   })),
 };

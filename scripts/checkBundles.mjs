@@ -5,7 +5,7 @@ import { readFileSync, statSync } from 'node:fs';
 
 const OUTPUT_DIRECTORY = 'frontend/dist';
 const MAX_BYTECODE_BYTES = 6_000_000;
-const DEVELOPMENT_SOURCE = /(^|\/)frontend\/(dev|testing)\/|^\/?(dev|testing)\//;
+const DEVELOPMENT_SOURCE = /(^|\/)frontend\/(dev|tests)\/|^\/?(dev|tests)\//;
 
 function readJson(path) {
   return JSON.parse(readFileSync(path, 'utf8'));

@@ -5,11 +5,11 @@ import ActionButton from '../components/ActionButton';
 import { useAuthStore } from '../stores/authStore';
 import { storeDraft } from '../stores/draftStore';
 import { enqueueMessage } from '../stores/outboxStore';
-import { mockApi } from '../testing/mockApi';
-import { renderScreen } from '../testing/renderWithProviders';
+import { mockApi } from '../tests/mockApi';
+import { renderScreen } from '../tests/renderWithProviders';
 import { useDeleteAccount } from './account';
 
-jest.mock('expo-crypto', () => require('../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../tests/fakeExpoCrypto'));
 
 function DeleteButton() {
   const deletion = useDeleteAccount();

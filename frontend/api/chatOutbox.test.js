@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { calculateReconnectDelayMs, chatSocket, REPLY_TIMEOUT_MS } from '../services/chatSocket';
 import { enqueueMessage, restoreOutbox, useOutboxStore } from '../stores/outboxStore';
-import { buildErrorBody } from '../testing/builders';
-import { FakeWebSocket } from '../testing/fakeWebSocket';
-import { mockApi } from '../testing/mockApi';
+import { buildErrorBody } from '../tests/builders';
+import { FakeWebSocket } from '../tests/fakeWebSocket';
+import { mockApi } from '../tests/mockApi';
 import { startOutboxSender } from './chatOutbox';
 
-jest.mock('expo-crypto', () => require('../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../tests/fakeExpoCrypto'));
 
 const FIRST_RECONNECT_DELAY_MS = 1000;
 

@@ -1,5 +1,5 @@
 import { anchorServerClock, getServerTimeMs } from '../services/serverClock';
-import { mockApi } from '../testing/mockApi';
+import { mockApi } from '../tests/mockApi';
 import { sendTimedRequest } from './time';
 
 jest.useFakeTimers();

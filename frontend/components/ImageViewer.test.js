@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { renderWithProviders } from '../testing/renderWithProviders';
+import { renderWithProviders } from '../tests/renderWithProviders';
 import ImageViewer from './ImageViewer';
 
 const SOURCE = { uri: 'http://api.test/image', alt: 'Lens' };

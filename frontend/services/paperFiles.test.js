@@ -1,17 +1,17 @@
 import * as Crypto from 'expo-crypto';
 
-import { createFakeServices } from '../testing/fakeServices';
+import { createFakeServices } from '../tests/fakeServices';
 import {
   buildLiveTest,
   buildPaper,
   buildStartedAttempt,
   encryptPaper,
   END_AT,
-} from '../testing/liveTestBuilders';
+} from '../tests/liveTestBuilders';
 import { decryptPaper, getPaperFileName, removeEndedPapers } from './paperFiles';
 
 jest.mock('expo-crypto', () => {
-  const fakeCrypto = require('../testing/fakeExpoCrypto');
+  const fakeCrypto = require('../tests/fakeExpoCrypto');
   return { ...fakeCrypto, aesDecryptAsync: jest.fn(fakeCrypto.aesDecryptAsync) };
 });
 

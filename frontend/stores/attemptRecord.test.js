@@ -6,7 +6,7 @@ import {
   buildStartedAttempt,
   buildSyncResponse,
   mergeAnswers,
-} from '../testing/liveTestBuilders';
+} from '../tests/liveTestBuilders';
 import {
   addTimeSpent,
   applySyncResponse,

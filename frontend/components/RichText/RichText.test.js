@@ -2,7 +2,7 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { Dimensions, StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { renderWithProviders } from '../../testing/renderWithProviders';
+import { renderWithProviders } from '../../tests/renderWithProviders';
 import { calculateColumnWidths, sumNumbers } from './geometry';
 import RichText from './index';
 import { splitIntoWords } from './splitIntoWords';

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import SignInScreen from './SignInScreen';
 
 async function submitPhoneNumber(phone) {

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useOutboxStore } from '../../stores/outboxStore';
-import { buildPage } from '../../testing/builders';
-import { buildChat, buildConnection, buildMessage } from '../../testing/chatBuilders';
-import { FakeWebSocket } from '../../testing/fakeWebSocket';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen, renderWithProviders } from '../../testing/renderWithProviders';
+import { buildPage } from '../../tests/builders';
+import { buildChat, buildConnection, buildMessage } from '../../tests/chatBuilders';
+import { FakeWebSocket } from '../../tests/fakeWebSocket';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen, renderWithProviders } from '../../tests/renderWithProviders';
 import ChatConnection from './ChatConnection';
 import ChatListScreen from './ChatListScreen';
 import ShareToChatSheet from './ShareToChatSheet';

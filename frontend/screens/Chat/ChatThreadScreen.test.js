@@ -2,15 +2,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { clearDrafts } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
-import { buildErrorBody, buildPage } from '../../testing/builders';
-import { buildChat, buildMessage, buildPublicProfile } from '../../testing/chatBuilders';
-import { FakeWebSocket } from '../../testing/fakeWebSocket';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildErrorBody, buildPage } from '../../tests/builders';
+import { buildChat, buildMessage, buildPublicProfile } from '../../tests/chatBuilders';
+import { FakeWebSocket } from '../../tests/fakeWebSocket';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import ChatConnection from './ChatConnection';
 import ChatThreadScreen from './ChatThreadScreen';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 
 let storedMessages;
 

@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useDraftStore } from '../../stores/draftStore';
-import { buildPage } from '../../testing/builders';
-import { buildForumAnswer, buildForumQuestion, buildParagraphs } from '../../testing/communityBuilders';
-import { buildOtherUser } from '../../testing/chatBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildPage } from '../../tests/builders';
+import { buildForumAnswer, buildForumQuestion, buildParagraphs } from '../../tests/communityBuilders';
+import { buildOtherUser } from '../../tests/chatBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import CommunityScreen from '../Community/CommunityScreen';
 import AskQuestionScreen from './AskQuestionScreen';
 import EditQuestionScreen from './EditQuestionScreen';

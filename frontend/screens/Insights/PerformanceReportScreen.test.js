@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildReadyReport } from '../../testing/insightBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildReadyReport } from '../../tests/insightBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import PerformanceReportScreen from './PerformanceReportScreen';
 
 const REPORT_PATH = '/attempts/attempt-1/report';

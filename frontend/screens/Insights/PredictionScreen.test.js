@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPrediction } from '../../testing/insightBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildPendingAttempt, buildPublishedAttempt } from '../../testing/resultBuilders';
+import { buildPrediction } from '../../tests/insightBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildPendingAttempt, buildPublishedAttempt } from '../../tests/resultBuilders';
 import PredictionScreen from './PredictionScreen';
 
 const ATTEMPT_PATH = '/attempts/attempt-1';

@@ -1,16 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
-import { buildErrorBody } from '../../testing/builders';
+import { buildErrorBody } from '../../tests/builders';
 import {
   buildAttemptRecord,
   clearAttemptMemory,
   createFakeLiveTestServer,
-} from '../../testing/liveTestBuilders';
-import { renderLiveTestScreen, storeAttemptRecord } from '../../testing/renderLiveTest';
+} from '../../tests/liveTestBuilders';
+import { renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
 import SubmittedScreen from './SubmittedScreen';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
 let server;

@@ -7,7 +7,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import AppText from '../../components/AppText';
 import { getPaperFileName } from '../../services/paperFiles';
 import { getAttemptRecord } from '../../stores/attemptStore';
-import { createFakeServices } from '../../testing/fakeServices';
+import { createFakeServices } from '../../tests/fakeServices';
 import {
   buildAttemptRecord,
   buildPaper,
@@ -15,11 +15,11 @@ import {
   clearAttemptMemory,
   createFakeLiveTestServer,
   END_AT,
-} from '../../testing/liveTestBuilders';
-import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../testing/renderLiveTest';
+} from '../../tests/liveTestBuilders';
+import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
 import TestPlayerScreen from './TestPlayerScreen';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 // Records every text that renders.
 jest.mock('../../components/AppText', () => ({
   __esModule: true,

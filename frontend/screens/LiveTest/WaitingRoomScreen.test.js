@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getAttemptRecord } from '../../stores/attemptStore';
-import { buildErrorBody } from '../../testing/builders';
-import { clearAttemptMemory, createFakeLiveTestServer, START_AT } from '../../testing/liveTestBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../testing/renderLiveTest';
+import { buildErrorBody } from '../../tests/builders';
+import { clearAttemptMemory, createFakeLiveTestServer, START_AT } from '../../tests/liveTestBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
 import WaitingRoomScreen from './WaitingRoomScreen';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
 const PLAYER_ROUTE = { name: 'TestPlayer', params: { testId: 'test-1' } };

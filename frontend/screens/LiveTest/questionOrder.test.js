@@ -1,4 +1,4 @@
-import { buildPaper } from '../../testing/liveTestBuilders';
+import { buildPaper } from '../../tests/liveTestBuilders';
 import { arrangeQuestions } from './questionOrder';
 
 const SHUFFLED_PAPER = buildPaper(40, { isShuffled: true });

@@ -1,17 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getAttemptRecord } from '../../stores/attemptStore';
-import { clearAttemptMemory, createFakeLiveTestServer } from '../../testing/liveTestBuilders';
-import { mockApi } from '../../testing/mockApi';
+import { clearAttemptMemory, createFakeLiveTestServer } from '../../tests/liveTestBuilders';
+import { mockApi } from '../../tests/mockApi';
 import {
   advanceTime,
   mockAppState,
   renderLiveTestScreen,
   storeAttemptRecord,
-} from '../../testing/renderLiveTest';
+} from '../../tests/renderLiveTest';
 import TestPlayerScreen from './TestPlayerScreen';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
 let emitAppState;

@@ -7,19 +7,19 @@ import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
 import { getAttemptRecord, updateAttemptRecord } from '../../stores/attemptStore';
 import { clearCredentials, useAuthStore } from '../../stores/authStore';
 import { useToastStore } from '../../stores/toastStore';
-import { buildErrorBody } from '../../testing/builders';
-import { clearAttemptMemory, createFakeLiveTestServer, END_AT } from '../../testing/liveTestBuilders';
-import { mockApi } from '../../testing/mockApi';
+import { buildErrorBody } from '../../tests/builders';
+import { clearAttemptMemory, createFakeLiveTestServer, END_AT } from '../../tests/liveTestBuilders';
+import { mockApi } from '../../tests/mockApi';
 import {
   advanceTime,
   mockAppState,
   renderLiveTestScreen,
   storeAttemptRecord,
-} from '../../testing/renderLiveTest';
-import { renderWithProviders } from '../../testing/renderWithProviders';
+} from '../../tests/renderLiveTest';
+import { renderWithProviders } from '../../tests/renderWithProviders';
 import LiveTestBackground from './LiveTestBackground';
 
-jest.mock('expo-crypto', () => require('../../testing/fakeExpoCrypto'));
+jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
 const MAX_SYNC_INTERVAL_MS = 18_000;

@@ -2,12 +2,12 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import i18n from '../../locales/i18n';
 import { chatSocket } from '../../services/chatSocket';
-import { buildPage, buildProfile } from '../../testing/builders';
-import { buildNotification, buildOtherUser } from '../../testing/chatBuilders';
-import { createFakeServices } from '../../testing/fakeServices';
-import { FakeWebSocket } from '../../testing/fakeWebSocket';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen, renderWithProviders } from '../../testing/renderWithProviders';
+import { buildPage, buildProfile } from '../../tests/builders';
+import { buildNotification, buildOtherUser } from '../../tests/chatBuilders';
+import { createFakeServices } from '../../tests/fakeServices';
+import { FakeWebSocket } from '../../tests/fakeWebSocket';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen, renderWithProviders } from '../../tests/renderWithProviders';
 import describeNotification from './describeNotification';
 import NotificationBell from './NotificationBell';
 import NotificationListener from './NotificationListener';

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPage } from '../../testing/builders';
-import { buildPayment, buildRefund } from '../../testing/catalogBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildPage } from '../../tests/builders';
+import { buildPayment, buildRefund } from '../../tests/catalogBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import PaymentHistoryScreen from './PaymentHistoryScreen';
 import PaymentReceiptScreen from './PaymentReceiptScreen';
 

@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { buildErrorBody } from '../../testing/builders';
-import { buildCatalogTest, buildRefund, buildRegistration } from '../../testing/catalogBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildErrorBody } from '../../tests/builders';
+import { buildCatalogTest, buildRefund, buildRegistration } from '../../tests/catalogBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import TestDetailScreen from '../Tests/TestDetailScreen';
 
 const OPEN_CHECKOUT = buildRegistration('pending_payment', { status: 'pending' });

@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useToastStore } from '../../stores/toastStore';
-import { buildErrorBody, buildPage } from '../../testing/builders';
-import { buildConnection, buildOtherUser, buildPublicProfile } from '../../testing/chatBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildErrorBody, buildPage } from '../../tests/builders';
+import { buildConnection, buildOtherUser, buildPublicProfile } from '../../tests/chatBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import BlockedUsersScreen from './BlockedUsersScreen';
 import PeopleScreen from './PeopleScreen';
 import UserProfileScreen from './UserProfileScreen';

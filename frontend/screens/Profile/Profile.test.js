@@ -1,9 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useAuthStore } from '../../stores/authStore';
-import { buildProfile } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildProfile } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import DeleteAccountScreen from './DeleteAccountScreen';
 import EditProfileScreen from './EditProfileScreen';
 import PreferencesScreen from './PreferencesScreen';

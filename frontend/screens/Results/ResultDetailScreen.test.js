@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildPendingAttempt, buildPublishedAttempt, buildResultDetail } from '../../testing/resultBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildPendingAttempt, buildPublishedAttempt, buildResultDetail } from '../../tests/resultBuilders';
 import ResultDetailScreen from './ResultDetailScreen';
 
 const params = { attemptId: 'attempt-1' };

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPage } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildPendingAttempt, buildPublishedAttempt } from '../../testing/resultBuilders';
+import { buildPage } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildPendingAttempt, buildPublishedAttempt } from '../../tests/resultBuilders';
 import ResultsScreen from './ResultsScreen';
 
 function renderResults(attempts, points = []) {

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPage } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildParagraph } from '../../testing/resultBuilders';
+import { buildPage } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildParagraph } from '../../tests/resultBuilders';
 import RevisionListScreen from './RevisionListScreen';
 
 const SUBJECTS = ['Chemistry', 'Physics'];

@@ -1,15 +1,15 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useToastStore } from '../../stores/toastStore';
-import { buildErrorBody } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildErrorBody } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import {
   buildAnswerKey,
   buildParagraph,
   buildResponseSheet,
   buildSheetRow,
-} from '../../testing/resultBuilders';
+} from '../../tests/resultBuilders';
 import ResponseSheetScreen from './ResponseSheetScreen';
 import SolutionsScreen from './SolutionsScreen';
 

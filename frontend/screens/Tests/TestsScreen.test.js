@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { buildPage } from '../../testing/builders';
-import { buildCatalogTest, buildRegistration } from '../../testing/catalogBuilders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
+import { buildPage } from '../../tests/builders';
+import { buildCatalogTest, buildRegistration } from '../../tests/catalogBuilders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
 import TestsScreen from './TestsScreen';
 
 function renderList(testsByFilter) {

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorBody, buildPage } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildTransaction, buildWallet, buildWithdrawal } from '../../testing/walletBuilders';
+import { buildErrorBody, buildPage } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildTransaction, buildWallet, buildWithdrawal } from '../../tests/walletBuilders';
 import StatementsScreen from './StatementsScreen';
 import TransactionScreen from './TransactionScreen';
 import WalletScreen from './WalletScreen';

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorBody } from '../../testing/builders';
-import { mockApi } from '../../testing/mockApi';
-import { renderScreen } from '../../testing/renderWithProviders';
-import { buildSavedDestination, buildWallet, buildWithdrawal } from '../../testing/walletBuilders';
+import { buildErrorBody } from '../../tests/builders';
+import { mockApi } from '../../tests/mockApi';
+import { renderScreen } from '../../tests/renderWithProviders';
+import { buildSavedDestination, buildWallet, buildWithdrawal } from '../../tests/walletBuilders';
 import WithdrawScreen from './WithdrawScreen';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
