@@ -10,7 +10,7 @@ function forbidImportsFrom(directories, forbiddenDirectories) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex, message: 'Import only from lower layers.' }] },
+        { patterns: [{ regex, caseSensitive: true, message: 'Import only from lower layers.' }] },
       ],
     },
   };

@@ -112,10 +112,7 @@ test('a received message and a profile can be reported', async ({ page }) => {
     const response = page.waitForResponse((candidate) =>
       candidate.request().postData()?.includes('targetType'),
     );
-    await page
-      .getByRole('dialog')
-      .getByRole('button', { name: /report/i })
-      .click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Send report' }).click();
     expect((await response).ok()).toBe(true);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }

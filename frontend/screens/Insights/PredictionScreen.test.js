@@ -41,7 +41,7 @@ it('names the provisional key as the basis after evaluation', async () => {
 
 it('is replaced when the results publish between its two requests', async () => {
   mockApi.onGet(ATTEMPT_PATH).replyOnce(200, buildPendingAttempt('evaluated', { state: 'evaluated' }));
-  mockApi.onGet(ATTEMPT_PATH).replyOnce(200, buildPublishedAttempt());
+  mockApi.onGet(ATTEMPT_PATH).reply(200, buildPublishedAttempt());
   mockApi
     .onGet(`${ATTEMPT_PATH}/prediction`)
     .reply(409, { code: 'prediction_expired', message: 'published' });
