@@ -61,8 +61,14 @@ export default function App({ services }) {
 function AccountScope({ userId, fileStore }) {
   const [queryClient] = useState(createQueryClient);
   const persistOptions = useMemo(() => createPersistOptions(fileStore, userId), [fileStore, userId]);
+  // Saved data is shown at once and always refetched: a balance may have changed since it was saved.
+  const invalidateRestoredQueries = () => void queryClient.invalidateQueries();
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={invalidateRestoredQueries}
+    >
       <RootNavigator />
     </PersistQueryClientProvider>
   );
