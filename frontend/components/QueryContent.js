@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useIsOnline } from '../api/queryClient';
 import { getErrorMessage } from '../utils/labels';
 import EmptyPlaceholder from './EmptyPlaceholder';
 import Skeleton from './Skeleton';
@@ -17,11 +18,13 @@ export function getAvailableData(query) {
 /** Calls `children` with the query's data, and shows the loading, offline or error state until it has some. */
 export default function QueryContent({ query, skeleton = <Skeleton />, children }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
 
   if (isResourceMissing(query))
     return <EmptyPlaceholder icon="eye-off-outline" tone="neutral" title={getErrorMessage(query.error)} />;
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) {
+  // A failed query is refetched on reconnect, as a paused one is.
+  if (query.isPaused || (query.isError && !isOnline)) {
     return (
       <EmptyPlaceholder
         icon="cloud-offline-outline"
