@@ -8,15 +8,15 @@ from typing import Literal
 
 from fastapi import Response
 from fastapi.concurrency import run_in_threadpool
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
+from xlsxwriter import Workbook
 
 SpreadsheetFormat = Literal["csv", "xlsx"]
 CellValue = str | int | float | Decimal | None
 Rows = Iterable[Sequence[CellValue]]
 
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
+# In characters. It fits the longest account number.
+XLSX_COLUMN_WIDTH = 20
 MEDIA_TYPES = {
     "csv": "text/csv; charset=utf-8",
     "xlsx": "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
@@ -40,19 +40,17 @@ def write_csv(rows: Rows) -> bytes:
 
 
 def write_xlsx(rows: Rows) -> bytes:
-    workbook = Workbook(write_only=True)
-    sheet = workbook.create_sheet()
-
-    def build_text_cell(text: str) -> Cell:
-        cell = WriteOnlyCell(sheet, ILLEGAL_CHARACTERS_RE.sub("", text))
-        cell.data_type = "s"
-        cell.number_format = "@"
-        return cell
-
-    for row in rows:
-        sheet.append([build_text_cell(value) if isinstance(value, str) else value for value in row])
     buffer = io.BytesIO()
-    workbook.save(buffer)
+    with Workbook(buffer, {"constant_memory": True}) as workbook:
+        sheet = workbook.add_worksheet()
+        sheet.set_column("A:Z", XLSX_COLUMN_WIDTH)
+        text_format = workbook.add_format({"num_format": "@"})
+        for row_index, row in enumerate(rows):
+            for column_index, value in enumerate(row):
+                if isinstance(value, str):
+                    sheet.write_string(row_index, column_index, value, text_format)
+                elif value is not None:
+                    sheet.write_number(row_index, column_index, value)
     return buffer.getvalue()
 
 
