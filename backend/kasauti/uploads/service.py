@@ -31,6 +31,13 @@ def get_image_path(settings: Settings, upload_id: UUID) -> Path:
     return settings.upload_directory / upload_id.hex[:2] / f"{upload_id.hex}.webp"
 
 
+async def write_image(settings: Settings, upload_id: UUID, content: bytes) -> None:
+    path = get_image_path(settings, upload_id)
+    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    async with aiofiles.open(path, "wb") as file:
+        await file.write(content)
+
+
 async def create_upload(
     session: AsyncSession, settings: Settings, owner: User, content: bytes, now: datetime
 ) -> Upload:
@@ -47,10 +54,7 @@ async def create_upload(
     )
     session.add(upload)
     await session.flush()
-    path = get_image_path(settings, upload.id)
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
-    async with aiofiles.open(path, "wb") as file:
-        await file.write(image.content)
+    await write_image(settings, upload.id, image.content)
     return upload
 
 
