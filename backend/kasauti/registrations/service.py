@@ -44,10 +44,6 @@ async def lock_registration(session: AsyncSession, user_id: UUID, paper_id: UUID
     return await session.scalar(statement.with_for_update(of=Registration))
 
 
-def is_registration_open(paper: ExamPaper, now: datetime) -> bool:
-    return paper.get_state(now) == ExamPaperState.SCHEDULED
-
-
 async def expire_pending_payments(
     session: AsyncSession, now: datetime, *conditions: ColumnElement[bool]
 ) -> None:
@@ -114,8 +110,8 @@ def start_card_payment(registration: Registration, paper: ExamPaper, now: dateti
 
 
 def check_request(request: RegistrationRequest, paper: ExamPaper, now: datetime) -> None:
-    if not is_registration_open(paper, now):
-        state = paper.get_state(now)
+    state = paper.get_state(now)
+    if state != ExamPaperState.SCHEDULED:
         raise RegistrationClosedError(
             f"test id={paper.id} has state={state}, expected scheduled", state=state
         )

@@ -15,22 +15,25 @@ from kasauti.payments.models import Payment, RefundReason
 from kasauti.payments.polling import claim_due_rows
 from kasauti.payments.refunds import queue_refund
 from kasauti.registrations.models import Registration, RegistrationStatus
-from kasauti.registrations.service import confirm_registration, is_registration_open, lock_registration
+from kasauti.registrations.service import confirm_registration, lock_registration
 
 # A bank can authorise a charge that the processor has already reported as declined or cancelled.
 LATE_AUTHORIZATION_WINDOW = timedelta(days=5)
+# A charge that succeeded before the start still registers if its report arrives this soon after the start.
+# Any later, the student would lose a noticeable part of the test, and is refunded.
+REPORT_GRACE_PERIOD = timedelta(minutes=1)
 # The app's deep link, which also reopens the test when the app was killed during checkout.
 RETURN_URL_TEMPLATE = "kasauti://tests/{paper_id}"
 
 
 def find_refund_reason(
-    user: User, paper: ExamPaper, registration: Registration, is_in_time: bool, now: datetime
+    user: User, paper: ExamPaper, registration: Registration, is_in_time: bool
 ) -> RefundReason | None:
     if paper.stored_state == ExamPaperState.CANCELLED:
         return RefundReason.TEST_CANCELLED
     if registration.status == RegistrationStatus.REGISTERED:
         return RefundReason.DUPLICATE_PAYMENT
-    if user.is_deleted or not is_in_time or not is_registration_open(paper, now):
+    if user.is_deleted or not is_in_time:
         return RefundReason.LATE_PAYMENT
     return None
 
@@ -68,8 +71,10 @@ async def record_charge(session: AsyncSession, payment: Payment, charge: Charge,
     payment.settled_at = charge.succeeded_at or now
     payment.checkout_url = None
     payment.next_check_at = None
-    is_in_time = payment.settled_at < payment.expires_at
-    refund_reason = find_refund_reason(user, paper, registration, is_in_time, now)
+    # Rescheduling can move `start_at` before `expires_at`.
+    is_paid_in_time = payment.settled_at < min(payment.expires_at, paper.start_at)
+    is_reported_in_time = now < min(paper.start_at + REPORT_GRACE_PERIOD, paper.end_at)
+    refund_reason = find_refund_reason(user, paper, registration, is_paid_in_time and is_reported_in_time)
     if refund_reason is None:
         await confirm_registration(session, registration, payment, now)
         return

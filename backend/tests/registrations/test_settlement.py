@@ -97,9 +97,27 @@ async def test_hanging_charge_that_succeeds_late_is_refunded_once(
     assert await list_notification_kinds(student) == ["payment_refunded"]
 
 
-async def test_timely_payment_reported_after_start_is_refunded(backend, student, paper, gateway):
+@pytest.mark.parametrize(
+    ("report_delay_sec", "expected_status", "expected_refund"),
+    [(59, "registered", None), (60, "refunded", ("succeeded", "late_payment"))],
+)
+async def test_payment_before_start_registers_only_if_reported_within_a_minute_of_it(
+    backend, student, paper, gateway, report_delay_sec, expected_status, expected_refund
+):
+    backend.clock.time = paper.start_at - timedelta(seconds=10)
     _, payment_id = await start_checkout(student, paper)
     gateway.approve_charge(payment_id, backend.clock.now())
+
+    await backend.advance_to(paper.start_at + timedelta(seconds=report_delay_sec))
+
+    assert await read_registration_status(student, paper) == expected_status
+    assert await read_refund(student, payment_id) == expected_refund
+
+
+async def test_payment_at_start_is_refunded(backend, student, paper, gateway):
+    backend.clock.time = paper.start_at - timedelta(seconds=10)
+    _, payment_id = await start_checkout(student, paper)
+    gateway.approve_charge(payment_id, paper.start_at)
 
     await backend.advance_to(paper.start_at)
 
