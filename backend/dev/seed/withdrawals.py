@@ -55,6 +55,7 @@ async def seed_withdrawals(
     start_time = max(min(last_prize_time, now), now - timedelta(days=4))
     times = (start_time + (now - start_time) * step / 100 for step in itertools.count(1))
 
+    reviewer_id = accounts.finance_reviewer.id
     winners = await session.scalars(
         select(User)
         .join(Wallet)
@@ -70,7 +71,7 @@ async def seed_withdrawals(
 
     async def approve(withdrawals: list[Withdrawal]) -> None:
         for withdrawal in withdrawals:
-            await transitions.record_approval(session, withdrawal, accounts.finance_reviewer.id, next(times))
+            await transitions.record_approval(session, withdrawal, reviewer_id, next(times))
 
     demo_withdrawals = []
     if await get_balance(session, accounts.demo_student.id) >= DEMO_MIN_REMAINING_INR + MIN_WITHDRAWAL_INR:
@@ -88,11 +89,11 @@ async def seed_withdrawals(
     await transitions.record_rejection(session, rejected, rejection, next(times))
     for batch in ([returned, *paid], awaiting_bank):
         await approve(batch)
-        await assemble_batch(session, accounts.finance_reviewer.id, None, next(times))
+        await assemble_batch(session, reviewer_id, None, next(times))
     await approve(unbatched)
 
     for withdrawal in paid:
         result = PayoutResult(status=WithdrawalStatus.PAID, bank_reference=f"SAMPLE{withdrawal.number:010d}")
-        await transitions.record_payout_result(session, withdrawal, result, next(times))
+        await transitions.record_payout_result(session, withdrawal, result, reviewer_id, next(times))
     result = PayoutResult(status=WithdrawalStatus.RETURNED, reason="The account is closed.")
-    await transitions.record_payout_result(session, returned, result, next(times))
+    await transitions.record_payout_result(session, returned, result, reviewer_id, next(times))

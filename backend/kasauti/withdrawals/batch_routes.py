@@ -42,12 +42,13 @@ RequestedBatch = Annotated[PayoutBatch, Depends(get_requested_batch)]
 
 
 async def plan_uploaded_results(
-    file: UploadFile, batch: RequestedBatch, session: DatabaseSession
+    file: UploadFile, batch: RequestedBatch, reviewer: FinanceReviewer, session: DatabaseSession
 ) -> ImportPlan:
     content = await file.read(MAX_RESULT_FILE_SIZE + 1)
     if len(content) > MAX_RESULT_FILE_SIZE:
         raise RequestTooLargeError(f"file exceeds max_size={MAX_RESULT_FILE_SIZE} bytes")
-    return await plan_import(session, batch.id, await run_in_threadpool(parse_result_file, content))
+    result_file = await run_in_threadpool(parse_result_file, content)
+    return await plan_import(session, batch.id, result_file, reviewer.id)
 
 
 UploadedResults = Annotated[ImportPlan, Depends(plan_uploaded_results)]
@@ -99,9 +100,9 @@ async def preview_payout_results(plan: UploadedResults) -> PayoutImportOutcome:
 
 @router.post("/{batch_id}/results")
 async def import_payout_results(
-    plan: UploadedResults, session: DatabaseSession, now: Now
+    plan: UploadedResults, reviewer: FinanceReviewer, session: DatabaseSession, now: Now
 ) -> PayoutImportOutcome:
-    await apply_import(session, plan, now)
+    await apply_import(session, plan, reviewer.id, now)
     add_audit_details(
         session, paid_inr=plan.outcome.paid.amount_inr, returned_inr=plan.outcome.returned.amount_inr
     )
@@ -113,11 +114,12 @@ async def enter_payout_result(
     withdrawal_id: UUID,
     body: PayoutResult,
     batch: RequestedBatch,
+    reviewer: FinanceReviewer,
     session: DatabaseSession,
     runtime: AppRuntime,
     now: Now,
 ) -> StaffWithdrawalDetail:
     withdrawal = await lock_withdrawal(session, withdrawal_id, Withdrawal.batch_id == batch.id)
-    await record_payout_result(session, withdrawal, body, now)
+    await record_payout_result(session, withdrawal, body, reviewer.id, now)
     add_audit_details(session, amount_inr=withdrawal.amount_inr, **body.model_dump(exclude_none=True))
     return await fetch_withdrawal_detail(session, runtime.settings, withdrawal_id)

@@ -16,7 +16,7 @@ from kasauti.withdrawals.service import hold_withdrawal, require_no_pending_with
 
 
 def is_reissuable(withdrawal: Withdrawal, user: User, balance_inr: int) -> bool:
-    return user.is_deleted and withdrawal.status in REVERSED_STATUSES and balance_inr >= withdrawal.amount_inr
+    return user.is_deleted and withdrawal.status in REVERSED_STATUSES and balance_inr > 0
 
 
 async def reissue_withdrawal(
@@ -27,7 +27,7 @@ async def reissue_withdrawal(
     reviewer_id: UUID,
     now: datetime,
 ) -> Withdrawal:
-    """Request the same amount again. A reviewer other than `reviewer_id` has to approve it."""
+    """Request the whole balance, so that none is left over. `reviewer_id` cannot approve the request."""
     original = await session.get(Withdrawal, withdrawal_id)
     if original is None:
         raise NotFoundError("withdrawal", withdrawal_id)
@@ -36,10 +36,10 @@ async def reissue_withdrawal(
     if not is_reissuable(original, user, balance_inr):
         raise WithdrawalNotReissuableError(
             f"{original.reference} has status={original.status}, is_deleted={user.is_deleted} and "
-            f"balance_inr={balance_inr}; expected a reversed withdrawal whose amount a deleted account holds"
+            f"balance_inr={balance_inr}; expected a reversed withdrawal of a deleted account with a balance"
         )
     await require_no_pending_withdrawal(session, user.id)
     withdrawal = Withdrawal(
-        user_id=user.id, amount_inr=original.amount_inr, reissued_by_id=reviewer_id, created_at=now
+        user_id=user.id, amount_inr=balance_inr, reissued_by_id=reviewer_id, created_at=now
     )
     return await hold_withdrawal(session, settings, withdrawal, destination)

@@ -18,7 +18,7 @@ from kasauti.spreadsheets.tables import (
 )
 from kasauti.spreadsheets.workbooks import ZIP_SIGNATURE, read_workbook
 from kasauti.withdrawals.models import WithdrawalStatus
-from kasauti.withdrawals.schemas import PayoutResult, PayoutRowError
+from kasauti.withdrawals.schemas import MAX_REASON_LENGTH, PayoutResult, PayoutRowError
 
 # Titles are compared by their letters alone. Where a file has several of one column, the earlier here wins.
 COLUMN_TITLES = {
@@ -41,11 +41,15 @@ STATUSES = {
         WithdrawalStatus.PAID,
     ),
     **dict.fromkeys(["returned", "failed", "failure", "rejected", "reversed"], WithdrawalStatus.RETURNED),
-    **dict.fromkeys(["", "pending", "processing", "inprocess", "inprogress"]),
+    **dict.fromkeys(["pending", "processing", "inprocess", "inprogress"]),
 }
 EMPTY_MARKERS = {"-", "na", "n/a", "null", "#n/a"}
 REFERENCE_PATTERN = re.compile(r"KW[0-9]{8,}")
-AMOUNT_PATTERN = re.compile(r"(?:₹|rs\.?|inr)?([0-9][0-9,]*(?:\.[0-9]{1,2})?)", re.IGNORECASE)
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9.]+E\+[0-9]+", re.IGNORECASE)
+# Commas must form Indian or international groups, so that "300,00" is not read as 30000.
+AMOUNT_PATTERN = re.compile(
+    r"(?:₹|rs\.?|inr)?([0-9]+(?:(?:,[0-9]{2,3})*,[0-9]{3})?(?:\.[0-9]{1,2})?)(?:/-)?", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -106,38 +110,51 @@ def parse_amount(text: str) -> Decimal | None:
         return None
     match = AMOUNT_PATTERN.fullmatch(text.replace(" ", ""))
     if match is None:
-        raise ValueError(f"Amount {text!r} is not a number of rupees")
+        raise ValueError(f"Amount {text!r} is not a number of rupees; expected the form 1200 or 1,200.00")
     return Decimal(match[1].replace(",", ""))
 
 
-def parse_row(row_number: int, values: dict[str, str]) -> ResultRow | None:
+def parse_status(values: dict[str, str]) -> WithdrawalStatus | None:
     """Return None for a row without a result: a blank, a total, a note or a pending transfer."""
+    if not values["status"]:
+        # Skipping this row would put a paid transfer into the next export.
+        if values["bank_reference"] and REFERENCE_PATTERN.fullmatch(values["reference"].upper()):
+            raise ValueError("The row has a Bank reference but no Status; expected Paid, Returned or Pending")
+        return None
     status_name = normalize_title(values["status"])
     if status_name not in STATUSES:
         raise ValueError(f"Status {values['status']!r} is unknown; expected Paid, Returned or Pending")
-    status = STATUSES[status_name]
+    return STATUSES[status_name]
+
+
+def parse_result(status: WithdrawalStatus, values: dict[str, str]) -> PayoutResult:
+    if status == WithdrawalStatus.PAID:
+        # The apostrophe is a spreadsheet's text marker, which protects leading zeros.
+        bank_reference = values["bank_reference"].removeprefix("'")
+        fields = {"bank_reference": bank_reference}
+        if SCIENTIFIC_NOTATION_PATTERN.fullmatch(bank_reference):
+            raise ValueError(
+                f"A spreadsheet rounded the Bank reference to {bank_reference}; import the bank's original "
+                "file, or format the column as Text and type it again"
+            )
+        message = f"A paid row needs a Bank reference of 4-64 letters or digits, not {bank_reference!r}"
+    else:
+        fields = {"reason": values["reason"]}
+        message = f"A returned row needs a Reason of up to {MAX_REASON_LENGTH} characters"
+    try:
+        return PayoutResult.model_validate({"status": status, **fields})
+    except ValidationError:
+        raise ValueError(message) from None
+
+
+def parse_row(row_number: int, values: dict[str, str]) -> ResultRow | None:
+    status = parse_status(values)
     if status is None:
         return None
-
     reference = values["reference"].upper()
     if not REFERENCE_PATTERN.fullmatch(reference):
         raise ValueError(f"Reference {values['reference']!r} is not of the form KW00000001")
-    # A spreadsheet's text marker, which protects leading zeros.
-    bank_reference = values["bank_reference"].removeprefix("'")
-    fields = (
-        {"bank_reference": bank_reference}
-        if status == WithdrawalStatus.PAID
-        else {"reason": values["reason"]}
-    )
-    try:
-        result = PayoutResult.model_validate({"status": status, **fields})
-    except ValidationError:
-        raise ValueError(
-            f"A paid row needs a Bank reference of 4-64 letters or digits, not {bank_reference or 'a blank'}"
-            if status == WithdrawalStatus.PAID
-            else "A returned row needs a Reason of up to 500 characters"
-        ) from None
-    return ResultRow(row_number, reference, parse_amount(values["amount"]), result)
+    return ResultRow(row_number, reference, parse_amount(values["amount"]), parse_result(status, values))
 
 
 def parse_result_file(content: bytes) -> ResultFile:

@@ -3,14 +3,19 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasauti.withdrawals.errors import InvalidPayoutResultsError, WithdrawalStatusChangedError
+from kasauti.withdrawals.errors import (
+    InvalidPayoutResultsError,
+    OwnWithdrawalError,
+    WithdrawalStatusChangedError,
+)
 from kasauti.withdrawals.models import Withdrawal, WithdrawalStatus
 from kasauti.withdrawals.result_files import ResultFile, ResultRow
 from kasauti.withdrawals.schemas import PayoutImportOutcome, PayoutResult, PayoutRowError, WithdrawalTotal
-from kasauti.withdrawals.transitions import is_payout_result_new, lock_withdrawals, record_payout_result
+from kasauti.withdrawals.transitions import check_payout_result, lock_withdrawals, record_payout_result
 
 MAX_REPORTED_ERROR_COUNT = 50
 
@@ -31,7 +36,9 @@ def raise_row_errors(errors: Sequence[PayoutRowError]) -> None:
         )
 
 
-def find_row_conflict(row: ResultRow, first_row: ResultRow, withdrawal: Withdrawal | None) -> str | None:
+def find_row_conflict(
+    row: ResultRow, first_row: ResultRow, withdrawal: Withdrawal | None, reviewer_id: UUID
+) -> str | None:
     """`first_row` is the file's first row with the same reference."""
     if withdrawal is None:
         return f"{row.reference} is not in this batch"
@@ -40,13 +47,22 @@ def find_row_conflict(row: ResultRow, first_row: ResultRow, withdrawal: Withdraw
     if row.amount_inr is not None and row.amount_inr != withdrawal.amount_inr:
         return f"Amount is {row.amount_inr}, but {row.reference} is for {withdrawal.amount_inr}"
     try:
-        is_payout_result_new(withdrawal, row.result)
+        check_payout_result(withdrawal, row.result, reviewer_id)
     except WithdrawalStatusChangedError as error:
         return error.message
+    except OwnWithdrawalError:
+        return f"{row.reference} is your own request, so another reviewer must record its return"
     return None
 
 
-async def plan_import(session: AsyncSession, batch_id: int, result_file: ResultFile) -> ImportPlan:
+def sum_withdrawals(withdrawals: Sequence[Withdrawal]) -> WithdrawalTotal:
+    amount_inr = sum(withdrawal.amount_inr for withdrawal in withdrawals)
+    return WithdrawalTotal(count=len(withdrawals), amount_inr=amount_inr)
+
+
+async def plan_import(
+    session: AsyncSession, batch_id: int, result_file: ResultFile, reviewer_id: UUID
+) -> ImportPlan:
     """Lock the batch's withdrawals and decide what the file changes. Raise if any row is in error."""
     rows, errors = result_file.rows, list(result_file.errors)
     locked_withdrawals = await lock_withdrawals(session, Withdrawal.batch_id == batch_id)
@@ -54,7 +70,7 @@ async def plan_import(session: AsyncSession, batch_id: int, result_file: ResultF
     rows_by_reference: dict[str, ResultRow] = {}
     for row in rows:
         first_row = rows_by_reference.setdefault(row.reference, row)
-        if message := find_row_conflict(row, first_row, withdrawals.get(row.reference)):
+        if message := find_row_conflict(row, first_row, withdrawals.get(row.reference), reviewer_id):
             errors.append(PayoutRowError(row=row.row_number, message=message))
     raise_row_errors(sorted(errors, key=lambda error: error.row))
 
@@ -62,16 +78,14 @@ async def plan_import(session: AsyncSession, batch_id: int, result_file: ResultF
         (withdrawal, rows_by_reference[reference].result)
         for reference, withdrawal in withdrawals.items()
         if reference in rows_by_reference
-        and is_payout_result_new(withdrawal, rows_by_reference[reference].result)
+        and check_payout_result(withdrawal, rows_by_reference[reference].result, reviewer_id)
     ]
-
-    def sum_changes(status: WithdrawalStatus) -> WithdrawalTotal:
-        amounts = [withdrawal.amount_inr for withdrawal, result in changes if result.status == status]
-        return WithdrawalTotal(count=len(amounts), amount_inr=sum(amounts))
-
+    paid = [withdrawal for withdrawal, result in changes if result.status == WithdrawalStatus.PAID]
+    returned = [withdrawal for withdrawal, result in changes if result.status == WithdrawalStatus.RETURNED]
     outcome = PayoutImportOutcome(
-        paid=sum_changes(WithdrawalStatus.PAID),
-        returned=sum_changes(WithdrawalStatus.RETURNED),
+        paid=sum_withdrawals(paid),
+        returned=sum_withdrawals(returned),
+        returned_after_payment=sum_withdrawals([withdrawal for withdrawal in returned if withdrawal.paid_at]),
         unchanged_count=len(rows) - len(changes),
         awaiting_count=sum(
             withdrawal.status == WithdrawalStatus.APPROVED and reference not in rows_by_reference
@@ -81,6 +95,6 @@ async def plan_import(session: AsyncSession, batch_id: int, result_file: ResultF
     return ImportPlan(changes, outcome)
 
 
-async def apply_import(session: AsyncSession, plan: ImportPlan, now: datetime) -> None:
+async def apply_import(session: AsyncSession, plan: ImportPlan, reviewer_id: UUID, now: datetime) -> None:
     for withdrawal, result in plan.changes:
-        await record_payout_result(session, withdrawal, result, now)
+        await record_payout_result(session, withdrawal, result, reviewer_id, now)

@@ -184,6 +184,7 @@ class PayoutRowError(ApiModel):
 class PayoutImportOutcome(ApiModel):
     paid: WithdrawalTotal
     returned: WithdrawalTotal
+    returned_after_payment: WithdrawalTotal = Field(description="The part of `returned` recorded as paid.")
     unchanged_count: int
     # The batch's withdrawals that have no result even after this file.
     awaiting_count: int

@@ -47,6 +47,11 @@ def require_status(withdrawal: Withdrawal, expected_status: WithdrawalStatus) ->
         )
 
 
+def require_independent_reviewer(withdrawal: Withdrawal, reviewer_id: UUID) -> None:
+    if reviewer_id in (withdrawal.user_id, withdrawal.reissued_by_id):
+        raise OwnWithdrawalError(f"reviewer id={reviewer_id} requested {withdrawal.reference}")
+
+
 async def change_status(
     session: AsyncSession, withdrawal: Withdrawal, status: WithdrawalStatus, now: datetime
 ) -> None:
@@ -67,8 +72,7 @@ async def cancel_pending_withdrawal(session: AsyncSession, withdrawal: Withdrawa
 async def record_approval(
     session: AsyncSession, withdrawal: Withdrawal, reviewer_id: UUID, now: datetime
 ) -> None:
-    if reviewer_id in (withdrawal.user_id, withdrawal.reissued_by_id):
-        raise OwnWithdrawalError(f"reviewer id={reviewer_id} requested {withdrawal.reference}")
+    require_independent_reviewer(withdrawal, reviewer_id)
     if withdrawal.status != WithdrawalStatus.APPROVED:
         require_status(withdrawal, WithdrawalStatus.PENDING)
         withdrawal.approved_at = now
@@ -89,13 +93,17 @@ async def record_rejection(
     await change_status(session, withdrawal, WithdrawalStatus.REJECTED, now)
 
 
-def is_payout_result_new(withdrawal: Withdrawal, result: PayoutResult) -> bool:
-    """Return False if `result` is already recorded, and raise if it contradicts the recorded one.
+def check_payout_result(withdrawal: Withdrawal, result: PayoutResult, reviewer_id: UUID) -> bool:
+    """Return whether `result` is new, and raise if it contradicts the recorded one.
 
-    A bank can return a transfer that it reported as paid, so `returned` may follow `paid`.
+    A bank can return a transfer that it reported as paid, so `returned` may follow `paid`. A return credits
+    the wallet, so the requester cannot record it.
     """
     if result.status == WithdrawalStatus.RETURNED:
-        return withdrawal.status != WithdrawalStatus.RETURNED
+        if withdrawal.status == WithdrawalStatus.RETURNED:
+            return False
+        require_independent_reviewer(withdrawal, reviewer_id)
+        return True
     if withdrawal.status == WithdrawalStatus.APPROVED:
         return True
     if withdrawal.bank_reference != result.bank_reference:
@@ -108,10 +116,10 @@ def is_payout_result_new(withdrawal: Withdrawal, result: PayoutResult) -> bool:
 
 
 async def record_payout_result(
-    session: AsyncSession, withdrawal: Withdrawal, result: PayoutResult, now: datetime
+    session: AsyncSession, withdrawal: Withdrawal, result: PayoutResult, reviewer_id: UUID, now: datetime
 ) -> None:
     """`withdrawal` must be in a batch."""
-    if not is_payout_result_new(withdrawal, result):
+    if not check_payout_result(withdrawal, result, reviewer_id):
         return
     if result.status == WithdrawalStatus.PAID:
         withdrawal.bank_reference, withdrawal.paid_at = result.bank_reference, now

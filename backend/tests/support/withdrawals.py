@@ -1,5 +1,8 @@
 from datetime import timedelta
 
+from sqlalchemy import update
+
+from kasauti.accounts.models import User
 from tests.support.backend import read_json
 from tests.support.results import build_answer_rows, build_prize_bands, create_attempted_paper
 from tests.support.wallet import fund_wallet
@@ -30,6 +33,11 @@ async def create_pending_withdrawal(backend, student, amount_inr=300, destinatio
 
 async def read_withdrawal(student, withdrawal):
     return read_json(await student.get(f"/withdrawals/{withdrawal['id']}"))
+
+
+async def grant_finance_role(backend, student):
+    async with backend.begin_transaction() as session:
+        await session.execute(update(User).filter_by(id=student.id).values(roles=["finance"]))
 
 
 async def post_approval(reviewer, withdrawal):

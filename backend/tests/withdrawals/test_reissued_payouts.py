@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.backend import read_error, read_json
-from tests.support.wallet import read_balance
+from tests.support.wallet import fund_wallet, read_balance
 from tests.support.withdrawals import (
     WALLET_DESTINATION,
     create_batch,
@@ -35,6 +35,12 @@ async def test_reissued_payout_empties_the_deleted_wallet(backend, student, revi
 
     assert (reissued["amountInr"], reissued["walletNumber"]) == (300, "+919876543210")
     assert await read_balance(backend, student) == 0
+
+
+async def test_reissue_takes_the_whole_balance(backend, student, reviewer, returned_withdrawal):
+    await fund_wallet(backend, student, 150)
+
+    assert read_json(await post_reissue(reviewer, returned_withdrawal))["amountInr"] == 450
 
 
 async def test_concurrent_reissues_hold_the_balance_once(reviewer, returned_withdrawal):

@@ -2,9 +2,9 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import select
 
-from kasauti.accounts.models import AuditEntry, User
+from kasauti.accounts.models import AuditEntry
 from tests.support.backend import read_error, read_json
 from tests.support.notifications import list_notifications
 from tests.support.wallet import fund_wallet, list_ledger_entries, read_balance
@@ -12,6 +12,7 @@ from tests.support.withdrawals import (
     WALLET_DESTINATION,
     create_batch,
     create_pending_withdrawal,
+    grant_finance_role,
     post_approval,
     post_payout_result,
     post_rejection,
@@ -87,8 +88,7 @@ async def test_every_change_notifies_the_student(student, reviewer, withdrawal):
 
 
 async def test_reviewer_cannot_approve_their_own_withdrawal(backend, student, withdrawal):
-    async with backend.begin_transaction() as session:
-        await session.execute(update(User).filter_by(id=student.id).values(roles=["finance"]))
+    await grant_finance_role(backend, student)
 
     assert read_error(await post_approval(student, withdrawal)) == (403, "own_withdrawal")
 
