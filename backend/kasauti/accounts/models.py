@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity, Index, Text, false, text, true
+from sqlalchemy import ForeignKey, Identity, Index, Text, false, literal_column, text, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -36,6 +36,13 @@ class User(Base):
             "display_name",
             postgresql_using="gin",
             postgresql_ops={"display_name": "gin_trgm_ops"},
+        ),
+        Index(
+            "ix_users_sort_name",
+            literal_column("lower(display_name)").label("sort_name"),
+            "id",
+            # The C collation lets one index serve both LIKE 'prefix%' and ORDER BY.
+            postgresql_ops={"sort_name": 'COLLATE "C"'},
         ),
         Index(None, "target_exam", "language", "created_at"),
         Index("ix_users_staff", "created_at", postgresql_where=text("roles <> '{}'")),

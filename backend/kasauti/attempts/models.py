@@ -22,12 +22,13 @@ class Attempt(Base):
     __tablename__ = "attempts"
     __table_args__ = (
         UniqueConstraint("user_id", "exam_paper_id"),
+        Index(None, "exam_paper_id", "user_id"),
         Index("ix_attempts_in_progress", "exam_paper_id", postgresql_where=text("state = 'in_progress'")),
     )
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    exam_paper_id: Mapped[UUID] = mapped_column(ForeignKey("exam_papers.id"), index=True)
+    exam_paper_id: Mapped[UUID] = mapped_column(ForeignKey("exam_papers.id"))
     # The stored state can lag behind the clock: see `get_state`.
     state: Mapped[AttemptState]
     started_at: Mapped[datetime]

@@ -1,18 +1,14 @@
-"""Full-text search over posts and questions, and trigram search over names."""
+"""Full-text search over posts and questions."""
 
-import re
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, any_, cast, func, select
+from sqlalchemy import ColumnElement, any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from kasauti.accounts.models import Language, TargetExam, User
-from kasauti.accounts.schemas import UserSummary
-from kasauti.connections.conditions import is_unblocked
 from kasauti.contributions.reading import select_contributions
-from kasauti.core.pagination import Page, PageRequest, decode_cursor, encode_cursor, fetch_page
+from kasauti.core.pagination import PageRequest, decode_cursor, encode_cursor
 from kasauti.discovery.search_terms import build_all_terms_query, build_any_pair_query, extract_terms
 from kasauti.feed.models import Post
 from kasauti.forum.models import ForumQuestion
@@ -20,16 +16,8 @@ from kasauti.forum.models import ForumQuestion
 SCAN_WINDOW_ROW_COUNT = 3000
 SIMILAR_CANDIDATE_COUNT = 30
 SIMILAR_QUESTION_COUNT = 4
-# The index can look up shorter text only as a prefix.
-TRIGRAM_LENGTH = 3
 
 ModelT = TypeVar("ModelT", Post, ForumQuestion)
-
-
-class FoundUser(UserSummary):
-    target_exam: TargetExam
-    language: Language
-    interests: list[str]
 
 
 async def find_matching_numbers(
@@ -94,23 +82,3 @@ async def find_similar_questions(session: AsyncSession, viewer_id: UUID, title: 
     statement = select_contributions(ForumQuestion).where(ForumQuestion.number.in_(numbers))
     statement = statement.order_by(relevance.desc(), ForumQuestion.answer_count.desc())
     return list(await session.scalars(statement.limit(SIMILAR_QUESTION_COUNT)))
-
-
-async def search_users(
-    session: AsyncSession, viewer_id: UUID, text: str, page: PageRequest
-) -> Page[FoundUser]:
-    """Match any part of a display name. Names that start with `text` come first."""
-    pattern = re.sub(r"([\\%_])", r"\\\1", text)
-    statement = select(User).where(
-        # ILIKE, unlike a comparison of lower(), can use the trigram index.
-        User.display_name.ilike(f"%{pattern}%" if len(text) >= TRIGRAM_LENGTH else f"{pattern}%"),
-        User.id != viewer_id,
-        User.target_exam.is_not(None),
-        User.deleted_at.is_(None),
-        User.suspended_at.is_(None),
-        is_unblocked(viewer_id, User.id),
-    )
-    is_inner_match = cast(~User.display_name.ilike(f"{pattern}%"), Integer)
-    sort_key = (is_inner_match, User.display_name, User.id)
-    users, next_cursor = await fetch_page(session, statement, page, sort_key, descending=False)
-    return Page(items=list(map(FoundUser.model_validate, users)), next_cursor=next_cursor)

@@ -7,7 +7,8 @@ from kasauti.accounts.dependencies import CurrentUser
 from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.pagination import Page, Pagination
 from kasauti.core.rate_limits import RateLimit, enforce_rate_limit
-from kasauti.discovery.search import FoundUser, find_similar_questions, search_contributions, search_users
+from kasauti.discovery.search import find_similar_questions, search_contributions
+from kasauti.discovery.user_search import FoundUser, search_users
 from kasauti.feed.models import Post
 from kasauti.feed.posts import build_post_responses
 from kasauti.feed.schemas import PostResponse

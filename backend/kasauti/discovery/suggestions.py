@@ -2,7 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, and_, any_, cast, exists, func, literal, select, true, union
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    and_,
+    any_,
+    cast,
+    exists,
+    func,
+    literal,
+    select,
+    true,
+    union,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.types import Uuid
@@ -45,15 +59,23 @@ def is_suggestible(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
+def select_neighbouring_participants(viewer_id: UUID, paper_ids: ColumnElement[list[UUID]]) -> Select[UUID]:
+    """Select each paper's participants whose ids are nearest to `viewer_id`.
+
+    Ids are random, so each viewer gets a different sample, and it is the same on every page.
+    """
+    papers = func.unnest(paper_ids).table_valued("id").render_derived()
+    participants = select(Attempt.user_id).where(Attempt.exam_paper_id == papers.c.id).correlate(papers)
+    participants = participants.limit(CANDIDATE_COUNT_PER_PAPER // 2)
+    neighbours = union_all(
+        participants.where(Attempt.user_id > viewer_id).order_by(Attempt.user_id),
+        participants.where(Attempt.user_id < viewer_id).order_by(Attempt.user_id.desc()),
+    ).lateral()
+    return select(neighbours.c.user_id).select_from(papers).join(neighbours, true())
+
+
 def is_candidate(viewer: User, paper_ids: ColumnElement[list[UUID]]) -> ColumnElement[bool]:
     """Match some participants of each paper, and the newest students of the exam in each language."""
-    papers = func.unnest(paper_ids).table_valued("id").render_derived()
-    participants = (
-        select(Attempt.user_id)
-        .where(Attempt.exam_paper_id == papers.c.id)
-        .limit(CANDIDATE_COUNT_PER_PAPER)
-        .lateral()
-    )
     newest_students = [
         select(User.id)
         .where(User.target_exam == viewer.target_exam, User.language == language)
@@ -62,9 +84,7 @@ def is_candidate(viewer: User, paper_ids: ColumnElement[list[UUID]]) -> ColumnEl
         .correlate(None)
         for language in Language
     ]
-    pool = union(
-        select(participants.c.user_id).select_from(papers).join(participants, true()), *newest_students
-    )
+    pool = union(select_neighbouring_participants(viewer.id, paper_ids), *newest_students)
     # An array makes the planner probe the primary key. With IN it can choose to scan every user.
     return User.id == any_(func.array(pool.scalar_subquery()))
 

@@ -82,3 +82,13 @@ async def test_people_match_any_part_of_a_name_with_prefixes_first(backend, stud
     assert not {"email", "phone"} & people[0].keys()
     assert len(await list_paged_ids(student, "/search/people", q="kumar", limit=1)) == 2
     assert len(await list_ids(student, "/search/people", q="शर्मा")) == 1
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3, 5])
+async def test_people_pages_continue_from_prefix_matches_to_other_matches(backend, student, limit):
+    names = ["kumar a.", "Kumar B.", "Kumari S.", "anil Kumar", "Bala Kumar"]
+    users = [await backend.create_student(display_name=name) for name in names]
+
+    ids = await list_paged_ids(student, "/search/people", q="KUMAR", limit=limit)
+
+    assert ids == [str(user.id) for user in users]

@@ -1,5 +1,6 @@
-from operator import itemgetter
+from operator import attrgetter, itemgetter
 
+from kasauti.discovery import suggestions
 from tests.support.attempts import insert_attempt
 from tests.support.backend import read_json
 from tests.support.connections import connect_users, insert_block
@@ -21,9 +22,9 @@ async def test_suggestions_are_ranked_and_give_their_reasons(backend, student):
     for user in (student, participant):
         await insert_attempt(backend, user, paper)
 
-    suggestions = (await fetch_suggestions(student))["items"]
+    items = (await fetch_suggestions(student))["items"]
 
-    assert [(item["user"]["displayName"], *get_reasons(item)) for item in suggestions] == [
+    assert [(item["user"]["displayName"], *get_reasons(item)) for item in items] == [
         ("Same test", 1, "JEE", ["Physics"], "en"),
         ("Same interest", 0, "JEE", ["Physics"], "en"),
         ("Same exam", 0, "JEE", [], None),
@@ -56,3 +57,16 @@ async def test_user_without_a_target_exam_gets_no_suggestions(backend, student):
     newcomer = await backend.create_student(display_name=None, target_exam=None, interests=[])
 
     assert (await fetch_suggestions(newcomer))["items"] == []
+
+
+async def test_participants_of_a_large_test_are_sampled_around_the_viewer(backend, monkeypatch):
+    monkeypatch.setattr(suggestions, "CANDIDATE_COUNT_PER_PAPER", 2)
+    monkeypatch.setattr(suggestions, "CANDIDATE_COUNT_PER_LANGUAGE", 0)
+    paper = await create_scheduled_paper(backend)
+    participants = sorted([await backend.create_student() for _ in range(5)], key=attrgetter("id"))
+    for participant in participants:
+        await insert_attempt(backend, participant, paper)
+
+    items = (await fetch_suggestions(participants[3]))["items"]
+
+    assert {item["user"]["id"] for item in items} == {str(participants[2].id), str(participants[4].id)}
