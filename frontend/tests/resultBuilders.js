@@ -27,6 +27,7 @@ export function buildPublishedAttempt(overrides) {
     test: buildAttemptedTest(),
     state: 'evaluated',
     answers: {},
+    challengeDeadline: null,
     ...RANKING,
     ...overrides,
   };
@@ -97,6 +98,7 @@ export function buildResponseSheet(overrides) {
   return {
     test: buildAttemptedTest(),
     isProvisional: false,
+    challengeDeadline: null,
     score: 3,
     rows: [
       buildSheetRow(1),
@@ -105,4 +107,12 @@ export function buildResponseSheet(overrides) {
     ],
     ...overrides,
   };
+}
+
+/** The times of an evaluated test, as minutes from now. */
+export function buildChallengeWindow(resultsInMin, deadlineInMin = resultsInMin) {
+  const [resultsAt, challengeDeadline] = [resultsInMin, deadlineInMin].map((minutes) =>
+    new Date(Date.now() + minutes * 60_000).toISOString(),
+  );
+  return { test: buildAttemptedTest({ state: 'evaluated', resultsAt }), challengeDeadline };
 }

@@ -1,4 +1,4 @@
-"""A student's attempts and their trend. Every query here reads results of published papers only."""
+"""A student's attempts and their trend. Scores and ranks are read from published papers only."""
 
 from collections import defaultdict
 from datetime import datetime
@@ -12,6 +12,7 @@ from kasauti.attempts.models import Attempt
 from kasauti.exam_papers.marks import calculate_score
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.schemas import build_paper_summary
+from kasauti.results.challenges import calculate_challenge_deadline
 from kasauti.results.lookups import IS_PUBLISHED
 from kasauti.results.models import AttemptResult, PaperEvaluation, SubjectResult
 from kasauti.results.schemas import AttemptSummary, ResultTrend, TrendPoint
@@ -22,10 +23,12 @@ TREND_POINT_COUNT = 10
 def select_attempt_summaries(user_id: UUID) -> Select[*tuple[Any, ...]]:
     """Select the arguments of `build_attempt_summary`."""
     return (
-        select(Attempt, ExamPaper, AttemptResult, PaperEvaluation.participant_count)
+        select(
+            Attempt, ExamPaper, AttemptResult, PaperEvaluation.participant_count, PaperEvaluation.evaluated_at
+        )
         .join(ExamPaper, ExamPaper.id == Attempt.exam_paper_id)
         .outerjoin(AttemptResult, and_(AttemptResult.attempt_id == Attempt.id, IS_PUBLISHED))
-        .outerjoin(PaperEvaluation, PaperEvaluation.exam_paper_id == AttemptResult.exam_paper_id)
+        .outerjoin(PaperEvaluation, PaperEvaluation.exam_paper_id == Attempt.exam_paper_id)
         .where(Attempt.user_id == user_id)
     )
 
@@ -35,6 +38,7 @@ def build_attempt_summary(
     paper: ExamPaper,
     result: AttemptResult | None,
     participant_count: int | None,
+    evaluated_at: datetime | None,
     *,
     now: datetime,
 ) -> AttemptSummary:
@@ -45,6 +49,7 @@ def build_attempt_summary(
         state=attempt.get_state(paper, now),
         started_at=attempt.started_at,
         submitted_at=attempt.submitted_at,
+        challenge_deadline=calculate_challenge_deadline(paper, evaluated_at),
     )
     if result:
         summary.score = calculate_score(paper, result.score_numerator)

@@ -1,6 +1,6 @@
 """Participants' challenges to the provisional key."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Label, Text, func, literal, select, update
@@ -14,9 +14,21 @@ from kasauti.notifications.kinds import NotificationKind
 from kasauti.notifications.service import notify_users
 from kasauti.results.errors import ChallengesClosedError, DuplicateChallengeError
 from kasauti.results.lookups import get_frozen_question, require_released_key
-from kasauti.results.models import ChallengeStatus, KeyChallenge
+from kasauti.results.models import ChallengeStatus, KeyChallenge, PaperEvaluation
 
 IS_OPEN = KeyChallenge.status == ChallengeStatus.OPEN
+MIN_CHALLENGE_WINDOW = timedelta(minutes=30)
+
+
+def calculate_challenge_deadline(paper: ExamPaper, evaluated_at: datetime | None) -> datetime | None:
+    """Return when an evaluated, unpublished paper stops accepting challenges, and None for any other paper.
+
+    `evaluated_at` is the latest evaluation, so a key correction extends the deadline and a challenge never
+    does. The deadline does not delay publishing.
+    """
+    if paper.stored_state != ExamPaperState.EVALUATED or evaluated_at is None:
+        return None
+    return max(paper.results_at, evaluated_at + MIN_CHALLENGE_WINDOW)
 
 
 def build_title_columns(paper: ExamPaper) -> tuple[Label[str], Label[str]]:
@@ -35,8 +47,12 @@ async def open_challenge(
     """The shared lock makes a concurrent publication either see this challenge or precede and refuse it."""
     paper = await lock_paper_shared(session, attempt.exam_paper_id)
     require_released_key(paper)
-    if paper.stored_state == ExamPaperState.PUBLISHED:
-        raise ChallengesClosedError(f"test id={paper.id} was published at {paper.published_at}")
+    evaluation = await session.get_one(PaperEvaluation, paper.id)
+    deadline = calculate_challenge_deadline(paper, evaluation.evaluated_at)
+    if deadline is None or now >= deadline:
+        raise ChallengesClosedError(
+            f"test id={paper.id} accepted challenges until {deadline or paper.published_at}"
+        )
     await get_frozen_question(session, paper.id, question_id)
 
     challenge = await session.scalar(

@@ -13,7 +13,7 @@ from kasauti.exam_papers.marks import calculate_score
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.prizes import get_prize_bands
 from kasauti.registrations.counters import get_registered_count
-from kasauti.results.challenges import count_open_challenges
+from kasauti.results.challenges import calculate_challenge_deadline, count_open_challenges
 from kasauti.results.errors import PayoutChangedError
 from kasauti.results.models import AttemptResult, PaperEvaluation
 from kasauti.results.score_distribution import build_score_distribution
@@ -40,6 +40,7 @@ def build_publication_status(paper: ExamPaper, now: datetime) -> PublicationStat
 async def fetch_publish_preview(session: AsyncSession, paper: ExamPaper, now: datetime) -> PublishPreview:
     evaluation = await session.get(PaperEvaluation, paper.id)
     score_counts = evaluation.score_counts if evaluation else []
+    evaluated_at = evaluation.evaluated_at if evaluation else None
     registered_count = await get_registered_count(session, paper.id)
     winner_groups = await session.execute(
         select(AttemptResult.percentile, func.count(), func.sum(AttemptResult.prize_inr))
@@ -57,7 +58,8 @@ async def fetch_publish_preview(session: AsyncSession, paper: ExamPaper, now: da
 
     return PublishPreview(
         **dict(build_publication_status(paper, now)),
-        evaluated_at=evaluation.evaluated_at if evaluation else None,
+        evaluated_at=evaluated_at,
+        challenge_deadline=calculate_challenge_deadline(paper, evaluated_at),
         registered_count=registered_count,
         participant_count=evaluation.participant_count if evaluation else 0,
         open_challenge_count=await count_open_challenges(session, paper.id),

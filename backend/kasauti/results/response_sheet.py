@@ -13,6 +13,7 @@ from kasauti.attempts.models import AttemptAnswer
 from kasauti.exam_papers.marks import calculate_score
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion
 from kasauti.exam_papers.schemas import build_paper_summary
+from kasauti.results.challenges import calculate_challenge_deadline
 from kasauti.results.lookups import PaperAttempt
 from kasauti.results.models import (
     KeyChallenge,
@@ -126,6 +127,7 @@ async def fetch_response_sheet(session: AsyncSession, own: PaperAttempt, now: da
     return ResponseSheet(
         test=build_paper_summary(paper, now),
         is_provisional=is_provisional,
+        challenge_deadline=calculate_challenge_deadline(paper, evaluation.evaluated_at),
         is_shuffled=paper.is_shuffled,
         score=calculate_score(paper, sum(answer.score_numerator for answer in answers)),
         rows=[build_row(answer) for answer in answers],

@@ -16,6 +16,10 @@ from kasauti.questions.models import QuestionType
 from kasauti.results.models import ChallengeStatus
 
 DecimalText = Annotated[Decimal, PlainSerializer(lambda value: format(value, "f"), str, when_used="json")]
+ChallengeDeadline = Annotated[
+    datetime | None,
+    Field(description="Null unless the test is evaluated and unpublished. Publishing can precede it."),
+]
 
 
 class AttemptSummary(ApiModel):
@@ -27,6 +31,7 @@ class AttemptSummary(ApiModel):
     state: AttemptState
     started_at: datetime
     submitted_at: datetime | None
+    challenge_deadline: ChallengeDeadline
     score: float | None = None
     percentile: float | None = None
     rank: int | None = None
@@ -154,13 +159,19 @@ class ChallengeResponse(ApiModel):
     created_at: datetime
 
 
-class ResponseSheetRow(ApiModel):
+class KeyedQuestion(ApiModel):
+    """A question of an evaluated paper, with its current key and the corrections that led to it."""
+
     question_id: UUID
     number: int
     subject: str
     topic: str | None
     type: QuestionType
     key: AnswerKey
+    corrections: list[KeyCorrectionResponse]
+
+
+class ResponseSheetRow(KeyedQuestion):
     choice: int | None
     numeric_value: DecimalText | None
     marked: bool
@@ -169,7 +180,6 @@ class ResponseSheetRow(ApiModel):
     marks: float
     is_bookmarked: bool
     challenge: ChallengeResponse | None
-    corrections: list[KeyCorrectionResponse]
     # Both are null until the test is published and its statistics exist.
     correct_share: float | None
     median_time_sec: int | None
@@ -178,6 +188,7 @@ class ResponseSheetRow(ApiModel):
 class ResponseSheet(ApiModel):
     test: ExamPaperSummary
     is_provisional: bool
+    challenge_deadline: ChallengeDeadline
     is_shuffled: bool = Field(description="Rows are in paper order, which the student then did not see.")
     score: float
     rows: list[ResponseSheetRow]

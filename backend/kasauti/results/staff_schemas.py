@@ -11,8 +11,7 @@ from pydantic import Field, StringConstraints, model_validator
 from kasauti.core.schemas import ApiModel
 from kasauti.exam_papers.models import ExamPaperState
 from kasauti.exam_papers.prizes import PrizeBand
-from kasauti.questions.models import QuestionType
-from kasauti.results.schemas import AnswerKey, ChallengeResponse, KeyCorrectionResponse, ScoreDistribution
+from kasauti.results.schemas import ChallengeDeadline, ChallengeResponse, KeyedQuestion, ScoreDistribution
 
 EditorReason = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=1000)]
 NumericBound = Annotated[Decimal, Field(max_digits=24, decimal_places=12)]
@@ -85,6 +84,7 @@ class PublishPreview(PublicationStatus):
     """Until the test is evaluated, `evaluatedAt` is null and there are no participants or winners."""
 
     evaluated_at: datetime | None
+    challenge_deadline: ChallengeDeadline
     registered_count: int
     participant_count: int
     open_challenge_count: int
@@ -100,14 +100,7 @@ class SuspectKeyReason(StrEnum):
     UPPER_GROUP_PREFERS_OTHER_OPTION = "upper_group_prefers_other_option"
 
 
-class AnalyzedQuestion(ApiModel):
-    question_id: UUID
-    number: int
-    subject: str
-    topic: str | None
-    type: QuestionType
-    key: AnswerKey
-    corrections: list[KeyCorrectionResponse]
+class AnalyzedQuestion(KeyedQuestion):
     open_challenge_count: int
     correct_count: int = 0
     wrong_count: int = 0

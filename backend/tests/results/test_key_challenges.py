@@ -1,8 +1,10 @@
 import asyncio
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
 
+from kasauti.results.challenges import MIN_CHALLENGE_WINDOW
 from tests.support.backend import read_error, read_json
 from tests.support.notifications import list_notifications
 from tests.support.results import CORRECT, WRONG, Participant, create_attempted_paper, create_evaluated_paper
@@ -16,6 +18,14 @@ async def evaluated(backend):
 async def reject_challenges(editor, attempted, question_id):
     body = {"questionId": question_id, "reason": "The key stands."}
     return await editor.post(f"{attempted.staff_path}/challenge-rejections", json=body)
+
+
+async def hold_results(editor, attempted):
+    read_json(await editor.put(f"{attempted.staff_path}/results-hold", json={"isHeld": True}))
+
+
+async def read_challenge_deadline(participant):
+    return datetime.fromisoformat((await participant.read("/response-sheet"))["challengeDeadline"])
 
 
 async def test_open_challenge_defers_publishing_until_it_is_rejected(backend, editor, evaluated):
@@ -92,6 +102,66 @@ async def test_challenges_are_accepted_only_between_evaluation_and_publishing(ba
     assert read_error(await participant.challenge(question_id)) == (409, "key_not_released")
     await backend.advance_to(attempted.paper.results_at)
     assert read_error(await participant.challenge(question_id)) == (409, "challenges_closed")
+
+
+async def test_challenges_close_at_results_time_while_an_open_one_defers_publishing(backend, evaluated):
+    first, second = evaluated.participants
+    await backend.advance_to(evaluated.paper.results_at - timedelta(seconds=1))
+    read_json(await first.challenge(evaluated.question_ids[0]))
+
+    await backend.advance_to(evaluated.paper.results_at)
+
+    assert read_error(await second.challenge(evaluated.question_ids[0])) == (409, "challenges_closed")
+    assert (await second.read())["test"]["state"] == "evaluated"
+
+
+async def test_student_and_editor_see_the_deadline_until_publishing(backend, editor, evaluated):
+    participant = evaluated.participants[0]
+
+    async def read_deadlines():
+        preview = read_json(await editor.get(f"{evaluated.staff_path}/publish-preview"))
+        bodies = [await participant.read(), await participant.read("/response-sheet"), preview]
+        return [body["challengeDeadline"] for body in bodies]
+
+    assert set(map(datetime.fromisoformat, await read_deadlines())) == {evaluated.paper.results_at}
+    await backend.advance_to(evaluated.paper.results_at)
+    assert await read_deadlines() == [None] * 3
+
+
+async def test_late_evaluation_leaves_the_minimum_window(backend, editor):
+    attempted = await create_attempted_paper(backend, [[WRONG, WRONG]])
+    [participant], [first_id, second_id] = attempted.participants, attempted.question_ids
+    await hold_results(editor, attempted)
+    evaluated_at = attempted.paper.results_at + timedelta(hours=1)
+    await backend.advance_to(evaluated_at)
+
+    await backend.advance_to(evaluated_at + MIN_CHALLENGE_WINDOW - timedelta(seconds=1))
+    assert (await participant.challenge(first_id)).status_code == 201
+    await backend.advance_to(evaluated_at + MIN_CHALLENGE_WINDOW)
+    assert read_error(await participant.challenge(second_id)) == (409, "challenges_closed")
+
+
+async def test_correction_after_the_deadline_reopens_challenges(backend, editor, evaluated):
+    participant, question_id = evaluated.participants[0], evaluated.question_ids[1]
+    await hold_results(editor, evaluated)
+    corrected_at = evaluated.paper.results_at + timedelta(hours=1)
+    await backend.advance_to(corrected_at)
+
+    correction = {"questionId": question_id, "acceptedChoices": [1], "reason": "The key was mistyped."}
+    read_json(await editor.post(f"{evaluated.staff_path}/key-corrections", json=correction))
+
+    assert await read_challenge_deadline(participant) == corrected_at + MIN_CHALLENGE_WINDOW
+    assert (await participant.challenge(question_id)).status_code == 201
+
+
+async def test_rejection_does_not_extend_the_deadline(backend, editor, evaluated):
+    participant = evaluated.participants[0]
+    await participant.challenge(evaluated.question_ids[0])
+    await backend.advance_to(evaluated.paper.results_at)
+
+    read_json(await reject_challenges(editor, evaluated, None))
+
+    assert await read_challenge_deadline(participant) == evaluated.paper.results_at
 
 
 async def test_either_a_challenge_or_a_concurrent_publication_succeeds(editor, evaluated):

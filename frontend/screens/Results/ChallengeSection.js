@@ -12,10 +12,13 @@ import DiscardGuard from '../../components/DiscardGuard';
 import Divider from '../../components/Divider';
 import ErrorNotice from '../../components/ErrorNotice';
 import FormTextField from '../../components/FormTextField';
+import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import StatusTag from '../../components/StatusTag';
+import { formatDate } from '../../utils/dates';
 import { CHALLENGE_TONES, getKeyLabel } from './answerLabels';
+import useChallengeDeadline from './useChallengeDeadline';
 
 const MIN_REASON_LENGTH = 10;
 const MAX_REASON_LENGTH = 1000;
@@ -43,8 +46,9 @@ function ChallengeCard({ challenge }) {
 }
 
 /** `drafts` is a store of reasons by question id, which outlive a move to another question. */
-function ChallengeForm({ attemptId, row, drafts }) {
+function ChallengeForm({ attemptId, sheet, row, drafts }) {
   const { t } = useTranslation('results');
+  const deadline = useChallengeDeadline(sheet);
   const [isOpen, setIsOpen] = useState(false);
   const { control, handleSubmit } = useForm({
     defaultValues: { reason: drafts.getState()[row.questionId] ?? '' },
@@ -53,12 +57,21 @@ function ChallengeForm({ attemptId, row, drafts }) {
 
   return (
     <>
-      <ActionButton
-        variant="secondary"
-        icon="flag-outline"
-        label={t('challenge.start')}
-        onPress={() => setIsOpen(true)}
-      />
+      {deadline ? (
+        <>
+          <ActionButton
+            variant="secondary"
+            icon="flag-outline"
+            label={t('challenge.start')}
+            onPress={() => setIsOpen(true)}
+          />
+          <AppText variant="caption" color="foregroundSecondary" align="center">
+            {t('challenge.deadline', { time: formatDate(deadline, 'weekdayDateTime') })}
+          </AppText>
+        </>
+      ) : (
+        <Notice tone="neutral" icon="lock-closed" message={t('challenge.closed')} />
+      )}
       <Sheet
         isOpen={isOpen}
         title={t('challenge.title', { number: row.number })}
@@ -95,19 +108,21 @@ function ChallengeForm({ attemptId, row, drafts }) {
   );
 }
 
-function canChallenge(sheet, row) {
+function isChallengeable(sheet, row) {
   return sheet.isProvisional && !row.challenge && !row.key.isVoided;
 }
 
 /** Asks before the student leaves with an unsent reason for any question of `sheet`. */
 export function ChallengeDraftGuard({ sheet, drafts }) {
+  const deadline = useChallengeDeadline(sheet);
   const hasDraft = useStore(drafts, (reasons) =>
-    sheet.rows.some((row) => canChallenge(sheet, row) && Boolean(reasons[row.questionId])),
+    sheet.rows.some((row) => isChallengeable(sheet, row) && Boolean(reasons[row.questionId])),
   );
-  return <DiscardGuard hasUnsavedChanges={hasDraft} />;
+  return <DiscardGuard hasUnsavedChanges={hasDraft && deadline !== null} />;
 }
 
 export default function ChallengeSection({ attemptId, sheet, row, drafts }) {
   if (row.challenge) return <ChallengeCard challenge={row.challenge} />;
-  return canChallenge(sheet, row) ? <ChallengeForm attemptId={attemptId} row={row} drafts={drafts} /> : null;
+  if (!isChallengeable(sheet, row)) return null;
+  return <ChallengeForm attemptId={attemptId} sheet={sheet} row={row} drafts={drafts} />;
 }

@@ -15,6 +15,7 @@ import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
 import { getGracePeriodEndMs } from '../../utils/testSchedule';
 import useAreResultsDue from './useAreResultsDue';
+import useChallengeDeadline from './useChallengeDeadline';
 
 const MOTIF_COUNTS = buildMotifCounts(32);
 
@@ -34,6 +35,28 @@ function ResultsTimeCard({ test }) {
         {t(isDue ? 'pending.dueMessage' : 'pending.message')}
       </AppText>
     </ContentCard>
+  );
+}
+
+function ChallengeDeadlineRow({ attempt }) {
+  const { t } = useTranslation('results');
+  const deadline = useChallengeDeadline(attempt);
+  if (!deadline) {
+    return (
+      <ListRow
+        icon="flag"
+        tone="neutral"
+        title={t('pending.challengesClosed')}
+        subtitle={t('pending.challengesClosedHint')}
+      />
+    );
+  }
+  return (
+    <ListRow
+      icon="flag"
+      title={t('pending.challengesOpen')}
+      subtitle={t('challenge.deadline', { time: formatDate(deadline, 'weekdayDateTime') })}
+    />
   );
 }
 
@@ -60,6 +83,7 @@ function ProgressRows({ attempt }) {
         title={t(isEvaluated ? 'pending.keyReleased' : 'pending.keySealed')}
         subtitle={isEvaluated ? t('pending.keyReleasedHint') : t('pending.keySealedHint', { time: keyTime })}
       />
+      {isEvaluated && <ChallengeDeadlineRow attempt={attempt} />}
       {!isInProgress && (
         <ListRow
           icon="sparkles"

@@ -18,11 +18,20 @@ import { spacing } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 import { formatMarks, formatSignedMarks } from '../../utils/numbers';
 import { CHALLENGE_TONES, getAnswerLabel, getKeyLabel, OUTCOME_APPEARANCES } from './answerLabels';
+import useChallengeDeadline from './useChallengeDeadline';
 
 const COLUMNS = ['number', 'answer', 'key', 'marks'];
 
+function getSheetHint(t, sheet, deadline) {
+  if (!sheet.isProvisional) return t('sheet.finalHint');
+  if (!deadline) return t('challenge.closed');
+  const time = formatDate(deadline, 'weekdayDateTime');
+  return `${t('sheet.challengeHint')} ${t('challenge.deadline', { time })}`;
+}
+
 function SheetHeader({ sheet }) {
   const { t } = useTranslation('results');
+  const deadline = useChallengeDeadline(sheet);
   return (
     <>
       <ContentCard variant="hero" style={styles.summary}>
@@ -43,9 +52,7 @@ function SheetHeader({ sheet }) {
           <AppText color="heroForeground">{`/ ${formatMarks(sheet.test.maxScore)}`}</AppText>
         </Row>
         <AppText variant="caption" color="heroForeground">
-          {t(sheet.isProvisional ? 'sheet.challengeHint' : 'sheet.finalHint', {
-            time: formatDate(sheet.test.resultsAt, 'dateTime'),
-          })}
+          {getSheetHint(t, sheet, deadline)}
         </AppText>
       </ContentCard>
       {sheet.isShuffled && <Notice icon="shuffle" message={t('sheet.shuffledHint')} />}

@@ -2,7 +2,12 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
-import { buildPendingAttempt, buildPublishedAttempt, buildResultDetail } from '../../tests/resultBuilders';
+import {
+  buildChallengeWindow,
+  buildPendingAttempt,
+  buildPublishedAttempt,
+  buildResultDetail,
+} from '../../tests/resultBuilders';
 import ResultDetailScreen from './ResultDetailScreen';
 
 const params = { attemptId: 'attempt-1' };
@@ -77,4 +82,13 @@ it.each([
 
   expect(onNavigate).toHaveBeenCalledWith(expectedRoute);
   expect(mockApi.history.get.map(({ url }) => url)).not.toContain('/attempts/attempt-1/result');
+});
+
+it.each([
+  [60, 'You can challenge the key'],
+  [-1, 'Challenges have closed'],
+])('says whether challenges are open with the deadline in %i min', async (deadlineInMin, expectedText) => {
+  renderDetail({ ...buildPendingAttempt('evaluated'), ...buildChallengeWindow(deadlineInMin) });
+
+  expect(await screen.findByText(expectedText)).toBeVisible();
 });

@@ -6,15 +6,18 @@ import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
 import {
   buildAnswerKey,
+  buildChallengeWindow,
   buildParagraph,
   buildResponseSheet,
   buildSheetRow,
 } from '../../tests/resultBuilders';
+import { formatDate } from '../../utils/dates';
 import ResponseSheetScreen from './ResponseSheetScreen';
 import SolutionsScreen from './SolutionsScreen';
 
 const REASON = 'Option A is correct too.';
 const OPEN_CHALLENGE = { status: 'open', reason: REASON, resolution: null };
+const PROVISIONAL = { isProvisional: true, ...buildChallengeWindow(60) };
 const SHEET_PATH = '/attempts/attempt-1/response-sheet';
 
 function renderSheet(Component, sheetOverrides, params) {
@@ -44,7 +47,7 @@ async function sendChallenge(reason) {
 }
 
 it('opens a question from the response sheet', async () => {
-  const { onNavigate } = renderSheet(ResponseSheetScreen, { isProvisional: true, isShuffled: true });
+  const { onNavigate } = renderSheet(ResponseSheetScreen, { ...PROVISIONAL, isShuffled: true });
 
   await pressButton('Question 2, Wrong, your answer A, key B, marks −1');
 
@@ -135,7 +138,7 @@ it('reverts a bookmark that fails to save', async () => {
 
 it('sends a challenge and shows it as sent', async () => {
   mockApi.onPost('/attempts/attempt-1/challenges').reply(201, OPEN_CHALLENGE);
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
 
   await sendChallenge(REASON);
 
@@ -144,7 +147,7 @@ it('sends a challenge and shows it as sent', async () => {
 });
 
 it('refuses a challenge whose reason is too short', async () => {
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
 
   await sendChallenge('  wrong     ');
 
@@ -153,7 +156,7 @@ it('refuses a challenge whose reason is too short', async () => {
 });
 
 it('keeps an unsent reason after a move to another question', async () => {
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
   await pressButton('Challenge this key');
   await userEvent.paste(screen.getByLabelText('Why is the key wrong?'), REASON);
 
@@ -166,7 +169,7 @@ it('keeps an unsent reason after a move to another question', async () => {
 
 it('keeps the reason when a challenge is refused', async () => {
   mockApi.onPost(/challenges/).reply(409, buildErrorBody('challenges_closed'));
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
 
   await sendChallenge(REASON);
 
@@ -175,7 +178,7 @@ it('keeps the reason when a challenge is refused', async () => {
 });
 
 it('asks before leaving with an unsent reason for another question', async () => {
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
   await pressButton('Challenge this key');
   await userEvent.paste(screen.getByLabelText('Why is the key wrong?'), REASON);
   await pressButton('Next');
@@ -187,10 +190,10 @@ it('asks before leaving with an unsent reason for another question', async () =>
 
 it('shows the stored challenge when a repeated request is refused as a duplicate', async () => {
   mockApi.onPost(/challenges/).reply(409, buildErrorBody('duplicate_challenge'));
-  renderSheet(SolutionsScreen, { isProvisional: true });
+  renderSheet(SolutionsScreen, PROVISIONAL);
   await screen.findByText('Text of question-1');
   const rows = [buildSheetRow(1, { challenge: OPEN_CHALLENGE })];
-  mockApi.onGet(SHEET_PATH).reply(200, buildResponseSheet({ isProvisional: true, rows }));
+  mockApi.onGet(SHEET_PATH).reply(200, buildResponseSheet({ ...PROVISIONAL, rows }));
 
   await sendChallenge(REASON);
 
@@ -199,9 +202,33 @@ it('shows the stored challenge when a repeated request is refused as a duplicate
 
 it('opens at the challenged questions, and labels their key as provisional', async () => {
   const rows = [buildSheetRow(1), buildSheetRow(2, { challenge: OPEN_CHALLENGE })];
-  renderSheet(SolutionsScreen, { isProvisional: true, rows }, { filter: 'challenged' });
+  renderSheet(SolutionsScreen, { ...PROVISIONAL, rows }, { filter: 'challenged' });
 
   expect(await screen.findByText('Text of question-2')).toBeVisible();
   expect(screen.getByRole('tab', { name: 'Challenged 1' })).toBeVisible();
   expect(screen.getByText(/This key is provisional/)).toBeVisible();
+});
+
+it.each([
+  ['resultsAt until that time', buildChallengeWindow(10, 30), ({ test }) => test.resultsAt],
+  [
+    'the extended deadline after resultsAt',
+    buildChallengeWindow(-10, 20),
+    (times) => times.challengeDeadline,
+  ],
+])('says that challenges close at %s', async (_, times, getExpectedTime) => {
+  renderSheet(SolutionsScreen, { ...PROVISIONAL, ...times });
+
+  const expectedTime = formatDate(getExpectedTime(times), 'weekdayDateTime');
+  expect(await screen.findByText(`Challenges close on ${expectedTime}`, { exact: false })).toBeVisible();
+});
+
+it.each([
+  ['solution', SolutionsScreen],
+  ['response sheet', ResponseSheetScreen],
+])('offers no challenge on the %s after the deadline', async (_, Component) => {
+  renderSheet(Component, { ...PROVISIONAL, ...buildChallengeWindow(-1) });
+
+  expect(await screen.findByText('The time for challenges is over.')).toBeVisible();
+  expect(screen.queryByText(/challenge (this key|it)/i)).toBeNull();
 });
