@@ -32,12 +32,15 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
         raise SystemExit(UNREACHABLE_MESSAGE.format(url=make_url(database_url))) from None
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is missing, and migrate it."""
+def create_missing_database(database_url: str) -> None:
     name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+
+
+def prepare_database(database_url: str) -> None:
+    create_missing_database(database_url)
     upgrade_database(database_url)
 
 
@@ -48,14 +51,22 @@ def drop_database(database_url: str) -> None:
 
 
 @contextmanager
-def create_scratch_database() -> Iterator[str]:
-    """Yield the URL of a new migrated database, and drop it afterwards."""
+def create_empty_database() -> Iterator[str]:
+    """Yield the URL of a new database, and drop it afterwards."""
     database_url = replace_database_name(get_database_url(), f"kasauti_scratch_{uuid4().hex[:12]}")
-    prepare_database(database_url)
+    create_missing_database(database_url)
     try:
         yield database_url
     finally:
         drop_database(database_url)
+
+
+@contextmanager
+def create_scratch_database() -> Iterator[str]:
+    """Yield the URL of a new migrated database, and drop it afterwards."""
+    with create_empty_database() as database_url:
+        upgrade_database(database_url)
+        yield database_url
 
 
 if __name__ == "__main__":

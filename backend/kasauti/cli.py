@@ -1,9 +1,10 @@
 """The `kasauti` command: the production entries and their administration."""
 
 import asyncio
+import ipaddress
 import tempfile
-from collections.abc import Iterator
-from contextlib import contextmanager
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from importlib import resources
 
 import click
@@ -11,6 +12,8 @@ import prometheus_client
 import sqlalchemy.exc
 import uvicorn
 from pydantic import ValidationError
+from pydantic_settings import SettingsError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import StaffRole
 from kasauti.accounts.schemas import StaffAccountRequest
@@ -18,12 +21,14 @@ from kasauti.accounts.staff import assign_roles
 from kasauti.accounts.users import get_or_create_user
 from kasauti.app import UVICORN_OPTIONS, create_app
 from kasauti.core.clock import SystemClock
+from kasauti.core.data_key import calculate_key_id
 from kasauti.core.errors import ApiError
 from kasauti.core.logging import configure_logging
-from kasauti.core.runtime import create_runtime
+from kasauti.core.runtime import open_runtime
 from kasauti.core.settings import Settings
-from kasauti.migrations import upgrade_database
-from kasauti.services import create_production_services
+from kasauti.key_rotation import KeyRotationError, register_data_key, rotate_data_key
+from kasauti.migrations import SchemaRevisionError, require_current_schema, upgrade_database
+from kasauti.services import Services, create_production_services
 from kasauti.worker import run_worker
 
 TYPESETTER_BUNDLE = resources.files("kasauti.rich_text") / "typesetter.bundle.js"
@@ -59,17 +64,52 @@ def check_installation(settings: Settings) -> None:
 
 
 @contextmanager
-def report_database_outage() -> Iterator[None]:
+def report_expected_errors() -> Iterator[None]:
+    """Exit with one line instead of a traceback."""
     try:
         yield
     except sqlalchemy.exc.OperationalError as error:
         raise click.ClickException(f"database is unavailable: {error.orig}") from None
+    except (ApiError, KeyRotationError, SchemaRevisionError, SettingsError) as error:
+        raise click.ClickException(str(error)) from None
 
 
-def start_observability(host: str, metrics_port: int | None) -> None:
-    configure_logging()
+@asynccontextmanager
+async def begin_transaction(settings: Settings) -> AsyncIterator[AsyncSession]:
+    """Refuse a database whose schema is not this release's."""
+    await asyncio.to_thread(require_current_schema, settings.database_url)
+    async with open_runtime(settings, SystemClock()) as runtime, runtime.session_factory.begin() as session:
+        yield session
+
+
+async def check_database(settings: Settings) -> None:
+    async with begin_transaction(settings) as session:
+        await register_data_key(session, settings)
+
+
+def start_metrics_server(host: str, port: int) -> None:
+    try:
+        prometheus_client.start_http_server(port, host)
+    except OSError as error:
+        raise click.ClickException(f"cannot listen on --metrics-port={port}: {error.strerror}") from None
+
+
+@report_expected_errors()
+def prepare_process(host: str, metrics_port: int | None) -> tuple[Settings, Services]:
+    """Run the startup checks of an API process or worker, then start its logging and metrics."""
+    settings = load_settings()
+    check_installation(settings)
+    services = create_production_services(settings)
+    asyncio.run(check_database(settings))
     if metrics_port is not None:
-        prometheus_client.start_http_server(metrics_port, host)
+        start_metrics_server(host, metrics_port)
+    configure_logging()
+    return settings, services
+
+
+def parse_network(value: str) -> str:
+    """uvicorn accepts any text, and then trusts no peer, or for `*` every peer."""
+    return str(ipaddress.ip_network(value))
 
 
 @click.group()
@@ -78,10 +118,11 @@ def main() -> None:
 
 
 @main.command("migrate")
-@report_database_outage()
+@report_expected_errors()
 def migrate_database() -> None:
     """Bring the database schema up to date."""
-    upgrade_database(load_settings().database_url)
+    revisions = upgrade_database(load_settings().database_url)
+    click.echo(f"applied revisions {', '.join(revisions)}" if revisions else "the schema is up to date")
 
 
 @main.command("api")
@@ -91,16 +132,15 @@ def migrate_database() -> None:
     "--trusted-proxy",
     "trusted_proxies",
     multiple=True,
+    type=parse_network,
+    metavar="NETWORK",
     help="An address or network whose X-Forwarded-For is trusted.",
 )
 @metrics_port_option
 def serve_api(host: str, port: int, trusted_proxies: tuple[str, ...], metrics_port: int | None) -> None:
     """Run one API process."""
-    settings = load_settings()
-    check_installation(settings)
-    start_observability(host, metrics_port)
     uvicorn.run(
-        create_app(settings, create_production_services(settings)),
+        create_app(*prepare_process(host, metrics_port)),
         host=host,
         port=port,
         proxy_headers=bool(trusted_proxies),
@@ -118,26 +158,21 @@ def serve_api(host: str, port: int, trusted_proxies: tuple[str, ...], metrics_po
 @metrics_port_option
 def serve_jobs(host: str, metrics_port: int | None) -> None:
     """Run one job worker."""
-    settings = load_settings()
-    check_installation(settings)
-    start_observability(host, metrics_port)
-    asyncio.run(run_worker(settings, create_production_services(settings)))
+    asyncio.run(run_worker(*prepare_process(host, metrics_port)))
 
 
 async def grant_admin_role(settings: Settings, request: StaffAccountRequest) -> None:
-    runtime = create_runtime(settings, SystemClock())
-    now = runtime.clock.now()
-    async with runtime.session_factory.begin() as session:
+    now = SystemClock().now()
+    async with begin_transaction(settings) as session:
         user = await get_or_create_user(session, request.email, now)
         await assign_roles(session, request.email, [*map(StaffRole, user.roles), *request.roles], now)
         user.display_name = request.display_name
-    await runtime.engine.dispose()
 
 
 @main.command("create-admin")
 @click.argument("email")
 @click.argument("name")
-@report_database_outage()
+@report_expected_errors()
 def create_admin(email: str, name: str) -> None:
     """Give EMAIL the admin role. That person then adds other staff in the console."""
     try:
@@ -145,6 +180,24 @@ def create_admin(email: str, name: str) -> None:
         asyncio.run(grant_admin_role(load_settings(), request))
     except ValidationError as error:
         raise click.ClickException(describe_validation_error(error)) from None
-    except ApiError as error:
-        raise click.ClickException(error.message) from None
     click.echo(f"{request.email} is an admin")
+
+
+async def commit_key_rotation(previous: Settings, settings: Settings) -> int:
+    async with begin_transaction(settings) as session:
+        return await rotate_data_key(session, previous, settings, SystemClock().now())
+
+
+@main.command("rotate-data-key")
+@report_expected_errors()
+def replace_data_key() -> None:
+    """Re-encrypt stored data from PREVIOUS_DATA_ENCRYPTION_KEY to DATA_ENCRYPTION_KEY."""
+    settings = load_settings()
+    if settings.previous_data_encryption_key in (None, settings.data_encryption_key):
+        raise click.ClickException(
+            "PREVIOUS_DATA_ENCRYPTION_KEY must be set, and differ from DATA_ENCRYPTION_KEY"
+        )
+    previous = settings.model_copy(update={"data_encryption_key": settings.previous_data_encryption_key})
+    row_count = asyncio.run(commit_key_rotation(previous, settings))
+    key_id = calculate_key_id(settings.data_encryption_key)
+    click.echo(f"re-encrypted row_count={row_count}; the database now needs key_id={key_id}")

@@ -3,8 +3,8 @@
 from datetime import datetime
 
 from fastapi import APIRouter, Request
-from sqlalchemy import select
 
+from kasauti.core.data_key import require_current_data_key
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.schemas import ApiModel
 from kasauti.services import Services
@@ -43,6 +43,6 @@ async def check_liveness() -> None:
 
 
 @router.get("/ready", status_code=204, include_in_schema=False)
-async def check_readiness(session: DatabaseSession) -> None:
-    """Succeeds while the database answers."""
-    await session.execute(select(1))
+async def check_readiness(session: DatabaseSession, runtime: AppRuntime) -> None:
+    """Succeeds while the database answers and this process has its key."""
+    await require_current_data_key(session, runtime.settings)

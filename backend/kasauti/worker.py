@@ -3,7 +3,7 @@
 import asyncio
 import signal
 
-from kasauti.core.runtime import create_runtime
+from kasauti.core.runtime import open_runtime
 from kasauti.core.settings import Settings
 from kasauti.jobs import create_scheduler
 from kasauti.services import Services
@@ -11,13 +11,12 @@ from kasauti.services import Services
 
 async def run_worker(settings: Settings, services: Services) -> None:
     """Run until SIGINT or SIGTERM. An interrupted job rolls back, and the next worker repeats it."""
-    runtime = create_runtime(settings, services.clock)
     stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
 
-    scheduler = create_scheduler(runtime, services)
-    scheduler.start()
-    await stop_requested.wait()
-    scheduler.shutdown(wait=False)
-    await runtime.engine.dispose()
+    async with open_runtime(settings, services.clock) as runtime:
+        scheduler = create_scheduler(runtime, services)
+        scheduler.start()
+        await stop_requested.wait()
+        scheduler.shutdown(wait=False)

@@ -1,5 +1,7 @@
 """The per-process resources that routes and jobs share."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -24,3 +26,12 @@ def create_runtime(settings: Settings, clock: Clock) -> Runtime:
         is_pooler=bool(settings.database_pooler_url),
     )
     return Runtime(settings, clock, engine, create_session_factory(engine))
+
+
+@asynccontextmanager
+async def open_runtime(settings: Settings, clock: Clock) -> AsyncIterator[Runtime]:
+    runtime = create_runtime(settings, clock)
+    try:
+        yield runtime
+    finally:
+        await runtime.engine.dispose()

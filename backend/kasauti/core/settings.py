@@ -20,6 +20,8 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=2)
     secret_key: SecretStr
     data_encryption_key: SecretStr
+    # Only `kasauti rotate-data-key` reads it.
+    previous_data_encryption_key: SecretStr | None = None
     upload_directory: Path
     support_email: str
     cors_origins: list[str] = []
@@ -46,6 +48,13 @@ class Settings(BaseSettings):
     def require_postgresql_url(cls, url: str | None) -> str | None:
         if url is not None and not url.startswith(("postgresql://", "postgres://")):
             raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/NAME")
+        return url
+
+    @field_validator("kannel_url", "insight_server_url")
+    @classmethod
+    def require_http_url(cls, url: str | None) -> str | None:
+        if url is not None and not url.startswith(("http://", "https://")):
+            raise ValueError("expected a URL that starts with http:// or https://")
         return url
 
     @field_validator("secret_key", "data_encryption_key")

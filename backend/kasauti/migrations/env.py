@@ -1,16 +1,15 @@
 import os
 
 from alembic import context
-from sqlalchemy import NullPool, create_engine
 
 import kasauti.jobs
 import kasauti.routers  # noqa: F401  (the jobs and routers import every model)
-from kasauti.core.database import Base, build_sqlalchemy_url
+from kasauti.core.database import Base
+from kasauti.migrations import create_migration_engine
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
-engine = create_engine(build_sqlalchemy_url(database_url), poolclass=NullPool)
 
-with engine.connect() as connection:
+with create_migration_engine(database_url).connect() as connection:
     context.configure(connection=connection, target_metadata=Base.metadata)
     with context.begin_transaction():
         context.run_migrations()

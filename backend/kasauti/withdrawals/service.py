@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kasauti.accounts.models import CodePurpose, User
 from kasauti.accounts.one_time_codes import consume_code
 from kasauti.accounts.users import lock_active_user
+from kasauti.core.data_key import require_current_data_key
 from kasauti.core.settings import Settings
 from kasauti.wallet.errors import InsufficientBalanceError
 from kasauti.wallet.ledger import get_balance, post_transaction
@@ -108,6 +109,7 @@ async def hold_withdrawal(
     session: AsyncSession, settings: Settings, withdrawal: Withdrawal, destination: Destination
 ) -> Withdrawal:
     """Insert `withdrawal` as pending, payable to `destination`, and debit its amount."""
+    await require_current_data_key(session, settings)
     for name, value in destinations.encrypt_destination(settings, withdrawal.user_id, destination).items():
         setattr(withdrawal, name, value)
     withdrawal.status = WithdrawalStatus.PENDING

@@ -1,43 +1,147 @@
-import asyncio
+"""The commands refuse a broken installation with one line, instead of failing later."""
+
+import socket
 
 import pytest
-from click.testing import CliRunner
-from sqlalchemy import select
+from sqlalchemy import select, text
 
-from dev.processes import build_environment
+from kasauti import cli
 from kasauti.accounts.models import User
-from kasauti.cli import main
+from tests.support.commands import run_command
+from tests.support.withdrawals import create_pending_withdrawal
+
+ENTRIES = ["api", "worker"]
+CREATE_ADMIN = "create-admin admin@example.com Admin"
+OTHER_KEY = "another-encryption-key-0123456789"
+
+
+@pytest.fixture(autouse=True)
+def disabled_serving(monkeypatch):
+    """An entry that passes its checks exits with status 0, and leaves the test's logging unchanged."""
+
+    async def return_at_once(*_arguments):
+        pass
+
+    monkeypatch.setattr(cli, "configure_logging", lambda: None)
+    monkeypatch.setattr(cli, "create_app", lambda *_arguments: None)
+    monkeypatch.setattr(cli.uvicorn, "run", lambda *_arguments, **_options: None)
+    monkeypatch.setattr(cli, "run_worker", return_at_once)
 
 
 @pytest.fixture
-def environment(settings):
-    return build_environment(settings)
+def read_refusal(settings):
+    async def read(command, **variables):
+        result = await run_command(settings, *command.split(), **variables)
+        assert result.exit_code != 0
+        return result.output
+
+    return read
 
 
-@pytest.mark.parametrize("command", ["api", "worker"])
+@pytest.fixture
+async def later_revision(backend):
+    [head] = await backend.fetch_all(text("SELECT version_num FROM alembic_version"))
+    statement = text("UPDATE alembic_version SET version_num = :revision RETURNING version_num")
+    await backend.fetch_all(statement.bindparams(revision="9999"))
+    yield
+    await backend.fetch_all(statement.bindparams(revision=head))
+
+
+@pytest.mark.parametrize("command", ENTRIES)
+@pytest.mark.parametrize("name", ["SECRET_KEY", "DATA_ENCRYPTION_KEY"])
 @pytest.mark.parametrize("secret", [None, "short", "a" * 64])
-def test_entry_refuses_a_missing_or_weak_secret(environment, command, secret):
-    result = CliRunner().invoke(main, [command], env=environment | {"SECRET_KEY": secret})
-
-    assert (result.exit_code, "SECRET_KEY:" in result.output) == (1, True)
+async def test_entry_refuses_a_missing_or_weak_secret(read_refusal, command, name, secret):
+    assert f"\n{name}:" in await read_refusal(command, **{name: secret})
 
 
-def test_settings_error_prints_no_secret(environment):
-    result = CliRunner().invoke(main, ["api"], env=environment | {"SMTP_HOST": None})
+async def test_settings_error_prints_no_secret(read_refusal):
+    output = await read_refusal("api", SMTP_HOST=None)
 
-    assert result.output == "Error: invalid environment variables\nSMTP_HOST: Field required\n"
+    assert output == "Error: invalid environment variables\nSMTP_HOST: Field required\n"
 
 
-async def test_create_admin_creates_the_first_admin(backend, environment):
-    arguments = ["create-admin", "Admin@Example.com", "First Admin"]
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "localhost/kasauti"),
+        ("CORS_ORIGINS", "https://example.com"),
+        ("KANNEL_URL", "127.0.0.1/cgi-bin/sendsms"),
+        ("INSIGHT_SERVER_URL", "127.0.0.1/v1"),
+        ("PAYMENT_GATEWAY", "missing_module:Gateway"),
+        ("PAYMENT_GATEWAY", "kasauti.payments.gateway:MissingGateway"),
+    ],
+)
+async def test_entry_names_an_invalid_setting(read_refusal, name, value):
+    assert name in (await read_refusal("api", **{name: value})).upper()
 
-    await asyncio.to_thread(CliRunner().invoke, main, arguments, env=environment)
+
+@pytest.mark.parametrize("command", ENTRIES)
+async def test_entry_refuses_a_wheel_without_the_typesetter(read_refusal, command, monkeypatch, tmp_path):
+    monkeypatch.setattr(cli, "TYPESETTER_BUNDLE", tmp_path / "typesetter.bundle.js")
+
+    assert "run `npm ci` before building the wheel" in await read_refusal(command)
+
+
+@pytest.mark.parametrize("command", ENTRIES)
+async def test_entry_refuses_a_missing_upload_directory(read_refusal, command, tmp_path):
+    output = await read_refusal(command, UPLOAD_DIRECTORY=str(tmp_path / "unmounted"))
+
+    assert "is not a writable directory" in output
+
+
+@pytest.mark.parametrize("proxy", ["localhost", "*"])
+async def test_api_refuses_a_trusted_proxy_that_is_not_a_network(read_refusal, proxy):
+    assert "Invalid value for '--trusted-proxy'" in await read_refusal(f"api --trusted-proxy={proxy}")
+
+
+@pytest.mark.usefixtures("backend")
+async def test_entry_refuses_a_metrics_port_that_is_in_use(read_refusal):
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        output = await read_refusal(f"worker --metrics-port={server.getsockname()[1]}")
+
+    assert output.startswith("Error: cannot listen on --metrics-port=")
+
+
+@pytest.mark.parametrize("command", [*ENTRIES, "migrate", CREATE_ADMIN])
+async def test_command_reports_an_unreachable_database(read_refusal, command, tmp_path):
+    output = await read_refusal(command, DATABASE_URL=f"postgresql:///kasauti?host={tmp_path}")
+
+    assert output.startswith("Error: database is unavailable")
+
+
+@pytest.mark.usefixtures("later_revision")
+@pytest.mark.parametrize("command", [*ENTRIES, "migrate", CREATE_ADMIN])
+async def test_command_refuses_the_schema_of_a_later_release(read_refusal, command):
+    assert (await read_refusal(command)).startswith("Error: database has revision=9999")
+
+
+@pytest.mark.usefixtures("backend")
+@pytest.mark.parametrize("command", ENTRIES)
+async def test_entry_refuses_another_data_key_than_the_first_process_had(settings, read_refusal, command):
+    assert (await run_command(settings, "api")).exit_code == 0
+
+    output = await read_refusal(command, DATA_ENCRYPTION_KEY=OTHER_KEY)
+
+    assert output.startswith("Error: DATA_ENCRYPTION_KEY has key_id=")
+
+
+async def test_first_process_registers_only_a_data_key_that_decrypts(
+    backend, student, settings, read_refusal
+):
+    await create_pending_withdrawal(backend, student)
+
+    assert "does not decrypt the latest withdrawal" in await read_refusal(
+        "api", DATA_ENCRYPTION_KEY=OTHER_KEY
+    )
+    assert (await run_command(settings, "api")).exit_code == 0
+
+
+async def test_repeated_migration_changes_nothing(settings):
+    assert (await run_command(settings, "migrate")).output == "the schema is up to date\n"
+
+
+async def test_create_admin_creates_the_first_admin(backend, settings):
+    await run_command(settings, "create-admin", "Admin@Example.com", "First Admin")
 
     [user] = await backend.fetch_all(select(User))
     assert (user.email, user.roles) == ("admin@example.com", ["admin"])
-
-
-async def test_production_app_has_no_development_route(backend):
-    response = await backend.client.post("/dev/sign-in", json={"email": "student@kasauti.example"})
-
-    assert response.status_code == 404

@@ -97,11 +97,16 @@ class Deployment(contextlib.ExitStack):
             assert process.wait(CONDITION_TIMEOUT_SEC) == 0, log_path.read_text()
 
 
-@contextlib.asynccontextmanager
-async def open_backend(settings):
-    """Yield a `Backend` for a database other than the shared one, with its clock at the system time."""
+def create_current_clock():
+    """The production entries read the system clock, so a test's clock starts at the same time."""
     clock = FakeClock()
     clock.time = datetime.now(UTC)
+    return clock
+
+
+@contextlib.asynccontextmanager
+async def open_backend(settings, clock):
+    """Yield a `Backend` with other settings than the shared one. It has no batchers and no chat hub."""
     app = create_app(settings, build_fake_services(clock))
     async with httpx.AsyncClient(transport=httpx.ASGITransport(app), base_url="http://test") as client:
         yield Backend(app, client)

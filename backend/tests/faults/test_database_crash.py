@@ -8,7 +8,7 @@ from dev.settings import build_development_settings
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.migrations import upgrade_database
 from tests.faults.cluster import find_binary_directory, run_cluster
-from tests.faults.deployment import Deployment, open_backend, wait_until
+from tests.faults.deployment import Deployment, create_current_clock, open_backend, wait_until
 from tests.faults.traffic import LiveTest
 from tests.support.results import build_answer_rows, create_attempted_paper
 
@@ -29,9 +29,8 @@ def cluster():
 
 @pytest.fixture
 async def backend(cluster, tmp_path):
-    async with open_backend(
-        build_development_settings(cluster.database_url, upload_directory=tmp_path)
-    ) as backend:
+    settings = build_development_settings(cluster.database_url, upload_directory=tmp_path)
+    async with open_backend(settings, create_current_clock()) as backend:
         yield backend
 
 

@@ -11,13 +11,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select, text
 
-from dev.databases import connect_to_server, drop_database, get_database_url, replace_database_name
+from dev.databases import create_empty_database
 from dev.messages import MessageLog, start_smtp_receiver
 from dev.settings import build_development_settings
 from kasauti.core.rate_limits import RateLimitCounter
 from kasauti.questions.models import Question
 from kasauti.rich_text.nodes import iterate_nodes
-from tests.faults.deployment import Deployment, open_backend, wait_until
+from tests.faults.deployment import Deployment, create_current_clock, open_backend, wait_until
 from tests.support.backend import SignedInUser, read_error, read_json
 from tests.support.questions import build_question_csv, build_question_row
 from tests.support.uploads import upload_image
@@ -31,12 +31,8 @@ ADMIN_EMAIL = "admin@example.com"
 
 @pytest.fixture(scope="module")
 def empty_database_url():
-    name = f"kasauti_scratch_{uuid4().hex[:12]}"
-    database_url = replace_database_name(get_database_url(), name)
-    with connect_to_server(database_url) as connection:
-        connection.execute(f"CREATE DATABASE {name}")
-    yield database_url
-    drop_database(database_url)
+    with create_empty_database() as database_url:
+        yield database_url
 
 
 @pytest.fixture(scope="module")
@@ -55,7 +51,7 @@ async def production(empty_database_url, tmp_path_factory):
         await deployment.wait_until_started()
         async with (
             smtp_server,
-            open_backend(settings) as backend,
+            open_backend(settings, create_current_clock()) as backend,
             apis[0].create_client() as proxied_client,
             apis[1].create_client() as direct_client,
         ):
