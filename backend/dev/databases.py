@@ -28,8 +28,9 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
         return psycopg.connect(
             replace_database_name(database_url, "postgres"), autocommit=True, connect_timeout=5
         )
-    except psycopg.OperationalError:
-        raise SystemExit(UNREACHABLE_MESSAGE.format(url=make_url(database_url))) from None
+    except psycopg.OperationalError as error:
+        message = UNREACHABLE_MESSAGE.format(url=make_url(database_url))
+        raise SystemExit(f"{str(error).strip()}\n{message}") from None
 
 
 def create_missing_database(database_url: str) -> None:
@@ -45,9 +46,14 @@ def prepare_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
-    name = sql.Identifier(str(make_url(database_url).database))
+    """WITH (FORCE) would fail for a role that is not a superuser while autovacuum is in the database."""
+    name = str(make_url(database_url).database)
     with connect_to_server(database_url) as connection:
-        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+        connection.execute(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = %s AND usename = user",
+            [name],
+        )
+        connection.execute(sql.SQL("DROP DATABASE IF EXISTS {}").format(sql.Identifier(name)))
 
 
 @contextmanager

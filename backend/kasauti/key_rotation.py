@@ -1,6 +1,7 @@
 """Registers DATA_ENCRYPTION_KEY, and re-encrypts the stored data when it is replaced."""
 
 from datetime import datetime
+from typing import TypeVar
 
 from cryptography.exceptions import InvalidTag
 from sqlalchemy import select, text, update
@@ -14,6 +15,8 @@ from kasauti.withdrawals.destinations import decrypt_destination, encrypt_destin
 from kasauti.withdrawals.models import SavedDestination, Withdrawal
 
 BATCH_SIZE = 1000
+
+RowT = TypeVar("RowT", Withdrawal, SavedDestination)
 
 
 class KeyRotationError(Exception):
@@ -53,7 +56,7 @@ async def require_no_distributed_paper(session: AsyncSession, now: datetime) -> 
 
 
 async def reencrypt_destinations(
-    session: AsyncSession, model: type[Withdrawal | SavedDestination], previous: Settings, settings: Settings
+    session: AsyncSession, model: type[RowT], previous: Settings, settings: Settings
 ) -> int:
     row_count = 0
     result = await session.stream_scalars(select(model).execution_options(yield_per=BATCH_SIZE))

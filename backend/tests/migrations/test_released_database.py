@@ -103,4 +103,4 @@ async def test_released_destinations_decrypt_before_and_after_a_key_rotation(upg
 async def test_entry_refuses_the_released_schema(released_settings):
     result = await run_command(released_settings, "worker")
 
-    assert result.output.startswith("Error: database lacks revisions 0004")
+    assert result.output.startswith("Error: database lacks revisions 0004, ")
