@@ -31,6 +31,7 @@ from kasauti.rich_text.routes import router as rich_text_router
 from kasauti.rich_text.staff_routes import router as rich_text_staff_router
 from kasauti.scholarships.routes import router as scholarships_router
 from kasauti.scholarships.staff_routes import router as scholarships_staff_router
+from kasauti.share_links.routes import router as share_links_router
 from kasauti.syllabus.routes import router as syllabus_router
 from kasauti.syllabus.staff_routes import router as syllabus_staff_router
 from kasauti.system_routes import router as system_router
@@ -65,6 +66,7 @@ STUDENT_ROUTERS = [
     scholarships_router,
     discovery_router,
     profiles_router,
+    share_links_router,
 ]
 STAFF_ROUTERS = [
     accounts_staff_router,

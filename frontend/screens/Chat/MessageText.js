@@ -1,14 +1,14 @@
 import { StyleSheet, Text } from 'react-native';
 
 import AppText from '../../components/AppText';
-import { useServices } from '../../services/ServicesContext';
+import useOpenLink from '../../components/useOpenLink';
 
 // Sentence punctuation after a link is not part of it. The group makes `split` keep the links, at odd indexes.
 const LINK_PATTERN = /(https?:\/\/\S*[^\s.,!?;:)।])/;
 
 /** Plain text in which only http and https links are tappable. A link takes the touch, so it needs `onLongPress` too. */
 export default function MessageText({ text, color, onLongPress }) {
-  const { browser } = useServices();
+  const openLink = useOpenLink();
   return (
     <AppText color={color}>
       {text.split(LINK_PATTERN).map((part, index) =>
@@ -19,7 +19,7 @@ export default function MessageText({ text, color, onLongPress }) {
             key={index}
             role="link"
             style={styles.link}
-            onPress={() => browser.openLink(part)}
+            onPress={() => openLink(part)}
             onLongPress={onLongPress}
           >
             {part}

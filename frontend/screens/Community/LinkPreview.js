@@ -4,7 +4,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
 import Touchable from '../../components/Touchable';
-import { useServices } from '../../services/ServicesContext';
+import useOpenLink from '../../components/useOpenLink';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
 
@@ -18,12 +18,12 @@ export function parseWebUrl(url) {
 
 export default function LinkPreview({ url }) {
   const styles = useThemedStyles(createStyles);
-  const { browser } = useServices();
+  const openLink = useOpenLink();
   const address = parseWebUrl(url);
   if (!address) return url ? <AppText color="foregroundSecondary">{url}</AppText> : null;
 
   return (
-    <Touchable role="link" onPress={() => browser.openLink(url)} style={styles.link}>
+    <Touchable role="link" onPress={() => openLink(url)} style={styles.link}>
       <IconTile icon="link" />
       <View style={styles.text}>
         <AppText variant="strong" numberOfLines={1} ellipsizeMode="head">

@@ -7,15 +7,15 @@ import ActionButton from '../../components/ActionButton';
 import Row from '../../components/Row';
 import { useServices } from '../../services/ServicesContext';
 import { showErrorToast, showToast } from '../../stores/toastStore';
-import { buildAppLink } from '../../utils/links';
+import { buildShareLink } from '../../utils/links';
 import ShareToChatSheet from '../Chat/ShareToChatSheet';
 import { CountButton } from './ActionBar';
 
 export default function SharePostButton({ post }) {
   const { t } = useTranslation('community');
-  const { sharing } = useServices();
+  const { apiUrl, sharing } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const link = buildAppLink(`posts/${post.id}`);
+  const link = buildShareLink(apiUrl, `posts/${post.id}`);
 
   function copyLink() {
     setIsOpen(false);

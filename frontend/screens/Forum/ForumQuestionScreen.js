@@ -12,7 +12,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../stores/authStore';
 import { showErrorToast } from '../../stores/toastStore';
 import { getSyllabusLabel } from '../../utils/labels';
-import { buildAppLink } from '../../utils/links';
+import { buildShareLink } from '../../utils/links';
 import ActionBar, { CountButton, UpvoteButton } from '../Community/ActionBar';
 import AttachedImage from '../Community/AttachedImage';
 import AuthorLine from '../Community/AuthorLine';
@@ -26,10 +26,10 @@ import TestQuestionQuote from './TestQuestionQuote';
 function QuestionDetail({ question }) {
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
-  const { sharing } = useServices();
+  const { apiUrl, sharing } = useServices();
   const solvedTag = { tone: 'success', icon: 'checkmark-circle', label: t('solved') };
-  const shareLink = () =>
-    sharing.shareText(`${question.title}\n${buildAppLink(`questions/${question.id}`)}`).catch(showErrorToast);
+  const link = buildShareLink(apiUrl, `questions/${question.id}`);
+  const shareLink = () => sharing.shareText(`${question.title}\n${link}`).catch(showErrorToast);
   const menu = (
     <ContributionMenu
       type="question"
