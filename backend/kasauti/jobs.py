@@ -9,6 +9,7 @@ from kasauti.attempts import jobs as attempt_jobs
 from kasauti.core.jobs import Job, run_job_to_completion
 from kasauti.core.runtime import Runtime
 from kasauti.insights import jobs as insight_jobs
+from kasauti.moderation import jobs as moderation_jobs
 from kasauti.questions import jobs as question_jobs
 from kasauti.registrations import jobs as registration_jobs
 from kasauti.results import jobs as result_jobs
@@ -20,6 +21,7 @@ def build_jobs(services: Services) -> list[Job]:
     """Return the jobs in the order in which one's output becomes another's input."""
     return [
         *account_jobs.JOBS,
+        *moderation_jobs.JOBS,
         *upload_jobs.JOBS,
         *question_jobs.JOBS,
         *registration_jobs.build_jobs(services.payment_gateway),

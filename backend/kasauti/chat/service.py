@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select, update
+from sqlalchemy import ColumnElement, Select, and_, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -158,10 +158,13 @@ async def set_message_hidden_at(
         await publish_event(session, [chat.first_user_id, chat.second_user_id], event)
 
 
+async def erase_messages(session: AsyncSession, condition: ColumnElement[bool], now: datetime) -> None:
+    """The rows stay, because each message names the id of the preceding one."""
+    await session.execute(
+        update(ChatMessage).where(condition).values(text=None, image_id=None, post_id=None, hidden_at=now)
+    )
+
+
 async def erase_user_messages(session: AsyncSession, user_id: UUID, now: datetime) -> None:
     """For account deletion: erase what the user sent. The other users keep their own messages."""
-    await session.execute(
-        update(ChatMessage)
-        .where(ChatMessage.sender_id == user_id)
-        .values(text=None, image_id=None, post_id=None, hidden_at=now)
-    )
+    await erase_messages(session, ChatMessage.sender_id == user_id, now)

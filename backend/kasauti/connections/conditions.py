@@ -30,6 +30,14 @@ def is_unblocked(user_id: UserId, other_id: UserId) -> ColumnElement[bool]:
     )
 
 
+def select_blocked_user_ids(user_id: UUID) -> CompoundSelect[UUID]:
+    """The users on the other side of a block, whichever of the two placed it."""
+    return union_all(
+        select(UserBlock.blocked_id).where(UserBlock.blocker_id == user_id),
+        select(UserBlock.blocker_id).where(UserBlock.blocked_id == user_id),
+    )
+
+
 def is_party(user_id: UserId) -> ColumnElement[bool]:
     """Match every `UserConnection` that the user sent or received."""
     return or_(UserConnection.from_id == user_id, UserConnection.to_id == user_id)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, or_, select
+from sqlalchemy import ColumnElement, and_, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -127,14 +127,15 @@ async def insert_block(session: AsyncSession, blocker_id: UUID, blocked_id: UUID
 
 
 async def delete_user_connections(session: AsyncSession, user_id: UUID) -> None:
-    """For account deletion: delete the user's connections, requests and blocks in both directions."""
+    """For account deletion: delete the user's connections, requests and blocks.
+
+    Other users' blocks stay, because the deleted user's posts and replies stay too.
+    """
     deleted = await session.execute(
         delete(UserConnection)
         .where(is_party(user_id))
         .returning(UserConnection.from_id, UserConnection.to_id)
     )
     other_ids = [to_id if from_id == user_id else from_id for from_id, to_id in deleted]
-    await session.execute(
-        delete(UserBlock).where(or_(UserBlock.blocker_id == user_id, UserBlock.blocked_id == user_id))
-    )
+    await session.execute(delete(UserBlock).where(UserBlock.blocker_id == user_id))
     await publish_event(session, other_ids, ConnectionChangedEvent())

@@ -60,6 +60,12 @@ class Contribution(Base):
     def excerpt(self) -> str:
         return " ".join(self.plain_text.split())[:EXCERPT_LENGTH]
 
+    def erase_content(self, now: datetime) -> None:
+        self.text = self.plain_text = ""
+        self.body = []
+        self.image_id = None
+        self.deleted_at = now
+
     @classmethod
     def is_listed(cls) -> ColumnElement[bool]:
         return and_(cls.hidden_at.is_(None), cls.deleted_at.is_(None))

@@ -79,13 +79,6 @@ async def edit_contribution(
     await session.refresh(contribution, ["image"])
 
 
-def erase_contribution(contribution: Contribution, now: datetime) -> None:
-    contribution.text = contribution.plain_text = ""
-    contribution.body = []
-    contribution.image_id = None
-    contribution.deleted_at = now
-
-
 async def set_vote(
     session: AsyncSession,
     model: type[Contribution],

@@ -16,6 +16,7 @@ from kasauti.contributions.writing import REPLY_RATE_LIMIT, insert_contribution,
 from kasauti.feed.models import Post, PostComment, PostKind
 from kasauti.feed.schemas import CommentResponse
 from kasauti.notifications.kinds import NotificationKind
+from kasauti.notifications.retraction import retract_notifications
 from kasauti.notifications.service import notify_user
 
 
@@ -50,3 +51,19 @@ async def store_comment(
         kind = NotificationKind.POST_COMMENTED
         await notify_user(session, post.author_id, kind, {"post_id": post_id}, now, actor_id=author_id)
     return comment
+
+
+async def retract_comment_notification(session: AsyncSession, comment: PostComment) -> None:
+    """A comment and its notification have the same `created_at`."""
+    await retract_notifications(
+        session,
+        NotificationKind.POST_COMMENTED,
+        {"post_id": comment.post_id},
+        actor_id=comment.author_id,
+        created_at=comment.created_at,
+    )
+
+
+async def retract_post_notifications(session: AsyncSession, post: Post) -> None:
+    kind = NotificationKind.POST_COMMENTED
+    await retract_notifications(session, kind, {"post_id": post.id}, user_id=post.author_id)

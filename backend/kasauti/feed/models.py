@@ -61,6 +61,10 @@ class Post(Contribution):
         TSVECTOR, Computed(build_search_vector_sql("plain_text"), persisted=True), deferred=True
     )
 
+    def erase_content(self, now: datetime) -> None:
+        super().erase_content(now)
+        self.link_url = None
+
     @classmethod
     def is_personal(cls) -> ColumnElement[bool]:
         """A literal, because a prepared statement cannot match a parameter to the partial index."""

@@ -1,6 +1,7 @@
 """Lists, describes and creates posts."""
 
 import re
+from collections import Counter
 from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
@@ -10,7 +11,7 @@ from sqlalchemy import select, true, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import Language, User
-from kasauti.connections.conditions import select_connected_user_ids
+from kasauti.connections.conditions import select_blocked_user_ids, select_connected_user_ids
 from kasauti.contributions.reading import build_common_fields, fetch_voted_ids, select_visible
 from kasauti.contributions.writing import (
     POST_RATE_LIMIT,
@@ -20,7 +21,7 @@ from kasauti.contributions.writing import (
     prepare_content,
 )
 from kasauti.core.pagination import PageRequest, decode_cursor, fetch_page
-from kasauti.feed.models import Post, PostKind, SavedPost
+from kasauti.feed.models import Post, PostComment, PostKind, SavedPost
 from kasauti.feed.ranking import rank_post_numbers
 from kasauti.feed.schemas import FeedFilter, PostRequest, PostResponse
 
@@ -43,17 +44,34 @@ def build_summary_fields(post: Post, collection_path: str) -> dict[str, Any]:
     }
 
 
+async def count_blocked_comments(
+    session: AsyncSession, viewer_id: UUID, posts: Sequence[Post]
+) -> Counter[UUID]:
+    """Return, by post id, how many of `Post.comment_count` a block hides from the viewer."""
+    blocked_ids = select_blocked_user_ids(viewer_id)
+    statement = select(PostComment.post_id).where(
+        # Evaluated once, so that a viewer without a block reads no comment.
+        blocked_ids.exists(),
+        PostComment.post_id.in_([post.id for post in posts]),
+        PostComment.author_id.in_(blocked_ids),
+        PostComment.is_listed(),
+    )
+    return Counter(await session.scalars(statement))
+
+
 async def build_post_responses(
     session: AsyncSession, viewer_id: UUID, posts: Sequence[Post]
 ) -> list[PostResponse]:
     liked_ids = await fetch_voted_ids(session, viewer_id, posts)
     is_saved = (SavedPost.user_id == viewer_id, SavedPost.post_id.in_([post.id for post in posts]))
     saved_ids = set(await session.scalars(select(SavedPost.post_id).where(*is_saved)))
+    blocked_counts = await count_blocked_comments(session, viewer_id, posts)
     return [
         PostResponse.model_validate(
             {
                 **build_summary_fields(post, "/posts"),
                 "author": None if post.kind == PostKind.CURATED else post.author,
+                "comment_count": post.comment_count - blocked_counts[post.id],
                 "is_liked": post.id in liked_ids,
                 "is_saved": post.id in saved_ids,
             }

@@ -8,11 +8,17 @@ from sqlalchemy.dialects.postgresql import insert
 from kasauti.accounts.dependencies import CommunityMember, CurrentUser
 from kasauti.contributions.reading import build_attachment_response, get_visible, lock_own, select_visible
 from kasauti.contributions.schemas import ContributionRequest
-from kasauti.contributions.writing import erase_contribution, set_vote
+from kasauti.contributions.writing import set_vote
 from kasauti.core.dependencies import AppRuntime, DatabaseSession, Now
 from kasauti.core.errors import NotFoundError
 from kasauti.core.pagination import Page, Pagination, fetch_page
-from kasauti.feed.comments import build_comment_responses, refresh_comment_count, store_comment
+from kasauti.feed.comments import (
+    build_comment_responses,
+    refresh_comment_count,
+    retract_comment_notification,
+    retract_post_notifications,
+    store_comment,
+)
 from kasauti.feed.models import Post, PostComment, PostKind, SavedPost
 from kasauti.feed.posts import build_post_responses, fetch_feed, fetch_posts_by_author, store_post
 from kasauti.feed.schemas import CommentResponse, FeedFilter, PostRequest, PostResponse
@@ -55,8 +61,8 @@ async def delete_post(post_id: UUID, user: CurrentUser, session: DatabaseSession
     # Only the audited staff route deletes a curated post.
     if post.kind == PostKind.CURATED:
         raise NotFoundError("post", post_id)
-    erase_contribution(post, now)
-    post.link_url = None
+    post.erase_content(now)
+    await retract_post_notifications(session, post)
 
 
 @router.get("/posts/{post_id}/image", response_class=Response)
@@ -111,8 +117,9 @@ async def create_comment(
 @router.delete("/comments/{comment_id}", status_code=204)
 async def delete_comment(comment_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now) -> None:
     comment = await lock_own(session, PostComment, user.id, comment_id)
-    erase_contribution(comment, now)
+    comment.erase_content(now)
     await refresh_comment_count(session, comment.post_id)
+    await retract_comment_notification(session, comment)
 
 
 @router.get("/comments/{comment_id}/image", response_class=Response)

@@ -14,7 +14,6 @@ from kasauti.contributions.writing import (
     Columns,
     check_subject,
     edit_contribution,
-    erase_contribution,
     insert_contribution,
     render_text,
 )
@@ -93,7 +92,7 @@ async def edit_curated_post(
 async def delete_curated_post(post_id: UUID, _editor: Editor, session: DatabaseSession, now: Now) -> None:
     post = await get_contribution(session, Post, post_id, IS_CURATED, is_locked=True)
     add_audit_details(session, excerpt=post.excerpt)
-    erase_contribution(post, now)
+    post.erase_content(now)
 
 
 @router.get("/{post_id}/image", response_class=Response)

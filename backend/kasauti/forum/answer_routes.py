@@ -8,7 +8,6 @@ from kasauti.contributions.schemas import ContributionRequest
 from kasauti.contributions.writing import (
     EDIT_RATE_LIMIT,
     edit_contribution,
-    erase_contribution,
     prepare_content,
     set_vote,
 )
@@ -19,6 +18,7 @@ from kasauti.forum.answers import (
     build_answer_responses,
     lock_question_of_answer,
     refresh_answer_summary,
+    retract_answer_notifications,
     set_answer_accepted,
     store_answer,
 )
@@ -63,8 +63,10 @@ async def edit_forum_answer(
 @router.delete("/answers/{answer_id}", status_code=204)
 async def delete_forum_answer(answer_id: UUID, user: CurrentUser, session: DatabaseSession, now: Now) -> None:
     question = await lock_question_of_answer(session, answer_id)
-    erase_contribution(await lock_own(session, ForumAnswer, user.id, answer_id), now)
+    answer = await lock_own(session, ForumAnswer, user.id, answer_id)
+    answer.erase_content(now)
     await refresh_answer_summary(session, question)
+    await retract_answer_notifications(session, answer)
 
 
 @router.get("/answers/{answer_id}/image", response_class=Response)

@@ -4,10 +4,11 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, Row, Select, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import StaffRole, User
+from kasauti.connections.conditions import select_blocked_user_ids
 from kasauti.contributions.reading import (
     build_upvoted_fields,
     fetch_voted_ids,
@@ -20,6 +21,7 @@ from kasauti.forum.errors import AskerRequiredError
 from kasauti.forum.models import ForumAnswer, ForumQuestion
 from kasauti.forum.schemas import ForumAnswerResponse
 from kasauti.notifications.kinds import NotificationKind
+from kasauti.notifications.retraction import retract_notifications
 from kasauti.notifications.service import notify_user
 
 EXPERT_ROLES = [StaffRole.EXPERT.value, StaffRole.EDITOR.value]
@@ -45,21 +47,44 @@ async def lock_question_of_answer(session: AsyncSession, answer_id: UUID) -> For
     return await get_contribution(session, ForumQuestion, answer.question_id, is_locked=True)
 
 
-async def refresh_answer_summary(session: AsyncSession, question: ForumQuestion) -> None:
-    """The caller holds the question's row lock."""
-    statement = (
+def select_answer_summary(*conditions: ColumnElement[bool]) -> Select[int, bool, bool]:
+    """Aggregate the listed answers that match `conditions` into one row, even if there are none."""
+    return (
         select(
-            func.count(),
-            func.bool_or(User.roles.overlap(EXPERT_ROLES)),
-            func.max(ForumAnswer.plain_text).filter(ForumAnswer.is_accepted),
+            func.count().label("answer_count"),
+            (func.count().filter(User.roles.overlap(EXPERT_ROLES)) > 0).label("has_expert_answer"),
+            (func.count().filter(ForumAnswer.is_accepted) > 0).label("is_solved"),
         )
         .join_from(ForumAnswer, User)
-        .where(ForumAnswer.question_id == question.id, ForumAnswer.is_listed())
+        .where(ForumAnswer.is_listed(), *conditions)
     )
-    question.answer_count, has_expert_answer, accepted_text = (await session.execute(statement)).one()
-    question.has_expert_answer = bool(has_expert_answer)
-    question.is_solved = accepted_text is not None
-    question.accepted_answer_text = accepted_text or ""
+
+
+async def refresh_answer_summary(session: AsyncSession, question: ForumQuestion) -> None:
+    """The caller holds the question's row lock."""
+    accepted_text = func.coalesce(func.max(ForumAnswer.plain_text).filter(ForumAnswer.is_accepted), "")
+    statement = select_answer_summary(ForumAnswer.question_id == question.id).add_columns(accepted_text)
+    question.answer_count, question.has_expert_answer, question.is_solved, question.accepted_answer_text = (
+        await session.execute(statement)
+    ).one()
+
+
+async def fetch_viewer_summaries(
+    session: AsyncSession, viewer_id: UUID, questions: Sequence[ForumQuestion]
+) -> dict[UUID, Row[int, bool, bool]]:
+    """Summarize again, without those answers, each question that has an answer across a block."""
+    blocked_ids = select_blocked_user_ids(viewer_id)
+    affected_ids = select(ForumAnswer.question_id).where(
+        # Evaluated once, so that a viewer without a block reads no answer.
+        blocked_ids.exists(),
+        ForumAnswer.question_id.in_([question.id for question in questions]),
+        ForumAnswer.author_id.in_(blocked_ids),
+    )
+    summaries = {}
+    for question_id in await session.scalars(affected_ids.distinct()):
+        conditions = (ForumAnswer.question_id == question_id, ForumAnswer.author_id.not_in(blocked_ids))
+        summaries[question_id] = (await session.execute(select_answer_summary(*conditions))).one()
+    return summaries
 
 
 async def store_answer(
@@ -91,6 +116,34 @@ async def set_answer_accepted(
     await session.execute(accepted_answer.values(is_accepted=False))
     answer.is_accepted = is_accepted
     await refresh_answer_summary(session, question)
+    await retract_acceptance_notification(session, question)
     if is_accepted:
         kind, parameters = NotificationKind.ANSWER_ACCEPTED, {"question_id": question.id}
         await notify_user(session, answer.author_id, kind, parameters, now, actor_id=user_id)
+
+
+async def retract_acceptance_notification(session: AsyncSession, question: ForumQuestion) -> None:
+    kind = NotificationKind.ANSWER_ACCEPTED
+    await retract_notifications(session, kind, {"question_id": question.id}, actor_id=question.author_id)
+
+
+async def retract_answer_notifications(session: AsyncSession, answer: ForumAnswer) -> None:
+    """An answer and its notification have the same `created_at`."""
+    parameters = {"question_id": answer.question_id}
+    await retract_notifications(
+        session,
+        NotificationKind.QUESTION_ANSWERED,
+        parameters,
+        actor_id=answer.author_id,
+        created_at=answer.created_at,
+    )
+    if answer.is_accepted:
+        await retract_notifications(
+            session, NotificationKind.ANSWER_ACCEPTED, parameters, user_id=answer.author_id
+        )
+
+
+async def retract_question_notifications(session: AsyncSession, question: ForumQuestion) -> None:
+    kind = NotificationKind.QUESTION_ANSWERED
+    await retract_notifications(session, kind, {"question_id": question.id}, user_id=question.author_id)
+    await retract_acceptance_notification(session, question)

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -44,6 +45,11 @@ class ForumQuestion(Contribution):
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR, Computed(SEARCH_VECTOR_SQL, persisted=True), deferred=True
     )
+
+    def erase_content(self, now: datetime) -> None:
+        super().erase_content(now)
+        self.title = self.accepted_answer_text = ""
+        self.rich_title = []
 
 
 class ForumAnswer(Contribution):

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, literal_column, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kasauti.connections.conditions import is_unblocked
 from kasauti.contributions.reading import build_upvoted_fields, fetch_voted_ids, lock_own, select_visible
 from kasauti.contributions.writing import (
     EDIT_RATE_LIMIT,
@@ -12,12 +13,12 @@ from kasauti.contributions.writing import (
     Columns,
     check_subject,
     edit_contribution,
-    erase_contribution,
     insert_contribution,
     prepare_content,
 )
 from kasauti.core.pagination import Page, PageRequest, fetch_page
 from kasauti.core.rate_limits import RateLimit
+from kasauti.forum.answers import fetch_viewer_summaries
 from kasauti.forum.errors import QuestionAnsweredError
 from kasauti.forum.models import ForumAnswer, ForumQuestion
 from kasauti.forum.schemas import DiscussionRequest, ForumQuestionRequest, ForumQuestionResponse, ForumSort
@@ -28,8 +29,11 @@ async def build_question_responses(
     session: AsyncSession, viewer_id: UUID, questions: Sequence[ForumQuestion]
 ) -> list[ForumQuestionResponse]:
     voted_ids = await fetch_voted_ids(session, viewer_id, questions)
-    return [
-        ForumQuestionResponse(
+    viewer_summaries = await fetch_viewer_summaries(session, viewer_id, questions)
+
+    def build_response(question: ForumQuestion) -> ForumQuestionResponse:
+        summary = viewer_summaries.get(question.id, question)
+        return ForumQuestionResponse(
             **build_upvoted_fields(question, "/forum/questions", voted_ids),
             exam=question.exam,
             subject=question.subject,
@@ -37,12 +41,12 @@ async def build_question_responses(
             rich_title=question.rich_title,
             test_id=question.exam_paper_id,
             test_question_id=question.test_question_id,
-            answer_count=question.answer_count,
-            has_expert_answer=question.has_expert_answer,
-            is_solved=question.is_solved,
+            answer_count=summary.answer_count,
+            has_expert_answer=summary.has_expert_answer,
+            is_solved=summary.is_solved,
         )
-        for question in questions
-    ]
+
+    return list(map(build_response, questions))
 
 
 async def fetch_question_page(
@@ -92,13 +96,14 @@ async def update_question(
 
 
 async def erase_question(session: AsyncSession, author_id: UUID, question_id: UUID, now: datetime) -> None:
-    """Refused once another user has answered, because deletion would remove their work too."""
+    """Refused once the author can see another user's answer, because deletion would remove that too."""
     question = await lock_own(session, ForumQuestion, author_id, question_id)
     has_other_answer = exists().where(
-        ForumAnswer.question_id == question_id, ForumAnswer.author_id != author_id, ForumAnswer.is_listed()
+        ForumAnswer.question_id == question_id,
+        ForumAnswer.author_id != author_id,
+        ForumAnswer.is_listed(),
+        is_unblocked(author_id, ForumAnswer.author_id),
     )
     if await session.scalar(select(has_other_answer)):
         raise QuestionAnsweredError(f"forum question id={question_id} has an answer by another user")
-    erase_contribution(question, now)
-    question.title = question.accepted_answer_text = ""
-    question.rich_title = []
+    question.erase_content(now)

@@ -39,10 +39,13 @@ async def file_report(
         "status": CaseStatus.OPEN,
         "status_changed_at": now,
     }
-    await session.execute(
-        insert(ModerationCase).values(author_id=target.author_id, **key, **opening).on_conflict_do_nothing()
+    # The update changes nothing: it locks and returns an existing case.
+    upsert = (
+        insert(ModerationCase)
+        .values(author_id=target.author_id, **key, **opening)
+        .on_conflict_do_update(index_elements=list(key), set_={"author_id": target.author_id})
     )
-    case = (await session.scalars(select(ModerationCase).filter_by(**key).with_for_update())).one()
+    case = (await session.scalars(upsert.returning(ModerationCase))).one()
 
     report_key = {"case_id": case.id, "reporter_id": reporter_id}
     is_new_reporter = await session.get(AbuseReport, report_key) is None

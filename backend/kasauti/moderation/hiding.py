@@ -1,4 +1,4 @@
-"""Hides and restores the target of a case."""
+"""Hides, restores and erases the target of a case."""
 
 from datetime import datetime
 from uuid import UUID
@@ -8,11 +8,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import User
 from kasauti.chat.models import ChatMessage
-from kasauti.chat.service import set_message_hidden_at
+from kasauti.chat.service import erase_messages, set_message_hidden_at
+from kasauti.contributions.models import Contribution
 from kasauti.contributions.reading import get_contribution
-from kasauti.feed.comments import refresh_comment_count
-from kasauti.feed.models import PostComment
-from kasauti.forum.answers import lock_question_of_answer, refresh_answer_summary
+from kasauti.feed.comments import (
+    refresh_comment_count,
+    retract_comment_notification,
+    retract_post_notifications,
+)
+from kasauti.feed.models import Post, PostComment
+from kasauti.forum.answers import (
+    lock_question_of_answer,
+    refresh_answer_summary,
+    retract_answer_notifications,
+    retract_question_notifications,
+)
+from kasauti.forum.models import ForumAnswer, ForumQuestion
 from kasauti.moderation.models import ModerationCase, TargetType
 from kasauti.moderation.schemas import ProfileChangedEvent
 from kasauti.moderation.snapshots import CONTRIBUTION_MODELS
@@ -28,6 +39,18 @@ async def set_profile_hidden(session: AsyncSession, case: ModerationCase, *, is_
     await publish_event(session, [case.author_id], ProfileChangedEvent())
 
 
+async def retract_contribution_notifications(session: AsyncSession, target: Contribution) -> None:
+    match target:
+        case Post():
+            await retract_post_notifications(session, target)
+        case PostComment():
+            await retract_comment_notification(session, target)
+        case ForumQuestion():
+            await retract_question_notifications(session, target)
+        case ForumAnswer():
+            await retract_answer_notifications(session, target)
+
+
 async def set_contribution_hidden_at(
     session: AsyncSession, target_type: TargetType, target_id: UUID, hidden_at: datetime | None
 ) -> None:
@@ -38,6 +61,8 @@ async def set_contribution_hidden_at(
         await refresh_answer_summary(session, question)
     if isinstance(target, PostComment):
         await refresh_comment_count(session, target.post_id)
+    if hidden_at:
+        await retract_contribution_notifications(session, target)
 
 
 async def set_target_hidden_at(
@@ -52,3 +77,11 @@ async def set_target_hidden_at(
     elif not case.author.is_deleted:
         message = await session.get_one(ChatMessage, int(case.target_id))
         await set_message_hidden_at(session, message, hidden_at)
+
+
+async def erase_hidden_target(session: AsyncSession, case: ModerationCase, now: datetime) -> None:
+    """Only the case holds the name of a hidden profile, so a profile needs no change."""
+    if case.target_type == TargetType.MESSAGE:
+        await erase_messages(session, ChatMessage.id == int(case.target_id), now)
+    elif model := CONTRIBUTION_MODELS.get(case.target_type):
+        (await session.get_one(model, UUID(case.target_id))).erase_content(now)

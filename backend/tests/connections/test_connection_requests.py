@@ -147,13 +147,13 @@ async def test_only_the_blocker_lists_and_lifts_a_block(student, other):
     assert (await send_request(other, student)).is_success
 
 
-async def test_account_deletion_removes_connections_and_blocks(backend, student, other):
-    blocker = await backend.create_student()
+async def test_account_deletion_removes_connections_and_own_blocks(backend, student, other):
+    blocked = await backend.create_student()
     await connect_users(backend, student, other)
-    await insert_block(backend, blocker, student)
+    await insert_block(backend, student, blocked)
 
     async with backend.begin_transaction() as session:
         await delete_user_connections(session, student.id)
 
     assert await count_connections(other) == NO_CONNECTIONS
-    assert await list_user_ids(blocker, "/blocks") == []
+    assert await list_user_ids(student, "/blocks") == []

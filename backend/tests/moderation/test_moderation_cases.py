@@ -1,6 +1,5 @@
 import asyncio
 
-import pytest
 from sqlalchemy import select
 
 from kasauti.accounts.models import AuditEntry
@@ -17,16 +16,6 @@ from tests.support.community import (
     post_report,
 )
 from tests.support.uploads import upload_image
-
-
-@pytest.fixture
-async def editor(backend):
-    return await backend.create_staff("editor")
-
-
-@pytest.fixture
-async def offender(backend):
-    return await backend.create_student(display_name="Rude Name")
 
 
 async def test_concurrent_reports_make_one_case_with_one_report_per_user(backend, student, editor, offender):

@@ -1,5 +1,7 @@
 """Blocks and hiding, on every surface of the feed, the forum and search."""
 
+from operator import itemgetter
+
 import pytest
 
 from tests.support.backend import read_error, read_json
@@ -9,9 +11,10 @@ from tests.support.community import (
     create_comment,
     create_post,
     list_ids,
+    list_items,
     open_case,
 )
-from tests.support.connections import connect_users
+from tests.support.connections import connect_users, insert_block
 from tests.support.uploads import upload_image
 
 
@@ -86,8 +89,7 @@ async def test_block_hides_content_in_both_directions(backend, student, author, 
     assert await list_ids(bystander, "/search/people", q="projectile") == [str(author.id)]
 
 
-async def test_hidden_post_is_gone_everywhere_until_restored(backend, student, author):
-    editor = await backend.create_staff("editor")
+async def test_hidden_post_is_gone_everywhere_until_restored(backend, student, editor, author):
     post = await create_saved_post(backend, student, author)
     case_path = await open_case(student, editor, "post", post["id"])
 
@@ -98,8 +100,7 @@ async def test_hidden_post_is_gone_everywhere_until_restored(backend, student, a
     assert await check_post_surfaces(student, post) == {True}
 
 
-async def test_hidden_question_is_gone_everywhere(backend, student, author):
-    editor = await backend.create_staff("editor")
+async def test_hidden_question_is_gone_everywhere(student, editor, author):
     question = await ask_question(author)
 
     await editor.post(f"{await open_case(student, editor, 'question', question['id'])}/hide")
@@ -107,8 +108,7 @@ async def test_hidden_question_is_gone_everywhere(backend, student, author):
     assert await check_question_surfaces(student, question) == {False}
 
 
-async def test_hidden_replies_leave_their_lists_counts_and_search(backend, student, author):
-    editor = await backend.create_staff("editor")
+async def test_hidden_replies_leave_their_lists_counts_and_search(student, editor, author):
     post, question = await create_post(student), await ask_question(student)
     comment, answer = (
         await create_comment(author, post),
@@ -124,3 +124,48 @@ async def test_hidden_replies_leave_their_lists_counts_and_search(backend, stude
     assert await list_ids(student, "/search/questions", q="course") == []
     assert read_json(await student.get(f"/posts/{post['id']}"))["commentCount"] == 0
     assert read_json(await student.get(f"/forum/questions/{question['id']}"))["answerCount"] == 0
+
+
+@pytest.mark.parametrize("is_viewer_blocker", [True, False])
+async def test_comment_count_omits_comments_across_a_block(backend, student, author, is_viewer_blocker):
+    bystander = await backend.create_student()
+    post = await create_post(bystander)
+    for commenter in (author, author, bystander):
+        await create_comment(commenter, post)
+
+    await insert_block(backend, *((student, author) if is_viewer_blocker else (author, student)))
+
+    assert [item["commentCount"] for item in await list_items(student, "/posts")] == [1]
+    assert [item["commentCount"] for item in await list_items(bystander, "/posts")] == [3]
+
+
+async def test_answer_summary_omits_answers_across_a_block(backend, student):
+    asker, expert = await backend.create_student(), await backend.create_staff("expert")
+    question = await ask_question(asker)
+    await create_answer(asker, question)
+    await asker.put(f"/forum/answers/{(await create_answer(expert, question))['id']}/acceptance")
+
+    await insert_block(backend, student, expert)
+
+    get_summary = itemgetter("answerCount", "hasExpertAnswer", "isSolved")
+    assert list(map(get_summary, await list_items(student, "/forum/questions"))) == [(1, False, False)]
+    assert list(map(get_summary, await list_items(asker, "/forum/questions"))) == [(2, True, True)]
+
+
+async def test_answer_across_a_block_does_not_prevent_deleting_the_question(backend, student, author):
+    question = await ask_question(student)
+    await create_answer(author, question)
+
+    await insert_block(backend, student, author)
+
+    assert (await student.delete(f"/forum/questions/{question['id']}")).status_code == 204
+
+
+async def test_block_outlasts_the_blocked_account(backend, student, author):
+    post = await create_post(student)
+    await create_comment(author, post)
+    await insert_block(backend, student, author)
+
+    assert (await author.delete("/me")).is_success
+
+    assert await list_ids(student, f"/posts/{post['id']}/comments") == []
