@@ -4,12 +4,12 @@ Each question is an entry of its own, so a phone inflates only the one that is o
 """
 
 import asyncio
+import hmac
 import io
 import json
-import os
 from typing import Any
 from uuid import UUID
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
 
@@ -27,14 +27,26 @@ def derive_paper_key(settings: Settings, paper_id: UUID) -> bytes:
     return derive_key(settings.data_encryption_key, f"paper:{paper_id}")
 
 
-def encrypt_entries(entries: dict[str, Any], key: bytes) -> bytes:
+def build_archive(entries: dict[str, Any]) -> bytes:
     """Store each value of `entries` as `<name>.json`, in ASCII, which a phone decodes faster than UTF-8."""
     buffer = io.BytesIO()
-    with ZipFile(buffer, "w", ZIP_DEFLATED) as archive:
+    with ZipFile(buffer, "w") as archive:
         for name, value in entries.items():
-            archive.writestr(f"{name}.json", json.dumps(value, ensure_ascii=True, separators=(",", ":")))
-    nonce = os.urandom(NONCE_LENGTH)
-    return nonce + AESGCM(key).encrypt(nonce, buffer.getvalue(), None)
+            content = json.dumps(value, ensure_ascii=True, separators=(",", ":"))
+            # A `ZipInfo` has a constant date, where a plain name would get the current time.
+            archive.writestr(ZipInfo(f"{name}.json"), content, ZIP_DEFLATED)
+    return buffer.getvalue()
+
+
+def encrypt_entries(settings: Settings, paper_id: UUID, entries: dict[str, Any]) -> bytes:
+    """Every process returns the same bytes, so a download can resume on any of them.
+
+    The nonce is a keyed hash of the archive, so it repeats only with the same plaintext.
+    """
+    archive = build_archive(entries)
+    nonce_key = derive_key(settings.data_encryption_key, "paper-nonce")
+    nonce = hmac.digest(nonce_key, archive, "sha256")[:NONCE_LENGTH]
+    return nonce + AESGCM(derive_paper_key(settings, paper_id)).encrypt(nonce, archive, None)
 
 
 async def build_encrypted_paper(runtime: Runtime, paper_id: UUID) -> bytes:
@@ -55,5 +67,5 @@ async def build_encrypted_paper(runtime: Runtime, paper_id: UUID) -> bytes:
             for question in questions
         ],
     }
-    key = derive_paper_key(runtime.settings, paper_id)
-    return await asyncio.to_thread(encrypt_entries, {"manifest": manifest, **contents}, key)
+    entries = {"manifest": manifest, **contents}
+    return await asyncio.to_thread(encrypt_entries, runtime.settings, paper_id, entries)
