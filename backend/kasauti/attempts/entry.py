@@ -32,7 +32,7 @@ SEQUENCE_RANGE_PER_DEVICE = 1_000_000_000
 # Returns a row only for an attempt that it created. Inserting in key order prevents deadlocks.
 START_STATEMENT = text("""
 WITH admitted AS MATERIALIZED (
-    SELECT request.*, gen_random_uuid() AS attempt_id, auth_session.user_id
+    SELECT request.*, gen_random_uuid() AS attempt_id, auth_session.user_id, paper.*
     FROM ROWS FROM (jsonb_to_recordset(CAST(:requests AS jsonb)) AS (
         auth_session_id uuid, test_id uuid, device_id text, now timestamptz
     )) WITH ORDINALITY request,
@@ -41,7 +41,7 @@ WITH admitted AS MATERIALIZED (
         WHERE id = request.auth_session_id AND expires_at > request.now LIMIT 1
     ) auth_session,
     LATERAL (
-        SELECT FROM exam_papers
+        SELECT end_at, results_at FROM exam_papers
         WHERE id = request.test_id AND stored_state = 'scheduled'
             AND start_at <= request.now AND request.now < end_at LIMIT 1
     ) paper,
@@ -57,7 +57,7 @@ WITH admitted AS MATERIALIZED (
     ON CONFLICT (user_id, exam_paper_id) DO NOTHING
     RETURNING id
 )
-SELECT ordinality, attempt_id FROM admitted WHERE attempt_id IN (SELECT id FROM created)
+SELECT ordinality, attempt_id, end_at, results_at FROM admitted WHERE attempt_id IN (SELECT id FROM created)
 """)
 
 
@@ -110,6 +110,8 @@ async def start_or_resume_attempt(
         next_sequence_number=1,
         background_count=0,
         background_sec=0,
+        end_at=created.end_at,
+        results_at=created.results_at,
         now=now,
     )
 
@@ -144,5 +146,7 @@ async def resume_attempt(
         next_sequence_number=last_sequence_number + 1,
         background_count=attempt.background_count,
         background_sec=attempt.background_sec,
+        end_at=paper.end_at,
+        results_at=paper.results_at,
         now=now,
     )

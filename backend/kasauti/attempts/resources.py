@@ -10,8 +10,8 @@ from fastapi import FastAPI, Request
 
 from kasauti.attempts.answer_sync import SYNC_STATEMENT
 from kasauti.attempts.batching import StatementBatcher
-from kasauti.attempts.encrypted_papers import build_encrypted_paper
 from kasauti.attempts.entry import START_STATEMENT
+from kasauti.attempts.paper_download import build_paper_file
 from kasauti.core.runtime import Runtime
 
 PAPER_CACHE_SIZE = 16
@@ -23,7 +23,7 @@ class LiveTestResources:
         self.start_batcher = StatementBatcher(runtime.settings.database_url, START_STATEMENT)
         self.sync_batcher = StatementBatcher(runtime.settings.database_url, SYNC_STATEMENT)
         # Concurrent requests for one paper share one build.
-        self.get_encrypted_paper = alru_cache(PAPER_CACHE_SIZE)(partial(build_encrypted_paper, runtime))
+        self.get_paper_file = alru_cache(PAPER_CACHE_SIZE)(partial(build_paper_file, runtime))
 
 
 @asynccontextmanager

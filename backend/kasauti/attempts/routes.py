@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Request
 from fastapi.security import HTTPBearer
 
 from kasauti.accounts.auth_sessions import read_auth_session_id
@@ -11,6 +11,7 @@ from kasauti.accounts.dependencies import CurrentUser
 from kasauti.accounts.errors import UnauthenticatedError
 from kasauti.attempts.answer_sync import save_answers
 from kasauti.attempts.entry import get_downloadable_paper, start_or_resume_attempt
+from kasauti.attempts.paper_download import EncryptedPaperResponse, build_paper_response
 from kasauti.attempts.resources import get_resources, open_resources
 from kasauti.attempts.schemas import (
     AnswerSyncRequest,
@@ -24,10 +25,6 @@ BEARER_SCHEME = HTTPBearer(auto_error=False)
 BEARER_SECURITY: dict[str, Any] = {"security": [{BEARER_SCHEME.scheme_name: []}]}
 
 router = APIRouter(tags=["attempts"], lifespan=open_resources)
-
-
-class EncryptedPaperResponse(Response):
-    media_type = "application/octet-stream"
 
 
 async def read_token(request: Request) -> str:
@@ -74,9 +71,12 @@ async def start_attempt(body: AttemptStartRequest, request: Request) -> StartedA
 async def download_paper(
     test_id: UUID, request: Request, user: CurrentUser, session: DatabaseSession, now: Now
 ) -> EncryptedPaperResponse:
-    """A 12-byte nonce, the paper's ZIP archive encrypted with AES-256-GCM, and a 16-byte tag."""
+    """A 12-byte nonce, the paper's ZIP archive encrypted with AES-256-GCM, and a 16-byte tag.
+
+    With `Range: bytes=first-last`, and optionally `If-Range`, the response is that range with status 206.
+    """
     paper = await get_downloadable_paper(session, user.id, test_id, now)
     # The build needs a connection, so the requests that wait for it must not hold the whole pool.
     await session.commit()
-    content = await get_resources(request).get_encrypted_paper(paper.id)
-    return EncryptedPaperResponse(content, headers={"Cache-Control": "no-store"})
+    file = await get_resources(request).get_paper_file(paper.id)
+    return build_paper_response(file, request.headers.get("Range"), request.headers.get("If-Range"))

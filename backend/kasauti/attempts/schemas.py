@@ -102,6 +102,8 @@ class StartedAttempt(ApiModel):
     next_sequence_number: int
     background_count: int
     background_sec: int
+    end_at: datetime = Field(description="Replaces the client's copy, which may predate a rescheduling.")
+    results_at: datetime
     now: datetime
 
 

@@ -1,6 +1,6 @@
 import asyncio
 import json
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -119,6 +119,15 @@ async def test_repeated_start_resumes_with_the_saved_answers(student, paper, par
 
     assert (resumed["id"], resumed["nextSequenceNumber"]) == (participant.attempt_id, 8)
     assert resumed["answers"] == {participant.question_ids[0]: build_answer(2, 7)}
+
+
+async def test_start_and_resumption_return_the_schedule(backend, student, paper):
+    backend.clock.time = paper.start_at
+
+    attempts = [await start_attempt(student, paper) for _ in range(2)]
+
+    assert {datetime.fromisoformat(attempt["endAt"]) for attempt in attempts} == {paper.end_at}
+    assert {datetime.fromisoformat(attempt["resultsAt"]) for attempt in attempts} == {paper.results_at}
 
 
 async def test_each_device_change_starts_a_higher_sequence_range(student, paper, participant):
