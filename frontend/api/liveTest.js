@@ -1,6 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { strFromU8 } from 'fflate';
-import { useState } from 'react';
 
 import { getDeviceId } from '../services/deviceId';
 import { decryptPaper, getPaperFileName } from '../services/paperFiles';
@@ -11,21 +9,24 @@ import {
   AttemptStatus,
   buildSyncBody,
   isSyncRequired,
+  mergeServerAnswers,
   mergeStartedAttempt,
 } from '../stores/attemptRecord';
 import {
   getAttemptRecord,
   saveAttemptRecord,
   updateAttemptRecord,
+  useAttemptRecord,
   useAttemptStore,
 } from '../stores/attemptStore';
 import { useAuthStore } from '../stores/authStore';
+import { resetPaperDownload } from '../stores/paperDownloadStore';
 import { apiClient } from './client';
+import { downloadPaper } from './paperDownload';
 import { sendTimedRequest } from './time';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const DOWNLOAD_TIMEOUT_MS = 300_000;
 const MAX_RETRY_DELAY_MS = 8000;
 // The phone's estimate of server time can be ahead by up to half a round trip.
 const TOO_EARLY_CODES = ['waiting_room_not_open', 'test_not_started'];
@@ -37,6 +38,7 @@ const liveTestKeys = {
   download: ({ id, endAt }) => ['liveTest', id, endAt, 'download'],
   start: ({ id, endAt }) => ['liveTest', id, endAt, 'start'],
   paper: ({ id, endAt }) => ['liveTest', id, endAt, 'paper'],
+  recovery: (attemptId) => ['liveTest', attemptId, 'recovery'],
 };
 
 /** These queries run once per screen, try even when the phone reports no network, and are never stored. */
@@ -55,43 +57,31 @@ const ENTRY_OPTIONS = {
   retryDelay: (failureCount) => Math.min(500 * 2 ** failureCount, MAX_RETRY_DELAY_MS) * (0.5 + Math.random()),
 };
 
-function decodeErrorBody(data, headers, status) {
-  const isJsonError = status >= 400 && headers['content-type']?.includes('json');
-  return isJsonError ? JSON.parse(strFromU8(new Uint8Array(data))) : data;
+/** Ignores a response that arrives after another account has signed in. */
+function updateOwnAttempt(testId, attemptId, transition, ...parameters) {
+  if (getAttemptRecord(testId)?.attemptId === attemptId)
+    updateAttemptRecord(testId, transition, ...parameters);
 }
 
-async function loadEncryptedPaper(fileStore, test, requestConfig) {
+async function loadEncryptedPaper(fileStore, test, signal) {
   const fileName = getPaperFileName(test);
   const storedBytes = await fileStore.readBytes(fileName);
   if (storedBytes) return storedBytes;
 
-  const bytes = new Uint8Array(
-    await apiClient.get(`/tests/${test.id}/paper`, {
-      responseType: 'arraybuffer',
-      transformResponse: decodeErrorBody,
-      timeout: DOWNLOAD_TIMEOUT_MS,
-      ...requestConfig,
-    }),
-  );
-  // A phone with full storage can still sit the test. It downloads the paper again when the player opens.
+  const bytes = await downloadPaper(test.id, signal);
+  // With full storage the paper stays in memory, and is downloaded again only after a restart.
   await fileStore.write(fileName, bytes).catch(() => {});
   return bytes;
 }
 
-/** Returns the query, and the progress from 0 to 1. */
 export function usePaperDownload(test, isEnabled) {
   const { fileStore } = useServices();
-  const [progress, setProgress] = useState(0);
-  const query = useQuery({
+  return useQuery({
     queryKey: liveTestKeys.download(test),
-    async queryFn({ signal }) {
-      const onDownloadProgress = (event) => setProgress(event.progress ?? 0);
-      return (await loadEncryptedPaper(fileStore, test, { signal, onDownloadProgress })).length;
-    },
+    queryFn: async ({ signal }) => (await loadEncryptedPaper(fileStore, test, signal)).length,
     enabled: isEnabled,
     ...ENTRY_OPTIONS,
   });
-  return { query, progress };
 }
 
 /** Starts or resumes the attempt on this device, and stores its record. */
@@ -111,16 +101,35 @@ export function useAttemptStart(test, isEnabled) {
   });
 }
 
+/** A record that was loaded from storage lacks the answers whose write failed, but which the server received. */
+export function useAnswerRecovery(testId) {
+  const isRestored = useAttemptStore(({ restoredTestIds }) => restoredTestIds.includes(testId));
+  const attemptId = useAttemptRecord(testId, (record) => record.attemptId);
+  const isActive = useAttemptRecord(testId, ({ status }) => status === AttemptStatus.ACTIVE);
+  useQuery({
+    queryKey: liveTestKeys.recovery(attemptId),
+    async queryFn() {
+      /** @type {Schemas['AttemptDetail']} */
+      const { answers } = await apiClient.get(`/attempts/${attemptId}`);
+      updateOwnAttempt(testId, attemptId, mergeServerAnswers, answers);
+      return attemptId;
+    },
+    enabled: isRestored && isActive === true,
+    ...ENTRY_OPTIONS,
+  });
+}
+
 export function useDecryptedPaper(test, decryptionKey) {
   const { fileStore } = useServices();
   return useQuery({
     queryKey: liveTestKeys.paper(test),
-    async queryFn() {
-      const bytes = await loadEncryptedPaper(fileStore, test);
+    async queryFn({ signal }) {
+      const bytes = await loadEncryptedPaper(fileStore, test, signal);
       try {
         return await decryptPaper(bytes, decryptionKey);
       } catch (error) {
         // The file is damaged, so the retry downloads it again.
+        resetPaperDownload();
         await fileStore.remove(getPaperFileName(test));
         throw error;
       }
@@ -138,11 +147,6 @@ export async function syncAttempt(testId) {
   if (!sent || !isSyncRequired(sent)) return;
   const isSubmit = sent.status === AttemptStatus.SUBMIT_PENDING;
 
-  function applyOutcome(transition, ...parameters) {
-    if (getAttemptRecord(testId)?.attemptId === sent.attemptId)
-      updateAttemptRecord(testId, transition, ...parameters);
-  }
-
   try {
     /** @type {Schemas['AnswerSyncResponse']} */
     const response = await sendTimedRequest({
@@ -151,9 +155,9 @@ export async function syncAttempt(testId) {
       data: { ...buildSyncBody(sent), deviceId },
     });
     useAttemptStore.setState({ hasSyncFailed: false });
-    applyOutcome(applySyncResponse, sent, response);
+    updateOwnAttempt(testId, sent.attemptId, applySyncResponse, sent, response);
   } catch (error) {
     useAttemptStore.setState({ hasSyncFailed: !HANDLED_ERROR_STATUSES.includes(error.status) });
-    applyOutcome(applySyncError, error.code);
+    updateOwnAttempt(testId, sent.attemptId, applySyncError, error.code);
   }
 }

@@ -65,7 +65,8 @@ export function mergeStartedAttempt(previous, { userId, test, attempt }) {
     isNewer(localAnswers[id], attempt.answers[id]),
   );
   const nextSequenceNumber = Math.max(attempt.nextSequenceNumber, previous?.nextSequenceNumber ?? 1);
-  const { id, title, titleHi, endAt, resultsAt, marking, questionCount } = test;
+  const { id, title, titleHi, marking, questionCount } = test;
+  const { endAt, resultsAt } = attempt;
   return {
     questionIndex: 0,
     announcements: [],
@@ -86,6 +87,25 @@ export function mergeStartedAttempt(previous, { userId, test, attempt }) {
     backgroundSec: Math.max(attempt.backgroundSec, previous?.backgroundSec ?? 0),
     backgroundedAt: null,
   };
+}
+
+/**
+ * Prepares a record that was read from storage. Changes after `savedAt` may have reached the server but not the
+ * storage, so their sequence numbers must not be reused: one number is skipped for each millisecond since then.
+ */
+export function restoreRecord({ savedAt, ...record }, now) {
+  if (savedAt === undefined || record.status !== AttemptStatus.ACTIVE) return record;
+  const skippedCount = Math.max(0, Math.ceil(Math.min(now, Date.parse(record.test.endAt)) - savedAt));
+  return {
+    ...record,
+    nextSequenceNumber: record.nextSequenceNumber + skippedCount,
+    acknowledgedSequenceNumber: record.acknowledgedSequenceNumber + skippedCount,
+  };
+}
+
+export function mergeServerAnswers(record, serverAnswers) {
+  const newerIds = Object.keys(serverAnswers).filter((id) => isNewer(serverAnswers[id], record.answers[id]));
+  return { ...record, answers: { ...record.answers, ...pickAnswers(serverAnswers, newerIds) } };
 }
 
 function pickAnswers(answers, questionIds) {

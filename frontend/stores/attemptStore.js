@@ -1,17 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import { getServerTimeLowerBoundMs, restoreServerClock } from '../services/serverClock';
-import { RECORD_VERSION } from './attemptRecord';
+import { getServerTimeLowerBoundMs, getServerTimeMs, restoreServerClock } from '../services/serverClock';
+import { RECORD_VERSION, restoreRecord } from './attemptRecord';
 import { useAuthStore } from './authStore';
 
 const KEY_PREFIX = 'attempt:';
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** `records` maps a test id to the attempt record of the account `userId`. */
+/** `records` maps a test id to the attempt record of the account `userId`. `restoredTestIds` came from storage. */
 export const useAttemptStore = create(() => ({
   userId: null,
   records: {},
+  restoredTestIds: [],
   hasSyncFailed: false,
   hasSaveFailed: false,
 }));
@@ -44,10 +45,13 @@ export async function loadAttempts(userId) {
   await restoreServerClock();
   const storedRecords = await readStoredRecords().catch(() => []);
   if (useAuthStore.getState().userId !== userId || useAttemptStore.getState().userId === userId) return;
-  const ownRecords = storedRecords.filter((record) => record.userId === userId);
+  const ownRecords = storedRecords
+    .filter((record) => record.userId === userId)
+    .map((record) => restoreRecord(record, getServerTimeMs()));
   useAttemptStore.setState({
     userId,
     records: Object.fromEntries(ownRecords.map((record) => [record.test.id, record])),
+    restoredTestIds: ownRecords.map((record) => record.test.id),
     hasSyncFailed: false,
   });
 }
@@ -63,7 +67,8 @@ export async function saveAttemptRecord(record) {
   const { userId, records } = useAttemptStore.getState();
   if (record.userId !== userId) return;
   useAttemptStore.setState({ records: { ...records, [record.test.id]: record } });
-  const hasSaveFailed = await AsyncStorage.setItem(getStorageKey(record), JSON.stringify(record)).then(
+  const text = JSON.stringify({ ...record, savedAt: getServerTimeMs() });
+  const hasSaveFailed = await AsyncStorage.setItem(getStorageKey(record), text).then(
     () => false,
     () => true,
   );

@@ -5,6 +5,7 @@ import { strToU8, zipSync } from 'fflate';
 import { anchorServerClock } from '../services/serverClock';
 import { mergeStartedAttempt } from '../stores/attemptRecord';
 import { useAttemptStore } from '../stores/attemptStore';
+import { resetPaperDownload } from '../stores/paperDownloadStore';
 import { buildPage } from './builders';
 import { mockApi } from './mockApi';
 
@@ -13,6 +14,7 @@ const FIGURE = { type: 'figure', alt: 'Circuit', uri: 'data:image/webp;base64,',
 
 export const START_AT = '2027-01-10T03:30:00.000Z';
 export const END_AT = '2027-01-10T04:00:00.000Z';
+const RESULTS_AT = '2027-01-10T12:30:00.000Z';
 
 export function buildLiveTest(overrides) {
   return {
@@ -23,8 +25,8 @@ export function buildLiveTest(overrides) {
     waitingRoomOpensAt: '2027-01-10T03:20:00.000Z',
     startAt: START_AT,
     endAt: END_AT,
-    resultsAt: '2027-01-10T12:30:00.000Z',
-    marking: { correctText: '2', wrongText: '-2/3' },
+    resultsAt: RESULTS_AT,
+    marking: { correct: 2, wrong: -2 / 3, correctText: '2', wrongText: '-2/3' },
     questionCount: 4,
     registeredCount: 4812,
     registration: { status: 'registered' },
@@ -86,6 +88,8 @@ export function buildStartedAttempt(overrides) {
     nextSequenceNumber: 1,
     backgroundCount: 0,
     backgroundSec: 0,
+    endAt: END_AT,
+    resultsAt: RESULTS_AT,
     ...overrides,
   };
 }
@@ -111,6 +115,7 @@ export function mergeAnswers(storedAnswers, answers) {
 /** Forgets what the app holds in memory, as killing it does. */
 export function clearAttemptMemory() {
   useAttemptStore.setState(useAttemptStore.getInitialState());
+  resetPaperDownload();
 }
 
 /**
@@ -147,7 +152,10 @@ export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } =
   mockApi.onGet('/tests').reply(() => [200, buildPage([server.test])]);
   mockApi.onGet('/tests/test-1').reply(() => [200, server.test]);
   mockApi.onGet('/tests/test-1/paper').reply(() => [200, encryptPaper(buildPaper(questionCount))]);
-  mockApi.onPost('/attempts').reply(() => [200, buildStartedAttempt({ now: getNow() })]);
+  mockApi
+    .onPost('/attempts')
+    .reply(() => [200, buildStartedAttempt({ now: getNow(), endAt: server.test.endAt })]);
+  mockApi.onGet('/attempts/attempt-1').reply(() => [200, { answers: server.answers }]);
   mockApi.onAny(/^\/attempts\/attempt-1\/(answers|submit)$/).reply(async (config) => handleAnswers(config));
   return server;
 }

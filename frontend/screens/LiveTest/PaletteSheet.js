@@ -92,12 +92,7 @@ export default function PaletteSheet({ testId, sections, currentQuestion, onSele
         <AnnouncementNotice key={announcement.number} announcement={announcement} />
       ))}
       <Row>
-        <ActionButton
-          variant="secondary"
-          icon="exit-outline"
-          label={t('palette.leave')}
-          onPress={leaveTest}
-        />
+        <ActionButton variant="secondary" label={t('palette.leave')} onPress={leaveTest} />
         <ActionButton
           variant="secondary"
           label={t('palette.submit')}

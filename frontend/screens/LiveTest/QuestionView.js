@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 
+import AnswerOption from '../../components/AnswerOption';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import ImageViewer from '../../components/ImageViewer';
@@ -19,7 +20,6 @@ import { useTextSizeStore } from '../../stores/textSizeStore';
 import { MIN_TOUCH_SIZE, MOTION_DURATION_MS, spacing } from '../../theme/metrics';
 import { getMarkingLabels } from './markingLabels';
 import NumericKeypad from './NumericKeypad';
-import OptionRow from './OptionRow';
 import QuestionStopwatch from './QuestionStopwatch';
 import TextSizeControl from './TextSizeControl';
 
@@ -68,7 +68,7 @@ export default function QuestionView({ test, paper, question, chosenLanguage, is
           </AppText>
           <Row accessible gap={6} aria-label={t('rules.marking', marks)}>
             <StatusTag tone="success" label={marks.correct} />
-            <StatusTag tone="danger" label={marks.wrong} />
+            <StatusTag tone={test.marking.wrong < 0 ? 'danger' : 'neutral'} label={marks.wrong} />
           </Row>
           {otherLanguage && (
             <Touchable
@@ -86,15 +86,21 @@ export default function QuestionView({ test, paper, question, chosenLanguage, is
         ) : (
           <View role="radiogroup" style={styles.options}>
             {options.map((option, index) => (
-              <OptionRow
+              <Touchable
                 key={index}
-                index={index}
-                value={option}
-                fontSize={fontSize - 1}
-                isSelected={choice === index}
+                role="radio"
+                aria-checked={choice === index}
                 onPress={() => saveChange({ choice: index })}
-                onFigurePress={setZoomedFigure}
-              />
+              >
+                <AnswerOption index={index} isSelected={choice === index}>
+                  {/* The first tap on a figure chooses its option, and the next one zooms it. */}
+                  <RichText
+                    value={option}
+                    fontSize={fontSize - 1}
+                    onFigurePress={choice === index ? setZoomedFigure : undefined}
+                  />
+                </AnswerOption>
+              </Touchable>
             ))}
           </View>
         )}

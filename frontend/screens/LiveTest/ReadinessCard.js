@@ -6,6 +6,7 @@ import ContentCard from '../../components/ContentCard';
 import Icon from '../../components/Icon';
 import ListRow from '../../components/ListRow';
 import ProgressBar from '../../components/ProgressBar';
+import { usePaperDownloadStore } from '../../stores/paperDownloadStore';
 import { spacing } from '../../theme/metrics';
 import { formatDate } from '../../utils/dates';
 
@@ -19,20 +20,21 @@ const STEP_APPEARANCE = {
   clockReady: { icon: 'time', tone: 'success' },
 };
 
-function getPaperStep(query) {
+function getPaperStep(query, isInterrupted) {
   if (query.isSuccess) return 'paperReady';
-  if (query.failureCount > 0) return 'paperInterrupted';
-  return query.isEnabled ? 'paperDownloading' : 'paperScheduled';
+  if (!query.isEnabled) return 'paperScheduled';
+  return isInterrupted ? 'paperInterrupted' : 'paperDownloading';
 }
 
-export default function ReadinessCard({ test, download }) {
+export default function ReadinessCard({ test, downloadQuery }) {
   const { t } = useTranslation('liveTest');
   const isClockSynced = useServerTimeQuery({ refetchInterval: CLOCK_SYNC_INTERVAL_MS }).data !== undefined;
-  const paperStep = getPaperStep(download.query);
+  const { progress, isInterrupted } = usePaperDownloadStore();
+  const paperStep = getPaperStep(downloadQuery, isInterrupted);
   const values = {
     opensAt: formatDate(test.waitingRoomOpensAt, 'weekdayTime'),
     startAt: formatDate(test.startAt, 'time'),
-    percent: Math.round(download.progress * 100),
+    percent: Math.round(progress * 100),
   };
 
   function renderStep(step) {
@@ -50,8 +52,8 @@ export default function ReadinessCard({ test, download }) {
   return (
     <ContentCard style={styles.card}>
       {renderStep(paperStep)}
-      {paperStep === 'paperDownloading' && (
-        <ProgressBar progress={download.progress} label={t('readiness.paperDownloading.title')} />
+      {downloadQuery.isEnabled && !downloadQuery.isSuccess && (
+        <ProgressBar progress={progress} label={t('readiness.paperDownloading.title')} />
       )}
       {renderStep(isClockSynced ? 'clockReady' : 'clockSyncing')}
     </ContentCard>

@@ -4,12 +4,14 @@ import { Linking, StyleSheet } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import ContentCard from '../../components/ContentCard';
 import ListRow from '../../components/ListRow';
+import { isExactAlarmOptIn, openExactAlarmSettings } from '../../services/exactAlarms';
 import { useServices } from '../../services/ServicesContext';
 import { listUpcomingReminders, useAreRemindersMuted, useNotificationPermission } from './reminders';
 
-const APPEARANCE_BY_PERMISSION = {
+const APPEARANCE_BY_STATE = {
   undetermined: { icon: 'notifications-outline', tone: 'primary' },
   granted: { icon: 'notifications', tone: 'success' },
+  mayBeLate: { icon: 'alarm-outline', tone: 'primary' },
   denied: { icon: 'notifications-off-outline', tone: 'neutral' },
 };
 
@@ -21,23 +23,27 @@ export default function ReminderPrompt({ test }) {
   const isMuted = useAreRemindersMuted();
   if (!permission || isMuted || listUpcomingReminders(test).length === 0) return null;
 
-  const enableReminders = () =>
-    permission === 'denied' ? Linking.openSettings() : pushNotifier.register().then(() => refetch());
+  const state = permission === 'granted' && isExactAlarmOptIn() ? 'mayBeLate' : permission;
+  const runAction = {
+    undetermined: () => pushNotifier.register().then(() => refetch()),
+    mayBeLate: openExactAlarmSettings,
+    denied: () => Linking.openSettings(),
+  }[state];
 
   return (
     <ContentCard>
       <ListRow
-        {...APPEARANCE_BY_PERMISSION[permission]}
-        title={t(`reminders.${permission}.title`)}
-        subtitle={t(`reminders.${permission}.message`)}
+        {...APPEARANCE_BY_STATE[state]}
+        title={t(`reminders.${state}.title`)}
+        subtitle={t(`reminders.${state}.message`)}
         style={styles.row}
       />
-      {permission !== 'granted' && (
+      {runAction && (
         <ActionButton
           variant="secondary"
           isCompact
-          label={t(`reminders.${permission}.action`)}
-          onPress={enableReminders}
+          label={t(`reminders.${state}.action`)}
+          onPress={runAction}
         />
       )}
     </ContentCard>

@@ -3,10 +3,12 @@ import { use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useServerTimeSelector } from '../../services/serverClock';
 import { AttemptStatus } from '../../stores/attemptRecord';
 import { useAttemptRecord, useAttemptStore } from '../../stores/attemptStore';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
+import useIsDisconnected from './useIsDisconnected';
 
 const ROUTES_THAT_RESUME = ['WaitingRoom', 'TestPlayer', 'Submitted'];
 
@@ -23,7 +25,10 @@ export default function ResumeOffer() {
   const navigation = use(NavigationContainerRefContext);
   const [test, setTest] = useState(() => findRunningTest(navigation));
   const isActive = useAttemptRecord(test?.id, ({ status }) => status === AttemptStatus.ACTIVE);
-  if (!isActive) return null;
+  const looksEnded = useServerTimeSelector((nowMs) => nowMs >= Date.parse(test?.endAt));
+  const isDisconnected = useIsDisconnected();
+  // A connected phone is about to learn the real time, which either ends the attempt or corrects the estimate.
+  if (!isActive || (looksEnded && !isDisconnected)) return null;
 
   return (
     <ConfirmDialog

@@ -27,6 +27,7 @@ const OUTCOME_APPEARANCE = {
   submitted: { icon: 'checkmark-done', tone: 'success' },
   auto_submitted: { icon: 'checkmark-done', tone: 'success' },
   sending: { icon: 'cloud-upload-outline', tone: 'primary' },
+  timeUp: { icon: 'alarm-outline', tone: 'primary' },
   queued: { icon: 'cloud-offline-outline', tone: 'warning' },
   superseded: { icon: 'phone-portrait-outline', tone: 'warning' },
   cancelled: { icon: 'close-circle-outline', tone: 'danger' },
@@ -34,7 +35,8 @@ const OUTCOME_APPEARANCE = {
 
 function getOutcome(status, isDisconnected) {
   if (status in OUTCOME_APPEARANCE) return status;
-  return isDisconnected ? 'queued' : 'sending';
+  if (isDisconnected) return 'queued';
+  return status === AttemptStatus.FINAL_SYNC_PENDING ? 'timeUp' : 'sending';
 }
 
 function AnswerSummary({ record }) {
@@ -59,7 +61,7 @@ function Outcome({ record }) {
   const { test, attemptId, status } = record;
   const outcome = getOutcome(status, useIsDisconnected());
   const isAccepted = OUTCOME_APPEARANCE[outcome].tone === 'success';
-  const isPending = outcome === 'sending' || outcome === 'queued';
+  const isPending = ['sending', 'timeUp', 'queued'].includes(outcome);
   const messageName = outcome === 'queued' && !hasUnsyncedChanges(record) ? 'syncedMessage' : 'message';
   const openPrediction = () => navigation.navigate('Prediction', { attemptId });
 

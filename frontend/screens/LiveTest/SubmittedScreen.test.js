@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
+import { changeAnswer, expireAttempt, queueSubmit } from '../../stores/attemptRecord';
 import { buildErrorBody } from '../../tests/builders';
 import {
   buildAttemptRecord,
   clearAttemptMemory,
   createFakeLiveTestServer,
+  END_AT,
 } from '../../tests/liveTestBuilders';
-import { renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
+import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
 import SubmittedScreen from './SubmittedScreen';
 
 jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
@@ -39,6 +40,20 @@ it('says that a submit is queued until the server has it', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send now' }));
 
   expect(await screen.findByText('Test submitted')).toBeOnTheScreen();
+});
+
+it('lets the student send the last answers without waiting for the deadline sync', async () => {
+  await storeAttemptRecord(expireAttempt(changeAnswer(buildAttemptRecord(), 'q1', { choice: 1 })));
+  server.setTime(END_AT);
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0.9);
+  await renderLiveTestScreen(SubmittedScreen);
+  random.mockRestore();
+  expect(screen.getByText(/Sending your last answers/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Send now' }));
+  await advanceTime(0);
+
+  expect(screen.getByText('Your test was submitted automatically.')).toBeOnTheScreen();
 });
 
 it('tells the first phone why it stopped, and lets it continue', async () => {

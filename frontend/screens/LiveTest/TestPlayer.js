@@ -67,7 +67,6 @@ export default function TestPlayer({ test, paper }) {
         />
       }
     >
-      <PlayerNotices test={test} />
       <View style={styles.subjects}>
         <FilterChips
           options={sections.map(({ subject }) => ({ value: subject, label: getSyllabusLabel(subject) }))}
@@ -93,6 +92,8 @@ export default function TestPlayer({ test, paper }) {
           </ErrorBoundary>
         </View>
       </GestureDetector>
+      {/* Below the question, so that a notice never moves the options under the student's finger. */}
+      <PlayerNotices test={test} />
       {overlay === 'palette' && (
         <PaletteSheet
           testId={test.id}

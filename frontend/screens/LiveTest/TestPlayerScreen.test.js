@@ -16,6 +16,7 @@ import {
   createFakeLiveTestServer,
   END_AT,
 } from '../../tests/liveTestBuilders';
+import { mockApi } from '../../tests/mockApi';
 import { advanceTime, renderLiveTestScreen, storeAttemptRecord } from '../../tests/renderLiveTest';
 import TestPlayerScreen from './TestPlayerScreen';
 
@@ -28,6 +29,7 @@ jest.mock('../../components/AppText', () => ({
 jest.useFakeTimers();
 
 const MAX_SYNC_INTERVAL_MS = 18_000;
+const PAPER_FILE_NAME = getPaperFileName(buildAttemptRecord().test);
 
 async function renderPlayer({ questionCount, services } = {}) {
   clearAttemptMemory();
@@ -36,6 +38,12 @@ async function renderPlayer({ questionCount, services } = {}) {
   const result = await renderLiveTestScreen(TestPlayerScreen, { services });
   await screen.findByText('Stem 1');
   return { server, ...result };
+}
+
+async function createServicesWithPaper(encryptedPaper) {
+  const services = createFakeServices();
+  await services.fileStore.write(PAPER_FILE_NAME, new Uint8Array(encryptedPaper));
+  return services;
 }
 
 function pressControl(name, role = 'button') {
@@ -103,6 +111,17 @@ it('switches the language of one question only', async () => {
   expect(screen.getByText('Stem 2')).toBeOnTheScreen();
   pressControl('Previous question');
   expect(screen.getByText('कथन 1')).toBeOnTheScreen();
+});
+
+it('shows a Hindi-only question in the English app, without a language switch', async () => {
+  const paper = buildPaper();
+  delete paper.questions[1].content.en;
+  await renderPlayer({ services: await createServicesWithPaper(encryptPaper(paper)) });
+
+  pressControl('Next');
+
+  expect(screen.getByText('कथन 2')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Show this question in/ })).toBeNull();
 });
 
 it('zooms a figure', async () => {
@@ -220,10 +239,7 @@ it('keeps the test going when one question fails to render', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
   const paper = buildPaper();
   paper.questions[1].content.en.text = [{ type: 'table' }];
-  const services = createFakeServices();
-  const fileName = getPaperFileName(buildAttemptRecord().test);
-  await services.fileStore.write(fileName, new Uint8Array(encryptPaper(paper)));
-  await renderPlayer({ services });
+  await renderPlayer({ services: await createServicesWithPaper(encryptPaper(paper)) });
 
   pressControl('Next');
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
@@ -233,18 +249,20 @@ it('keeps the test going when one question fails to render', async () => {
   consoleError.mockRestore();
 });
 
-it('downloads a damaged paper again, and stores no question in the clear', async () => {
-  const services = createFakeServices();
-  const fileName = getPaperFileName(buildAttemptRecord().test);
-  await services.fileStore.write(fileName, new Uint8Array(64));
+it('downloads a damaged paper again', async () => {
+  await renderPlayer({ services: await createServicesWithPaper(new ArrayBuffer(64)) });
 
-  const { queryClient } = await renderPlayer({ services });
+  expect(mockApi.history.get.filter(({ url }) => url.endsWith('/paper'))).toHaveLength(1);
+});
+
+it('stores no question unencrypted', async () => {
+  const { queryClient, services } = await renderPlayer();
 
   const persistedQueries = queryClient
     .getQueryCache()
     .findAll({ predicate: ({ meta }) => meta?.persist !== false });
   const stored = [
-    Buffer.from(await services.fileStore.readBytes(fileName)).toString('latin1'),
+    Buffer.from(await services.fileStore.readBytes(PAPER_FILE_NAME)).toString('latin1'),
     await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
     persistedQueries.map(({ state }) => state.data),
   ];

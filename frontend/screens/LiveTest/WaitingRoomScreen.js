@@ -57,16 +57,16 @@ function WaitingRoom({ test }) {
   const { t } = useTranslation('liveTest');
   const isOpen = useServerTimeSelector((nowMs) => nowMs >= Date.parse(test.waitingRoomOpensAt));
   const hasStarted = useServerTimeSelector((nowMs) => nowMs >= Date.parse(test.startAt));
-  const download = usePaperDownload(test, isOpen || test.state === 'cancelled');
-  const start = useAttemptStart(test, hasStarted && download.query.isSuccess);
-  const failedQuery = [download.query, start].find((query) => query.isError);
+  const downloadQuery = usePaperDownload(test, isOpen);
+  const startQuery = useAttemptStart(test, hasStarted && downloadQuery.isSuccess);
+  const failedQuery = [downloadQuery, startQuery].find((query) => query.isError);
   useScreenProtection();
 
   if (failedQuery)
     return <EntryError testId={test.id} error={failedQuery.error} onRetry={() => failedQuery.refetch()} />;
   return (
     <>
-      <CountdownRing test={test} isOpening={start.isFetching} />
+      <CountdownRing test={test} isOpening={startQuery.isFetching} />
       <View style={styles.heading}>
         <AppText variant="heading" align="center">
           {getTestTitle(test)}
@@ -77,8 +77,8 @@ function WaitingRoom({ test }) {
             : t('waitingRoom.opensItself', { count: test.registeredCount })}
         </AppText>
       </View>
-      {start.failureReason?.isTransient && <Notice tone="warning" message={t('waitingRoom.retrying')} />}
-      <ReadinessCard test={test} download={download} />
+      {startQuery.failureReason?.isTransient && <Notice tone="warning" message={t('waitingRoom.retrying')} />}
+      <ReadinessCard test={test} downloadQuery={downloadQuery} />
       {!isOpen && <ReminderPrompt test={test} />}
       <RulesCard test={test} />
     </>
@@ -93,6 +93,11 @@ export default function WaitingRoomScreen({ route }) {
   const status = useAttemptRecord(testId, (record) => record.status);
   const skeleton = <Skeleton heroHeight={260} cardCount={2} lineCount={2} />;
 
+  function renderContent(test) {
+    if (test.state === 'cancelled') return <EntryError testId={testId} error={{ code: 'test_cancelled' }} />;
+    return isLoaded ? <WaitingRoom test={test} /> : skeleton;
+  }
+
   if (status !== undefined && status !== AttemptStatus.SUPERSEDED) {
     return <AttemptRedirect testId={testId} status={status} />;
   }
@@ -100,7 +105,7 @@ export default function WaitingRoomScreen({ route }) {
     <Screen title={t('waitingRoom.title')} offlineMessage={t('waitingRoom.offline')}>
       <ScrollBody query={testQuery}>
         <QueryContent query={testQuery} skeleton={skeleton}>
-          {(test) => (isLoaded ? <WaitingRoom test={test} /> : skeleton)}
+          {renderContent}
         </QueryContent>
       </ScrollBody>
     </Screen>

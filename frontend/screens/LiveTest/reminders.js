@@ -40,13 +40,16 @@ export function useAreRemindersMuted() {
   return useProfile()?.mutedNotificationCategories.includes('tests');
 }
 
-async function replaceReminders(pushNotifier, tests, t) {
+/** Stops once `signal` is aborted, so that it cannot add to the reminders of a later call. */
+async function replaceReminders(pushNotifier, tests, t, signal) {
   await pushNotifier.cancelAll();
-  for (const test of tests.filter(
+  const registeredTests = tests.filter(
     ({ state, registration }) => state === 'scheduled' && registration?.status === 'registered',
-  )) {
+  );
+  for (const test of registeredTests) {
     const values = { title: getTestTitle(test), time: formatDate(test.startAt, 'time') };
     for (const { name, pathSuffix, delayMs } of listUpcomingReminders(test)) {
+      if (signal.aborted) return;
       const message = {
         id: `${name}:${test.id}`,
         title: t(`reminders.${name}.title`, values),
@@ -58,15 +61,21 @@ async function replaceReminders(pushNotifier, tests, t) {
   }
 }
 
-/** Keeps the local notifications equal to the registered tests, through rescheduling and cancellation. */
+/**
+ * Keeps the local notifications equal to the registered tests, through rescheduling and cancellation.
+ * It also runs on each foreground, because Android decides whether an alarm is exact when it is scheduled.
+ */
 export function useReminderSync() {
   const { t } = useTranslation('liveTest');
   const { pushNotifier } = useServices();
-  const isGranted = useNotificationPermission().data === 'granted';
+  const { data: permission, dataUpdatedAt: permissionReadAt } = useNotificationPermission();
   const isMuted = useAreRemindersMuted();
   const { data: tests } = useTests('registered');
 
   useEffect(() => {
-    if (isGranted && tests) replaceReminders(pushNotifier, isMuted ? [] : tests, t);
-  }, [isGranted, isMuted, tests, pushNotifier, t]);
+    if (permission !== 'granted' || !tests) return undefined;
+    const controller = new AbortController();
+    replaceReminders(pushNotifier, isMuted ? [] : tests, t, controller.signal);
+    return () => controller.abort();
+  }, [permission, permissionReadAt, isMuted, tests, pushNotifier, t]);
 }

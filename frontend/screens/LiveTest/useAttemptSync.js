@@ -2,9 +2,10 @@ import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { syncAttempt } from '../../api/liveTest';
+import { syncAttempt, useAnswerRecovery } from '../../api/liveTest';
 import {
   getServerTimeLowerBoundMs,
+  getServerTimeMs,
   saveServerClock,
   useServerTimeSelector,
 } from '../../services/serverClock';
@@ -15,11 +16,21 @@ const SYNC_INTERVAL_MS = 15_000;
 // Once the paper is locked, only the two-minute grace period remains for retries.
 const FINAL_SYNC_INTERVAL_MS = 5000;
 const JITTER_RATIO = 0.2;
+const DEADLINE_SPREAD_MS = 10_000;
+
+/** Every participant starts at one instant and ends at another, so the syncs that follow them are spread. */
+function getFirstSyncDelayMs(record) {
+  if (record?.status === AttemptStatus.FINAL_SYNC_PENDING) {
+    const sinceEndMs = Math.max(0, getServerTimeMs() - Date.parse(record.test.endAt));
+    return Math.random() * DEADLINE_SPREAD_MS - sinceEndMs;
+  }
+  const isIdle = record?.status === AttemptStatus.ACTIVE && !hasUnsyncedChanges(record);
+  return isIdle ? Math.random() * SYNC_INTERVAL_MS : 0;
+}
 
 /** Returns the function that stops the loop. */
 function startSyncLoop(testId, status) {
-  const isActive = status === AttemptStatus.ACTIVE;
-  const intervalMs = isActive ? SYNC_INTERVAL_MS : FINAL_SYNC_INTERVAL_MS;
+  const intervalMs = status === AttemptStatus.ACTIVE ? SYNC_INTERVAL_MS : FINAL_SYNC_INTERVAL_MS;
   let timer;
 
   function syncNow() {
@@ -29,10 +40,8 @@ function startSyncLoop(testId, status) {
     syncAttempt(testId);
   }
 
-  // Every participant starts at the same instant, so the first idle sync is spread over one interval.
-  const record = getAttemptRecord(testId);
-  if (isActive && record && !hasUnsyncedChanges(record))
-    timer = setTimeout(syncNow, Math.random() * intervalMs);
+  const firstDelayMs = getFirstSyncDelayMs(getAttemptRecord(testId));
+  if (firstDelayMs > 0) timer = setTimeout(syncNow, firstDelayMs);
   else syncNow();
 
   const unsubscribeOnline = onlineManager.subscribe((isOnline) => isOnline && syncNow());
@@ -47,12 +56,13 @@ function startSyncLoop(testId, status) {
   };
 }
 
-/** Syncs one attempt, and locks it at the deadline. A change of status syncs at once. */
+/** Syncs one attempt, and locks it at the deadline. A change of status restarts the loop. */
 export default function useAttemptSync(testId) {
   const queryClient = useQueryClient();
   const status = useAttemptRecord(testId, (record) => record.status);
   const endMs = useAttemptRecord(testId, (record) => Date.parse(record.test.endAt));
   const isPastDeadline = useServerTimeSelector(() => getServerTimeLowerBoundMs() >= endMs);
+  useAnswerRecovery(testId);
 
   useEffect(() => () => void queryClient.invalidateQueries({ queryKey: ['attempts'] }), [queryClient]);
 

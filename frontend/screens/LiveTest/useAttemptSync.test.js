@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { trackAppState } from '../../services/serverClock';
 import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
@@ -8,7 +8,12 @@ import { getAttemptRecord, updateAttemptRecord } from '../../stores/attemptStore
 import { clearCredentials, useAuthStore } from '../../stores/authStore';
 import { useToastStore } from '../../stores/toastStore';
 import { buildErrorBody } from '../../tests/builders';
-import { clearAttemptMemory, createFakeLiveTestServer, END_AT } from '../../tests/liveTestBuilders';
+import {
+  buildAttemptRecord,
+  clearAttemptMemory,
+  createFakeLiveTestServer,
+  END_AT,
+} from '../../tests/liveTestBuilders';
 import { mockApi } from '../../tests/mockApi';
 import {
   advanceTime,
@@ -23,6 +28,8 @@ jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
 const MAX_SYNC_INTERVAL_MS = 18_000;
+const DEADLINE_SPREAD_MS = 10_000;
+const STORAGE_KEY = 'attempt:user-1:test-1';
 
 let server;
 let emitAppState;
@@ -89,6 +96,24 @@ it('offers a running attempt on launch', async () => {
   expect(onNavigate).toHaveBeenCalledWith({ name: 'TestPlayer', params: { testId: 'test-1' } });
 });
 
+it.each([
+  ['hides the offer while online', true, 0],
+  ['keeps the offer while offline', false, 1],
+])('%s when the device clock is past the end at launch', async (_name, isOnline, expectedCount) => {
+  const stopTracking = trackAppState();
+  killApp();
+  await emitAppState('background');
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await emitAppState('active');
+  stopTracking();
+  await setOnline(isOnline);
+
+  renderWithProviders(<LiveTestBackground />);
+  await advanceTime(0);
+
+  expect(screen.queryAllByRole('button', { name: 'Resume test' })).toHaveLength(expectedCount);
+});
+
 it('syncs on background', async () => {
   chooseOption('q1', 2);
 
@@ -121,9 +146,105 @@ it('locks at the deadline while offline and sends the last answers within the gr
   expect(getStatus()).toBe('final_sync_pending');
 
   server.isReachable = true;
-  await advanceTime(6000);
+  await advanceTime(DEADLINE_SPREAD_MS);
 
   expect([getStatus(), server.listChoices()]).toEqual(['auto_submitted', [2]]);
+});
+
+describe('spreading', () => {
+  /** Returns the number of syncs that are sent during `durationMs`. */
+  async function countSyncs(durationMs) {
+    mockApi.resetHistory();
+    await advanceTime(durationMs);
+    return mockApi.history.put.length;
+  }
+
+  async function relaunchApp(randomValue) {
+    killApp();
+    jest.spyOn(Math, 'random').mockReturnValue(randomValue);
+    await launchApp();
+  }
+
+  afterEach(() => Math.random.mockRestore());
+
+  it.each([
+    [0.1, 1500],
+    [0.9, 13_500],
+  ])('with random=%d sends the first periodic sync after %d ms', async (randomValue, delayMs) => {
+    await relaunchApp(randomValue);
+
+    expect([await countSyncs(delayMs - 100), await countSyncs(200)]).toEqual([0, 1]);
+  });
+
+  it.each([
+    [0.1, 1000],
+    [0.9, 9000],
+  ])('with random=%d sends the deadline sync after %d ms', async (randomValue, delayMs) => {
+    await relaunchApp(randomValue);
+    chooseOption('q1', 2);
+
+    act(() => server.setTime(END_AT));
+
+    expect([await countSyncs(delayMs - 100), await countSyncs(200)]).toEqual([0, 1]);
+  });
+
+  it('does not delay the deadline sync when the app goes to the background', async () => {
+    await relaunchApp(0.9);
+    chooseOption('q1', 2);
+    act(() => server.setTime(END_AT));
+
+    await emitAppState('background');
+
+    expect(server.listChoices()).toEqual([2]);
+  });
+
+  it('does not delay the deadline sync of a phone that locks late in the grace period', async () => {
+    await relaunchApp(0.9);
+    chooseOption('q1', 2);
+
+    act(() => server.setTime(END_AT, 115));
+    await advanceTime(0);
+
+    expect(server.listChoices()).toEqual([2]);
+  });
+});
+
+describe('after a restart with full storage', () => {
+  beforeEach(async () => {
+    const storedRecord = await AsyncStorage.getItem(STORAGE_KEY);
+    [0, 1, 2].forEach((choice) => chooseOption('q1', choice));
+    await advanceTime(MAX_SYNC_INTERVAL_MS);
+    killApp();
+    await AsyncStorage.setItem(STORAGE_KEY, storedRecord);
+  });
+
+  it('recovers the answers that only the server has', async () => {
+    await launchApp();
+
+    await waitFor(() => expect(getAttemptRecord('test-1').answers.q1?.choice).toBe(2));
+  });
+
+  it('lets a new answer override one that only the server has', async () => {
+    await setOnline(false);
+    await launchApp();
+
+    chooseOption('q1', 3);
+    await setOnline(true);
+    await advanceTime(0);
+
+    expect(server.listChoices()).toEqual([3]);
+    expect(getAttemptRecord('test-1').answers.q1.choice).toBe(3);
+  });
+});
+
+it('opens a version 1 record without savedAt', async () => {
+  killApp();
+  const record = changeAnswer(buildAttemptRecord(), 'q1', { choice: 2 });
+  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(record));
+
+  await launchApp();
+
+  expect(server.answers.q1).toMatchObject({ choice: 2, sequenceNumber: 1 });
 });
 
 it('does not lock when the device clock is set past the end', async () => {
@@ -172,14 +293,16 @@ it.each([
   },
 );
 
-it('loads the other records when one is damaged, and deletes those past retention', async () => {
+it('loads the other records when one is damaged', async () => {
   await AsyncStorage.setItem('attempt:user-1:test-2', '{');
   killApp();
   await launchApp();
   expect(getStatus()).toBe('active');
+});
 
+it('deletes a record that is past retention', async () => {
   killApp();
   server.setTime(END_AT, 8 * 24 * 3600);
   await launchApp();
-  expect(await AsyncStorage.getItem('attempt:user-1:test-1')).toBeNull();
+  expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
 });

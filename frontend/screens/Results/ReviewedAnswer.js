@@ -1,17 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
+import AnswerOption from '../../components/AnswerOption';
 import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
 import DetailRow from '../../components/DetailRow';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
 import RichText from '../../components/RichText';
-import Row from '../../components/Row';
-import { getToneColors, TONE_TOKENS } from '../../theme/colors';
-import { radius, spacing } from '../../theme/metrics';
-import { useColors, useThemedStyles } from '../../theme/useColors';
-import { OPTION_LETTERS } from '../../utils/answerKeys';
+import { TONE_TOKENS } from '../../theme/colors';
 import { getAnswerLabel, getKeyLabel, OUTCOME_APPEARANCES } from './answerLabels';
 
 /** Returns the tone, icon and caption key of an option that is chosen or accepted, and null otherwise. */
@@ -24,37 +20,22 @@ function getOptionMark(row, choice) {
   return isChosen ? { ...OUTCOME_APPEARANCES[row.outcome], caption: 'yourAnswer' } : null;
 }
 
-function ReviewedOption({ letter, value, mark, onFigurePress }) {
+function ReviewedOption({ index, value, mark, onFigurePress }) {
   const { t } = useTranslation('results');
-  const colors = useColors();
-  const styles = useThemedStyles(createStyles);
-  const toneColors = mark && getToneColors(colors, mark.tone);
-
+  const color = TONE_TOKENS[mark?.tone];
   return (
-    <Row
-      gap={spacing.md}
-      style={[styles.option, mark && { borderColor: toneColors.color, backgroundColor: toneColors.tint }]}
+    <AnswerOption
+      index={index}
+      tone={mark?.tone}
+      trailing={mark && <Icon name={mark.icon} size={22} color={color} />}
     >
-      <View style={styles.letter}>
-        <AppText
-          variant="caption"
-          weight={700}
-          color={TONE_TOKENS[mark?.tone ?? 'neutral']}
-          allowFontScaling={false}
-        >
-          {letter}
+      <RichText value={value} onFigurePress={onFigurePress} />
+      {mark && (
+        <AppText variant="small" color={color}>
+          {t(`solutions.${mark.caption}`)}
         </AppText>
-      </View>
-      <View style={styles.content}>
-        <RichText value={value} onFigurePress={onFigurePress} />
-        {mark && (
-          <AppText variant="small" color={TONE_TOKENS[mark.tone]}>
-            {t(`solutions.${mark.caption}`)}
-          </AppText>
-        )}
-      </View>
-      {mark && <Icon name={mark.icon} size={22} color={TONE_TOKENS[mark.tone]} />}
-    </Row>
+      )}
+    </AnswerOption>
   );
 }
 
@@ -77,32 +58,10 @@ export default function ReviewedAnswer({ row, options, onFigurePress }) {
   return options.map((value, choice) => (
     <ReviewedOption
       key={choice}
-      letter={OPTION_LETTERS[choice]}
+      index={choice}
       value={value}
       mark={getOptionMark(row, choice)}
       onFigurePress={onFigurePress}
     />
   ));
 }
-
-const createStyles = (colors) =>
-  StyleSheet.create({
-    option: {
-      minHeight: 54,
-      paddingHorizontal: 14,
-      paddingVertical: spacing.sm,
-      borderRadius: radius.control,
-      borderWidth: 1,
-      borderColor: colors.outline,
-      backgroundColor: colors.cardBackground,
-    },
-    letter: {
-      width: 30,
-      height: 30,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radius.pill,
-      backgroundColor: colors.insetBackground,
-    },
-    content: { flex: 1 },
-  });

@@ -2,7 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildPage } from '../../tests/builders';
 import { buildCatalogTest, buildRefund, buildRegistration } from '../../tests/catalogBuilders';
+import { clearAttemptMemory } from '../../tests/liveTestBuilders';
 import { mockApi } from '../../tests/mockApi';
+import { storeAttemptRecord } from '../../tests/renderLiveTest';
 import { renderScreen } from '../../tests/renderWithProviders';
 import ExpertProfileScreen from './ExpertProfileScreen';
 import TestDetailScreen from './TestDetailScreen';
@@ -25,6 +27,8 @@ function renderDetail(overrides, attemptState) {
   return renderScreen(TestDetailScreen, { params: { testId: 'test-1' } });
 }
 
+beforeEach(clearAttemptMemory);
+
 it.each([
   ['Enter waiting room', 5, null, WAITING_ROOM],
   ['Join now', -5, null, WAITING_ROOM],
@@ -42,6 +46,20 @@ it.each([
   },
 );
 
+it('offers the attempt that is running on this phone although the clock says that it has ended', async () => {
+  await storeAttemptRecord();
+
+  renderDetail({ startsInMin: -90, registration: buildRegistration() });
+
+  expect(await screen.findByRole('button', { name: 'Resume test' })).toBeOnTheScreen();
+});
+
+it('offers a reminder to a registered student', async () => {
+  renderDetail({ startsInMin: 120, registration: buildRegistration() });
+
+  expect(await screen.findByRole('button', { name: 'Remind me' })).toBeOnTheScreen();
+});
+
 it('offers no payment once the test has started', async () => {
   renderDetail({ startsInMin: -1 });
 
@@ -52,7 +70,7 @@ it('offers no payment once the test has started', async () => {
 it('tells a no-show that they have no rank', async () => {
   renderDetail({ startsInMin: -90, registration: buildRegistration() });
 
-  expect(await screen.findByText(/You did not sit this test/)).toBeOnTheScreen();
+  expect(await screen.findByText(/You did not take this test/)).toBeOnTheScreen();
 });
 
 it('shows the reason and the refund of a cancelled test', async () => {

@@ -15,10 +15,12 @@ import { formatDate } from '../../utils/dates';
 import { getTestTitle, getUserName } from '../../utils/labels';
 import { formatCount, formatMarks } from '../../utils/numbers';
 import { getMarkingLabels } from '../LiveTest/markingLabels';
+import ReminderPrompt from '../LiveTest/ReminderPrompt';
 import CoverageCard from './CoverageCard';
 import PrizesCard from './PrizesCard';
 import RegistrationStatus from './RegistrationStatus';
 import ScholarshipNote from './ScholarshipNote';
+import { isRegistered } from './testState';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -54,6 +56,7 @@ export default function TestOverview({ test }) {
       <ContentCard>
         <StatRow stats={buildStats(test, t)} />
       </ContentCard>
+      {isRegistered(test) && <ReminderPrompt test={test} />}
       {test.state !== 'cancelled' && <PrizesCard test={test} />}
       <CoverageCard coverage={test.coverage} />
       {test.state !== 'cancelled' && <ScholarshipNote test={test} />}

@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { anchorServerClock } from '../../services/serverClock';
 import { buildPage } from '../../tests/builders';
 import { buildCatalogTest, buildRegistration } from '../../tests/catalogBuilders';
 import { mockApi } from '../../tests/mockApi';
@@ -11,6 +13,8 @@ function renderList(testsByFilter) {
   mockApi.onGet('/tests').reply(({ params }) => [200, buildPage(testsByFilter[params.filter] ?? [])]);
   return renderScreen(TestsScreen);
 }
+
+afterEach(() => act(() => anchorServerClock(new Date().toISOString(), 0)));
 
 it('acceptance 1: shows the empty message when the exam has no test', async () => {
   renderList({});
@@ -51,6 +55,18 @@ it('shows the fee, top prize and registered count on a card that opens the test'
   expect(screen.getByText('₹49')).toBeOnTheScreen();
   expect(screen.getByText('2,140 registered')).toBeOnTheScreen();
   expect(onNavigate).toHaveBeenCalledWith({ name: 'TestDetail', params: { testId: 'test-1' } });
+});
+
+it('sends no request at the start while another screen covers it', async () => {
+  const registered = buildCatalogTest({ startsInMin: 5, registration: buildRegistration() });
+  const { navigationRef } = renderList({ all: [registered], registered: [registered] });
+  await screen.findByRole('button', { name: 'Enter waiting room' });
+  act(() => navigationRef.dispatch(StackActions.push('Previous')));
+
+  await act(async () => anchorServerClock(registered.startAt, 0));
+
+  expect(screen.getByText('Join now', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(mockApi.history.get.map(({ url }) => url)).not.toContain('/attempts');
 });
 
 it('explains an empty filter', async () => {
