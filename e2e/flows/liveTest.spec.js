@@ -7,6 +7,7 @@ import {
   createRegistration,
   expectQuestion,
   fetchAttempt,
+  fillStorage,
   openPlayer,
   submitInPlayer,
 } from '../support/attempts.js';
@@ -81,6 +82,38 @@ test('answers survive a restart without a network and sync without a tap', async
   await page.unrouteAll();
 
   await expectServerValues(student, liveTest, [3, 0, 2, null]);
+});
+
+test('answers that full storage lost in a restart come back from the server and can be changed', async ({
+  page,
+}) => {
+  const { liveTest, student } = await createRegistration();
+  await openPlayer(page, student, liveTest);
+  await fillStorage(page);
+  for (const choice of [0, 1, 2]) await answerQuestion(page, choice);
+  await expectServerValues(student, liveTest, [2, null, null, null]);
+
+  await page.reload();
+  await expect(page.getByRole('radio').nth(2)).toBeChecked();
+  await answerQuestion(page, 3);
+  await triggerSync(page);
+
+  await expectServerValues(student, liveTest, [3, null, null, null]);
+});
+
+test('a late joiner whose download fails gets the paper by range, and the remaining time', async ({
+  page,
+}) => {
+  const { liveTest, student } = await createRegistration();
+  await advanceClockTo(liveTest.startAt, 600);
+  await page.route('**/paper', (route) => route.abort(), { times: 1 });
+  const rangeResponse = page.waitForResponse((response) => response.status() === 206);
+
+  await openApp(page, student, `tests/${liveTest.id}/waiting-room`);
+
+  await rangeResponse;
+  await expectQuestion(page, 1);
+  await expect(page.getByRole('timer')).toHaveAccessibleName(/Time left 19:/);
 });
 
 test('a submit made offline is queued and sent on reconnect', async ({ page, context }) => {

@@ -5,6 +5,7 @@ import {
   answerQuestion,
   createRegistration,
   expectQuestion,
+  fillStorage,
   goToNextQuestion,
   openPlayer,
   startAttempt,
@@ -25,6 +26,34 @@ const ROLLING_SPHERE_ROW = buildQuestionRow({
   ),
   answer: 'C',
 });
+const DENSE_ROWS = [
+  {
+    question:
+      'Match List I with List II.\n\n| List I | List II |\n|---|---|\n' +
+      '| (A) Coefficient of viscosity | (I) $[ML^{-1}T^{-1}]$ |\n' +
+      '| (B) Permittivity of free space | (II) $[M^{-1}L^{-3}T^{4}A^{2}]$ |',
+    options: ['A-I, B-II', 'A-II, B-I', 'A-I, B-I', 'A-II, B-II'],
+    answer: 'A',
+  },
+  {
+    question:
+      'The table gives the speed of a car.\n\n| Time (s) | 0 | 10 | 20 | 30 | 40 | 50 | 60 | 70 |\n' +
+      '|---|---|---|---|---|---|---|---|---|\n| Speed | 0.0 | 12.5 | 25.0 | 37.5 | 50.0 | 62.5 | 75.0 | 87.5 |\n\n' +
+      'Evaluate $$\\frac{\\sqrt{1+x+x^2+x^3+x^4+x^5+x^6+x^7+x^8+x^9+x^{10}+x^{11}}}{1+x}$$ at $x=0$.',
+    options: ['$\\sin x+\\sin 2x+\\sin 3x+\\sin 4x+\\sin 5x+\\cos 6x$', '0', '2', '3'],
+    answer: 'A',
+  },
+  {
+    question_hi:
+      'निम्नलिखित कथनों पर विचार कीजिए:\n1. प्रकाश की चाल निर्वात में सबसे अधिक होती है।\n2. ध्वनि निर्वात में चलती है।',
+    option_a_hi: 'केवल 1',
+    option_b_hi: 'केवल 2',
+    option_c_hi: '1 और 2 दोनों',
+    option_d_hi: 'न तो 1 और न ही 2',
+    type: 'single',
+    answer: 'A',
+  },
+].map(buildQuestionRow);
 const TEST_OPTIONS = {
   title: 'Full Syllabus Test 7',
   titleHi: 'पूर्ण पाठ्यक्रम टेस्ट 7',
@@ -114,6 +143,54 @@ test('player, submit and live monitor', async ({ page, context, browser }) => {
   await context.setOffline(false);
   await getVisibleText(page, 'Test submitted').waitFor();
   await captureVariants(page, 'live-test/submitted');
+});
+
+test('tables, long formulas and a Hindi-only question at 320 px', async ({ page }) => {
+  const { liveTest, student } = await createRegistration({
+    rows: DENSE_ROWS,
+    marking: { correct: 2, wrong: 0 },
+  });
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openPlayer(page, student, liveTest);
+
+  for (const [index, name] of ['match-list', 'wide-content', 'hindi-only'].entries()) {
+    if (index > 0) await goToNextQuestion(page);
+    await captureScreenshot(page, `live-test/player.${name}`);
+  }
+});
+
+test('an interrupted download, a late join and the deadline', async ({ page }) => {
+  const { liveTest, student } = await createRegistration();
+  await advanceClockTo(liveTest.startAt, 300);
+  await page.route('**/paper', (route) => route.abort());
+  await openApp(page, student, `tests/${liveTest.id}/waiting-room`);
+  await getVisibleText(page, 'Download interrupted').waitFor();
+  await captureScreenshot(page, 'live-test/waiting-room.interrupted');
+  await page.unrouteAll();
+  await expectQuestion(page, 1);
+  await answerQuestion(page, 1);
+
+  await page.route('**/answers', () => {});
+  await advanceClockTo(liveTest.endAt, -5);
+  await page.reload();
+  await getVisibleText(page, 'Sending your last answers').waitFor();
+  await captureScreenshot(page, 'live-test/submitted.time-up');
+  await page.unrouteAll();
+  await getVisibleText(page, 'submitted automatically').waitFor();
+  await captureScreenshot(page, 'live-test/submitted.auto');
+});
+
+test('full storage, and a cancellation during the test', async ({ page }) => {
+  const { liveTest, student } = await createRegistration();
+  await openPlayer(page, student, liveTest);
+  await fillStorage(page);
+  await answerQuestion(page, 1);
+  await getVisibleText(page, 'could not save your answers').waitFor();
+  await captureScreenshot(page, 'live-test/player.storage-full');
+
+  await liveTest.editor.post(`/staff/tests/${liveTest.id}/cancel`, { reason: 'A power cut.' });
+  await getVisibleText(page, 'Test cancelled').waitFor();
+  await captureScreenshot(page, 'live-test/submitted.cancelled');
 });
 
 test('another phone, and no registration', async ({ page }) => {

@@ -81,3 +81,12 @@ export async function submitInPlayer(page) {
   await page.getByRole('button', { name: 'Submit', exact: true }).click();
   await page.getByRole('button', { name: 'Submit test' }).click();
 }
+
+/** Makes every write of the answer queue fail until the page is reloaded. */
+export function fillStorage(page) {
+  return page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('storage is full', 'QuotaExceededError');
+    };
+  });
+}

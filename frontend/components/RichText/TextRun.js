@@ -1,8 +1,8 @@
 import { Platform, StyleSheet, Text } from 'react-native';
 
-import { useServices } from '../../services/ServicesContext';
 import { getFontFamily } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
+import useOpenLink from '../useOpenLink';
 import { LINE_HEIGHT_EM } from './geometry';
 
 const SCRIPT_FONT_RATIO = 0.72;
@@ -16,14 +16,14 @@ function getFontStyle({ bold, italic, code }, blockText) {
 }
 
 function LinkText({ href, style, children }) {
-  const { browser } = useServices();
+  const openLink = useOpenLink();
   const colors = useColors();
   return (
     <Text
       role="link"
       allowFontScaling={false}
       style={[style, styles.underline, { color: colors.primaryForeground }]}
-      onPress={() => browser.openLink(href)}
+      onPress={() => openLink(href)}
     >
       {children}
     </Text>

@@ -13,14 +13,14 @@ import { useServices } from '../../services/ServicesContext';
 import { showErrorToast } from '../../stores/toastStore';
 import { formatDate } from '../../utils/dates';
 import { getTestTitle } from '../../utils/labels';
-import { buildAppLink } from '../../utils/links';
+import { buildShareLink } from '../../utils/links';
 import PaymentSheet from '../Payments/PaymentSheet';
 import TestActionBar from './TestActionBar';
 import TestOverview from './TestOverview';
 
 export default function TestDetailScreen({ route }) {
   const { t } = useTranslation('tests');
-  const { sharing } = useServices();
+  const { apiUrl, sharing } = useServices();
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const testQuery = useTest(route.params.testId);
@@ -32,7 +32,7 @@ export default function TestDetailScreen({ route }) {
       title: getTestTitle(test),
       exam: test.exam,
       time: formatDate(test.startAt, 'weekdayDateTime'),
-      link: buildAppLink(`tests/${test.id}`),
+      link: buildShareLink(apiUrl, `tests/${test.id}`),
     });
     sharing.shareText(message).catch(showErrorToast);
   }

@@ -129,7 +129,9 @@ it('shares a link to the test', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
 
-  expect(services.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining('kasauti://tests/test-1'));
+  expect(services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining('http://api.test/links/tests/test-1'),
+  );
 });
 
 it('opens the profile of an author', async () => {
