@@ -28,6 +28,7 @@ from kasauti.rich_text.service import (
 # More would queue other experts' previews behind an import.
 MAX_CONCURRENT_SOURCE_COUNT = 6
 EXCERPT_LENGTH = 200
+FIGURE_ONLY_EXCERPT = "(Figure)"
 
 
 @dataclass
@@ -86,7 +87,7 @@ async def render_drafts(session: AsyncSession, drafts: Sequence[QuestionDraft]) 
 def build_excerpt(content: dict[str, Any]) -> str:
     """Return the start of the question as plain text, in English where it exists."""
     text: RichText = next((content[language]["text"] for language in Language if language in content), [])
-    return " ".join(extract_plain_text(text).split())[:EXCERPT_LENGTH] or "(Figure)"
+    return " ".join(extract_plain_text(text).split())[:EXCERPT_LENGTH] or FIGURE_ONLY_EXCERPT
 
 
 async def embed_content_figures(

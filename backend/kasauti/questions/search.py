@@ -6,7 +6,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Query
-from sqlalchemy import ColumnElement, Select, and_, func, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, false, func, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, joinedload
 
@@ -20,6 +20,7 @@ from kasauti.questions.drafts import (
     normalize_search_text,
 )
 from kasauti.questions.models import Difficulty, Question, QuestionType, ReviewStatus
+from kasauti.questions.rendering import FIGURE_ONLY_EXCERPT
 from kasauti.questions.review import build_awaits_review_condition
 
 MAX_SEARCH_LENGTH = 200
@@ -95,7 +96,7 @@ async def find_similar_questions(
     await session.execute(
         select(func.set_config("pg_trgm.similarity_threshold", str(MIN_DUPLICATE_SIMILARITY), True))
     )
-    is_similar = Question.excerpt.bool_op("%")(excerpt)
+    is_similar = false() if excerpt == FIGURE_ONLY_EXCERPT else Question.excerpt.bool_op("%")(excerpt)
     statement = (
         select_question_summaries()
         .where(Question.exam == draft.exam, Question.id.is_distinct_from(excluded_id))

@@ -4,6 +4,7 @@ import io
 import re
 import zipfile
 from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import date, time, timedelta
 from decimal import Decimal
 from fractions import Fraction
@@ -23,6 +24,12 @@ SIGNIFICANT_DIGIT_COUNT = 15
 DECIMAL_FORMAT_PATTERN = re.compile(r"(?:#,##)?0(?:\.(0+))?(%?)")
 FRACTION_FORMAT_PATTERN = re.compile(r"\?/[?0-9]")
 TAGS_BY_ALIGNMENT = {"superscript": "sup", "subscript": "sub"}
+# What Excel and WPS store as the value of a cell that holds a picture.
+CELL_PICTURE_VALUES = ("#VALUE!", "=DISPIMG(")
+CELL_PICTURE_MESSAGE = (
+    "The cell holds a picture or the spreadsheet error #VALUE!. For a picture, choose Place over Cells. "
+    "Otherwise format the cell as Text and type it again."
+)
 
 
 def format_number(value: float, number_format: str) -> str:
@@ -64,6 +71,8 @@ def find_cell_error(cell: Any) -> str | None:  # noqa: ANN401
             f"The spreadsheet turned this cell into a date or time ({cell.value}). "
             "Format the cell as Text and type it again."
         )
+    if isinstance(cell.value, str) and cell.value.startswith(CELL_PICTURE_VALUES):
+        return CELL_PICTURE_MESSAGE
     if cell.data_type == "e":
         return f"The cell holds the spreadsheet error {cell.value}. Format it as Text and type it again."
     return None
@@ -85,9 +94,22 @@ def read_sheet(sheet: Any) -> Table:  # noqa: ANN401
     return Table(sheet.title, rows)
 
 
-def read_workbook(content: bytes) -> tuple[list[Table], bool]:
-    """Return the visible sheets that have cells, and whether the workbook has pictures."""
+@contextmanager
+def translate_workbook_errors() -> Iterator[None]:
+    """openpyxl has no error class of its own for a damaged file: it raises whatever its parsers do."""
     try:
+        yield
+    except UnreadableFileError:
+        raise
+    except Exception as error:
+        raise UnreadableFileError(
+            "The file is damaged or is not an XLSX workbook. Save it as XLSX."
+        ) from error
+
+
+def read_workbook(content: bytes) -> list[Table]:
+    """Return the visible sheets that have cells."""
+    with translate_workbook_errors():
         with zipfile.ZipFile(io.BytesIO(content)) as archive:
             entries = archive.infolist()
         if sum(entry.file_size for entry in entries) > MAX_UNCOMPRESSED_SIZE_BYTES:
@@ -98,12 +120,4 @@ def read_workbook(content: bytes) -> tuple[list[Table], bool]:
         sheets = [sheet for sheet in workbook.worksheets if sheet.sheet_state == "visible"]
         if len(sheets) > MAX_SHEET_COUNT:
             raise UnreadableFileError(f"The workbook has more than {MAX_SHEET_COUNT} sheets.")
-        tables = [table for table in map(read_sheet, sheets) if table.rows]
-    except UnreadableFileError:
-        raise
-    except Exception as error:
-        # openpyxl has no error class of its own for a damaged file: it raises whatever its parsers do.
-        raise UnreadableFileError(
-            "The file is damaged or is not an XLSX workbook. Save it as XLSX."
-        ) from error
-    return tables, any(entry.filename.startswith("xl/media/") for entry in entries)
+        return [table for table in map(read_sheet, sheets) if table.rows]

@@ -95,7 +95,7 @@ def read_csv_rows(text: str) -> list[TableRow]:
 def read_rows(content: bytes) -> list[TableRow]:
     if not content.startswith(ZIP_SIGNATURE):
         return read_csv_rows(decode_text(content))
-    tables, _ = read_workbook(content)
+    tables = read_workbook(content)
     result_tables = [table for table in tables if any(find_columns(row.cells) for row in table.rows)]
     return [row for table in result_tables for row in table.rows]
 

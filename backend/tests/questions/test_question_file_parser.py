@@ -6,51 +6,23 @@ from decimal import Decimal
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from openpyxl import Workbook
 from openpyxl.xml.constants import SHARED_STRINGS, SHEET_MAIN_NS
 
-from kasauti.accounts.models import TargetExam
 from kasauti.questions.imports.limits import MAX_QUESTION_COUNT
-from kasauti.questions.imports.parser import parse_question_file
-from kasauti.questions.imports.schemas import ImportOptions
 from kasauti.spreadsheets.workbooks import MAX_UNCOMPRESSED_SIZE_BYTES
+from tests.support.question_files import (
+    CELLS,
+    HEADER,
+    ROW,
+    build_workbook,
+    list_error_locations,
+    parse_file,
+    read_drafts,
+    save_workbook,
+)
 from tests.support.questions import OPTIONS, build_question_csv, build_question_row
 
-HEADER = "question,option_a,option_b,option_c,option_d,answer"
-ROW = '"Unit of force, in SI?",Joule,Newton,Watt,Pascal,B'
-CELLS = ["Unit of force, in SI?", *OPTIONS, "B"]
 NO_OPTIONS = dict.fromkeys(["option_a", "option_b", "option_c", "option_d"], "")
-
-
-def parse_file(content, **options):
-    data = content.encode() if isinstance(content, str) else content
-    return parse_question_file(
-        data, TargetExam.JEE, ImportOptions(**{"default_subject": "Physics"} | options)
-    )
-
-
-def read_drafts(content, **options):
-    parsed = parse_file(content, **options)
-    assert (parsed.analysis.required_input, parsed.analysis.file_errors) == (None, [])
-    assert [error for row in parsed.rows for error in row.errors] == []
-    return [row.draft for row in parsed.rows]
-
-
-def list_error_locations(content, **options):
-    return [(error.row, error.column) for row in parse_file(content, **options).rows for error in row.errors]
-
-
-def build_workbook(*rows):
-    workbook = Workbook()
-    for row in (HEADER.split(","), *rows):
-        workbook.active.append(row)
-    return workbook
-
-
-def save_workbook(workbook):
-    buffer = io.BytesIO()
-    workbook.save(buffer)
-    return buffer.getvalue()
 
 
 def build_key_csv(keys, options=OPTIONS):

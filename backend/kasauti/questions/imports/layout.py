@@ -15,6 +15,7 @@ from kasauti.questions.imports.columns import (
     suggest_mapping,
 )
 from kasauti.questions.imports.limits import MAX_HEADER_ROW_OFFSET
+from kasauti.questions.imports.pictures import attach_pictures, is_picture_header
 from kasauti.questions.imports.records import QuestionRecord, describe_option_count
 from kasauti.questions.imports.schemas import (
     ImportAnalysis,
@@ -23,6 +24,7 @@ from kasauti.questions.imports.schemas import (
     ImportSampleRow,
     RequiredInput,
 )
+from kasauti.spreadsheets.drawings import Drawing
 from kasauti.spreadsheets.tables import Table, TableRow
 
 SAMPLE_DATA_ROW_COUNT = 5
@@ -42,7 +44,7 @@ def find_header_row(table: Table) -> TableRow | None:
 
 
 def select_table(tables: list[Table], options: ImportOptions, analysis: ImportAnalysis) -> Table:
-    analysis.sheets = [table.name for table in tables if table.name]
+    analysis.sheets = [table.name for table in tables]
     candidates = (
         [table for table in tables if table.name == options.sheet]
         or [table for table in tables if find_header_row(table)]
@@ -50,7 +52,7 @@ def select_table(tables: list[Table], options: ImportOptions, analysis: ImportAn
     )
     if len(candidates) > 1:
         raise InputRequiredError(RequiredInput.SHEET, "More than one sheet may hold questions.")
-    analysis.sheet = candidates[0].name or None
+    analysis.sheet = candidates[0].name
     return candidates[0]
 
 
@@ -112,7 +114,7 @@ def read_record(row: TableRow, mapping: ColumnMapping, extra_option_indexes: lis
 
 
 def read_table_records(
-    table: Table, options: ImportOptions, analysis: ImportAnalysis
+    table: Table, drawings: list[Drawing], options: ImportOptions, analysis: ImportAnalysis
 ) -> list[QuestionRecord]:
     headers = resolve_columns(table, options, analysis)
     mapping = analysis.columns
@@ -123,11 +125,15 @@ def read_table_records(
     ignored_indexes = list_ignored_indexes(mapping, rows)
     analysis.ignored_columns = [names[index] for index in ignored_indexes]
     extra_option_indexes = [index for index in ignored_indexes if is_extra_option_header(headers[index])]
+    picture_indexes = [index for index in ignored_indexes if is_picture_header(headers[index])]
     max_width = max(len(headers), find_usual_width(rows))
 
     records = []
     for row in rows:
         record = read_record(row, mapping, extra_option_indexes)
+        record.errors |= {
+            names[index]: row.cell_errors[index] for index in picture_indexes if index in row.cell_errors
+        }
         if len(row.cells) > max_width or any(row.cells[len(headers) :]):
             record.errors = {
                 None: f"The row has {len(row.cells)} cells, not {len(headers)}. "
@@ -141,4 +147,5 @@ def read_table_records(
                     row=row.number, message="The row has text only in ignored columns, so it is skipped."
                 )
             )
+    analysis.file_warnings += attach_pictures(records, drawings, mapping, headers)
     return records

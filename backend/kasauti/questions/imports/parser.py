@@ -22,11 +22,11 @@ from kasauti.questions.imports.schemas import (
     ImportOptions,
     RequiredInput,
 )
+from kasauti.spreadsheets.drawings import read_drawings
 from kasauti.spreadsheets.tables import UnreadableFileError, decode_text, read_csv_table
 from kasauti.spreadsheets.workbooks import ZIP_SIGNATURE, read_workbook
 
 KEY_EXAMPLE_COUNT = 3
-PICTURE_WARNING = "Pictures in the workbook are not imported. Add figures in the editor afterwards."
 
 
 @dataclass
@@ -52,20 +52,27 @@ def build_issue(
     return ImportIssue(row=row_number, column=column, message=message)
 
 
+def read_workbook_records(
+    content: bytes, options: ImportOptions, analysis: ImportAnalysis
+) -> list[QuestionRecord]:
+    tables = read_workbook(content)
+    if not tables:
+        return []
+    table = select_table(tables, options, analysis)
+    return read_table_records(table, read_drawings(content, table.name), options, analysis)
+
+
 def read_file_records(
     content: bytes, options: ImportOptions, analysis: ImportAnalysis
 ) -> list[QuestionRecord]:
     if content.startswith(ZIP_SIGNATURE):
-        tables, has_pictures = read_workbook(content)
-        if has_pictures:
-            analysis.file_warnings.append(ImportIssue(message=PICTURE_WARNING))
-    else:
-        text = decode_text(content)
-        if not has_csv_header(text) and is_aiken_text(text):
-            analysis.key_format = KeyFormat.LETTER
-            return list(islice(read_aiken_records(text), MAX_QUESTION_COUNT + 1))
-        tables = [table for table in [read_csv_table(text, choose_delimiter(text))] if table.rows]
-    return read_table_records(select_table(tables, options, analysis), options, analysis) if tables else []
+        return read_workbook_records(content, options, analysis)
+    text = decode_text(content)
+    if not has_csv_header(text) and is_aiken_text(text):
+        analysis.key_format = KeyFormat.LETTER
+        return list(islice(read_aiken_records(text), MAX_QUESTION_COUNT + 1))
+    table = read_csv_table(text, choose_delimiter(text))
+    return read_table_records(table, [], options, analysis) if table.rows else []
 
 
 def resolve_key_format(

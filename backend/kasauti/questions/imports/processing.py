@@ -3,6 +3,8 @@
 Each step is one transaction, so progress is visible and a step that a crash interrupts is simply repeated.
 """
 
+from collections.abc import Sequence
+
 import structlog
 from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, exists, select
@@ -10,8 +12,14 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.core.runtime import Runtime
+from kasauti.core.settings import Settings
 from kasauti.questions.drafts import QuestionDraft
 from kasauti.questions.imports.duplicates import flag_duplicates
+from kasauti.questions.imports.figures import (
+    UNREADABLE_PICTURE_MESSAGE,
+    find_figure_ids,
+    store_missing_figures,
+)
 from kasauti.questions.imports.limits import IMPORT_RETENTION
 from kasauti.questions.imports.models import ImportStatus, QuestionImport, QuestionImportRow
 from kasauti.questions.imports.parser import build_issue, parse_question_file
@@ -51,7 +59,26 @@ async def parse_import(session: AsyncSession, question_import: QuestionImport) -
         question_import.status = ImportStatus.INVALID
 
 
-async def render_next_rows(session: AsyncSession, question_import: QuestionImport) -> None:
+async def store_row_figures(
+    session: AsyncSession,
+    settings: Settings,
+    question_import: QuestionImport,
+    sheet_name: str,
+    rows: Sequence[QuestionImportRow],
+) -> None:
+    """A row with an unreadable picture gets an error and loses its draft."""
+    ids_by_row = {row: find_figure_ids(QuestionDraft.model_validate(row.draft)) for row in rows if row.draft}
+    figure_ids = {figure_id for ids in ids_by_row.values() for figure_id in ids}
+    unreadable_ids = await store_missing_figures(session, settings, question_import, sheet_name, figure_ids)
+    for row, ids in ids_by_row.items():
+        if ids & unreadable_ids:
+            issue = ImportIssue(row=row.row_number, message=UNREADABLE_PICTURE_MESSAGE)
+            row.draft, row.errors = {}, [*row.errors, issue.model_dump()]
+
+
+async def render_next_rows(
+    session: AsyncSession, settings: Settings, question_import: QuestionImport
+) -> None:
     analysis = ImportAnalysis.model_validate(question_import.analysis)
     is_own_row = QuestionImportRow.import_id == question_import.id
     statement = (
@@ -62,6 +89,8 @@ async def render_next_rows(session: AsyncSession, question_import: QuestionImpor
         .limit(ROWS_PER_STEP)
     )
     rows = (await session.scalars(statement)).all()
+    if analysis.sheet:
+        await store_row_figures(session, settings, question_import, analysis.sheet, rows)
     draft_rows = [row for row in rows if row.draft]
     results = await render_drafts(session, [QuestionDraft.model_validate(row.draft) for row in draft_rows])
     for row, rendered in zip(draft_rows, results, strict=True):
@@ -100,10 +129,12 @@ async def process_next_import_step(runtime: Runtime) -> int:
         if question_import is None:
             return 0
         import_id = question_import.id
-        run_step = render_next_rows if question_import.analysis else parse_import
         try:
             async with session.begin_nested():
-                await run_step(session, question_import)
+                if question_import.analysis:
+                    await render_next_rows(session, runtime.settings, question_import)
+                else:
+                    await parse_import(session, question_import)
         except OperationalError:
             raise
         except Exception:

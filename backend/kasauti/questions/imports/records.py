@@ -31,7 +31,8 @@ ValueT = TypeVar("ValueT")
 MAX_QUOTED_LENGTH = 60
 DEVANAGARI_PATTERN = re.compile("[\u0900-\u097f]")
 LATIN_PATTERN = re.compile("[A-Za-z]")
-FORMULA_PATTERN = re.compile(r"\$[^$]*\$|\\[A-Za-z]+")
+# Formulas, LaTeX commands and the addresses of figures.
+MARKUP_PATTERN = re.compile(r"\$[^$]*\$|\\[A-Za-z]+|upload:[0-9a-f-]+")
 TEXT_FIELDS = ["question", *OPTION_FIELDS, "solution"]
 MAX_LENGTHS = {"subject": MAX_SUBJECT_LENGTH, "topic": MAX_TOPIC_LENGTH, "option": MAX_OPTION_LENGTH}
 
@@ -110,7 +111,7 @@ def check_cell_lengths(record: QuestionRecord) -> None:
 
 
 def is_hindi_text(text: str) -> bool:
-    prose = FORMULA_PATTERN.sub("", text)
+    prose = MARKUP_PATTERN.sub("", text)
     return len(DEVANAGARI_PATTERN.findall(prose)) > len(LATIN_PATTERN.findall(prose))
 
 
