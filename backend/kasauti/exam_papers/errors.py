@@ -13,6 +13,10 @@ class PaperNotReadyError(ApiError):
     code = "test_not_ready"
 
 
+class ReuseNotAcknowledgedError(ApiError):
+    code = "reuse_not_acknowledged"
+
+
 class StartTimeInPastError(ApiError):
     code = "start_time_in_past"
     status_code = 422

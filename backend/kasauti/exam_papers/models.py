@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, SmallInteger, Text, false
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -72,6 +72,8 @@ class ExamPaper(Base):
     terms_frozen_at: Mapped[datetime | None]
     published_at: Mapped[datetime | None]
     cancellation_reason: Mapped[str | None]
+    # If so, students may have seen its questions.
+    was_cancelled_after_start: Mapped[bool] = mapped_column(server_default=false())
 
     # Set by scheduling.
     subjects: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)

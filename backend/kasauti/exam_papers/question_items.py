@@ -21,12 +21,14 @@ BANK_FIELDS = PaperQuestionItem.model_fields.keys() - {
 
 
 def build_used_elsewhere_condition(paper_id: UUID) -> ColumnElement[bool]:
-    other_copy = aliased(FrozenQuestion)
+    """Compare fingerprints, since a file that is imported twice gives one question two ids."""
+    other_copy, duplicate = aliased(FrozenQuestion), aliased(Question)
     return exists().where(
-        other_copy.question_id == Question.id,
+        duplicate.fingerprint == Question.fingerprint,
+        other_copy.question_id == duplicate.id,
         other_copy.exam_paper_id != paper_id,
         ExamPaper.id == other_copy.exam_paper_id,
-        ExamPaper.stored_state != ExamPaperState.CANCELLED,
+        (ExamPaper.stored_state != ExamPaperState.CANCELLED) | ExamPaper.was_cancelled_after_start,
     )
 
 

@@ -1,17 +1,34 @@
 """Opens a ready draft for registration."""
 
+from collections.abc import Collection
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasauti.exam_papers.errors import PaperNotReadyError
+from kasauti.exam_papers.errors import PaperNotReadyError, ReuseNotAcknowledgedError
 from kasauti.exam_papers.freezing import freeze_questions
 from kasauti.exam_papers.membership import list_question_ids
 from kasauti.exam_papers.models import ExamPaper
 from kasauti.exam_papers.question_items import list_question_items
 from kasauti.exam_papers.readiness import assess_readiness
 from kasauti.questions.models import Question
+
+
+async def require_acknowledged_reuse(
+    session: AsyncSession, paper: ExamPaper, acknowledged_ids: Collection[UUID]
+) -> None:
+    """A student who knows a question from another test could win a prize with it."""
+    if not paper.prize_bands:
+        return
+    items = await list_question_items(session, paper.id)
+    if missing_ids := [
+        str(item.id) for item in items if item.is_used_elsewhere and item.id not in acknowledged_ids
+    ]:
+        raise ReuseNotAcknowledgedError(
+            f"acknowledgedQuestionIds lacks the reused question ids={missing_ids}"
+        )
 
 
 async def schedule_paper(session: AsyncSession, paper: ExamPaper, now: datetime) -> None:

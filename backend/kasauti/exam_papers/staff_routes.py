@@ -14,12 +14,13 @@ from kasauti.exam_papers.editing import create_paper, duplicate_paper, update_pa
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState
 from kasauti.exam_papers.presets import PRESETS, ExamPreset
 from kasauti.exam_papers.prizes import PayoutProjection, project_payout
-from kasauti.exam_papers.scheduling import schedule_paper
+from kasauti.exam_papers.scheduling import require_acknowledged_reuse, schedule_paper
 from kasauti.exam_papers.service import get_paper, lock_draft_paper, lock_paper
 from kasauti.exam_papers.staff_schemas import (
     CreatePaperRequest,
     DuplicatePaperRequest,
     PayoutProjectionRequest,
+    ScheduleRequest,
     StaffExamPaper,
     UpdatePaperRequest,
     build_staff_paper,
@@ -74,8 +75,14 @@ async def duplicate_test(
 
 
 @router.post("/tests/{test_id}/schedule")
-async def schedule_test(test_id: UUID, _editor: Editor, session: DatabaseSession, now: Now) -> StaffExamPaper:
+async def schedule_test(
+    test_id: UUID, _editor: Editor, session: DatabaseSession, now: Now, body: ScheduleRequest | None = None
+) -> StaffExamPaper:
+    """Given `acknowledgedQuestionIds`, a test with prizes is refused if it reuses any other question."""
     paper = await lock_draft_paper(session, test_id, now)
+    if body and body.acknowledged_question_ids is not None:
+        await require_acknowledged_reuse(session, paper, body.acknowledged_question_ids)
+        add_audit_details(session, acknowledged_reuse_count=len(body.acknowledged_question_ids))
     await schedule_paper(session, paper, now)
     add_audit_details(session, title=paper.title, start_at=paper.start_at)
     return build_staff_paper(paper, now)

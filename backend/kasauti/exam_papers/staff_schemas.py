@@ -11,6 +11,7 @@ from kasauti.exam_papers.models import MAX_QUESTION_COUNT, ExamPaper, PresetName
 from kasauti.exam_papers.prizes import PrizeTable
 from kasauti.exam_papers.schemas import ExamPaperSummary, build_paper_summary
 from kasauti.questions.models import Difficulty, QuestionType, ReviewStatus
+from kasauti.questions.schemas import QuestionSummary
 
 MAX_DURATION_MIN = 360
 MAX_FEE_INR = 10_000
@@ -73,6 +74,11 @@ class QuestionIdsRequest(ApiModel):
     question_ids: list[UUID] = Field(max_length=MAX_QUESTION_COUNT)
 
 
+class ScheduleRequest(ApiModel):
+    # The questions of other tests that the editor accepts in a test with prizes.
+    acknowledged_question_ids: Annotated[list[UUID], Field(max_length=MAX_QUESTION_COUNT)] | None = None
+
+
 class FillRequest(ApiModel):
     subject: SyllabusName
     # Empty means every unit of the subject.
@@ -93,6 +99,10 @@ class PayoutProjectionRequest(ApiModel):
 
 class AddedQuestionsResponse(ApiModel):
     added_count: int
+
+
+class ReplacedQuestionsResponse(ApiModel):
+    replaced_count: int
 
 
 class ApprovedQuestionsResponse(ApiModel):
@@ -116,6 +126,10 @@ def build_staff_paper(paper: ExamPaper, now: datetime) -> StaffExamPaper:
     )
 
 
+class CandidateQuestion(QuestionSummary):
+    is_used_elsewhere: bool
+
+
 class PaperQuestionItem(ApiModel):
     id: UUID
     number: int
@@ -132,7 +146,7 @@ class PaperQuestionItem(ApiModel):
     has_solution: bool
     # Two options are equal, or the Hindi options are in another order.
     has_option_warning: bool
-    # Another scheduled test contains the question, so some students have seen it or will.
+    # Another scheduled test contains the question or a duplicate, so some students have seen it or will.
     is_used_elsewhere: bool
     # The bank's key differs from the frozen copy's, or a reviewer has requested changes since scheduling.
     is_disputed_in_bank: bool

@@ -52,6 +52,7 @@ async def cancel_paper(session: AsyncSession, paper_id: UUID, reason: str, now: 
         return paper
     paper.stored_state = ExamPaperState.CANCELLED
     paper.cancellation_reason = reason
+    paper.was_cancelled_after_start = now >= paper.start_at
 
     is_of_paper = Registration.exam_paper_id == paper.id
     is_registered = is_of_paper & (Registration.status == RegistrationStatus.REGISTERED)

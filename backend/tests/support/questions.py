@@ -33,6 +33,7 @@ def build_question(author_id, now, *, text="Which is the unit of force?", langua
         "content": dict.fromkeys(languages, content),
         "solution": dict.fromkeys(languages, build_paragraph(solution)),
         "excerpt": text,
+        "fingerprint": uuid4().hex,
         "status": ReviewStatus.APPROVED,
         "author_id": author_id,
         "last_editor_id": author_id,

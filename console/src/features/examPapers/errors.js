@@ -7,6 +7,7 @@ export default {
   test_terms_frozen: 'A student has registered, so the fee, marking and prizes can no longer change.',
   test_not_ready: ({ checks }) =>
     `The test is not ready. Still needed: ${checks.map((name) => CHECK_LABELS[name].toLowerCase()).join('; ')}.`,
+  reuse_not_acknowledged: 'Another test has just taken some of these questions. Check the list again.',
   start_time_in_past: 'Choose a start time in the future.',
   results_too_early: ({ earliestResultsAt }) =>
     `Results can come no earlier than ${formatDateTime(earliestResultsAt)} IST.`,
