@@ -16,6 +16,7 @@ from kasauti.insights.schemas import PredictionBasis, ResultPrediction
 from kasauti.questions.models import Difficulty, Question
 from kasauti.results.lookups import PaperAttempt
 from kasauti.results.models import AttemptResult, PaperEvaluation
+from kasauti.results.scoring import IS_ANSWERED
 
 # An answer given faster than this is rushed. A time of 0 means that the client recorded none.
 MAX_RUSHED_TIME_SEC = 5
@@ -77,10 +78,7 @@ async def predict_attempt_result(
         func.count().filter(AttemptAnswer.marked),
         func.count().filter(is_rushed),
         func.count().filter(AttemptAnswer.marked | is_rushed),
-    ).where(
-        AttemptAnswer.attempt_id == attempt.id,
-        AttemptAnswer.choice.is_not(None) | AttemptAnswer.numeric_value.is_not(None),
-    )
+    ).where(AttemptAnswer.attempt_id == attempt.id, IS_ANSWERED)
     answered_count, marked_count, rushed_count, doubtful_count = (await session.execute(answer_counts)).one()
     rated_difficulty = select(select_rated_difficulty()).where(ExamPaper.id == paper.id)
     evidence = PredictionEvidence(

@@ -44,6 +44,7 @@ MATCHES_KEY = build_key_match(
     FrozenQuestion.accepted_choices, FrozenQuestion.numeric_min, FrozenQuestion.numeric_max
 )
 EARNS_MARKS = FrozenQuestion.is_voided | MATCHES_KEY
+IS_ANSWERED = AttemptAnswer.choice.is_not(None) | AttemptAnswer.numeric_value.is_not(None)
 
 ANSWER_JOIN_CONDITION = and_(
     AttemptAnswer.exam_paper_id == FrozenQuestion.exam_paper_id,
@@ -68,7 +69,7 @@ def select_answer_counts(
             func.count(MATCHES_KEY).label("answered_count"),
         )
         .join(FrozenQuestion, ANSWER_JOIN_CONDITION)
-        .where(FrozenQuestion.exam_paper_id == exam_paper_id, ~FrozenQuestion.is_voided)
+        .where(FrozenQuestion.exam_paper_id == exam_paper_id, ~FrozenQuestion.is_voided, IS_ANSWERED)
         .group_by(AttemptAnswer.attempt_id, *group_columns)
     )
 

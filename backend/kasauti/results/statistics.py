@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, func, literal, select, true
+from sqlalchemy import ColumnElement, Integer, Select, and_, delete, func, literal, select, true
 from sqlalchemy.dialects.postgresql import aggregate_order_by, array
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -101,10 +101,46 @@ async def fetch_median_times(session: AsyncSession, exam_paper_id: UUID) -> dict
     return {question_id: round(calculate_median(pairs)) for question_id, pairs in rows}
 
 
-def build_choice_counts(*conditions: ColumnElement[bool]) -> ColumnElement[Any]:
-    return array(
-        func.count().filter(AttemptAnswer.choice == choice, *conditions) for choice in range(OPTION_COUNT)
+def select_question_counts(
+    exam_paper_id: UUID, is_upper: ColumnElement[bool], is_lower: ColumnElement[bool]
+) -> Select[*tuple[Any, ...]]:
+    """Group equal answers first, so that the twelve filters run per group and not per answer."""
+    participants = (
+        select(AttemptResult.attempt_id, is_upper.label("is_upper"), is_lower.label("is_lower"))
+        .where(AttemptResult.exam_paper_id == exam_paper_id)
+        .subquery()
     )
+    group_columns = (
+        FrozenQuestion.question_id,
+        AttemptAnswer.choice,
+        MATCHES_KEY.label("matches_key"),
+        participants.c.is_upper,
+        participants.c.is_lower,
+    )
+    groups = (
+        select(*group_columns, func.count().label("answer_count"))
+        .join_from(FrozenQuestion, AttemptAnswer, ANSWER_JOIN_CONDITION)
+        .join(participants, participants.c.attempt_id == AttemptAnswer.attempt_id)
+        .where(FrozenQuestion.exam_paper_id == exam_paper_id)
+        .group_by(*group_columns)
+        .subquery()
+    ).c
+
+    def count_answers(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
+        return func.coalesce(func.sum(groups.answer_count).filter(*conditions), 0).cast(Integer)
+
+    def count_choices(*conditions: ColumnElement[bool]) -> ColumnElement[Any]:
+        return array(count_answers(groups.choice == choice, *conditions) for choice in range(OPTION_COUNT))
+
+    return select(
+        groups.question_id,
+        count_answers(groups.matches_key).label("correct_count"),
+        count_answers(~groups.matches_key).label("wrong_count"),
+        count_answers(groups.matches_key, groups.is_upper).label("upper_correct_count"),
+        count_answers(groups.matches_key, groups.is_lower).label("lower_correct_count"),
+        count_choices().label("choice_counts"),
+        count_choices(groups.is_upper).label("upper_choice_counts"),
+    ).group_by(groups.question_id)
 
 
 async def store_question_statistics(session: AsyncSession, paper: ExamPaper, participant_count: int) -> None:
@@ -114,33 +150,14 @@ async def store_question_statistics(session: AsyncSession, paper: ExamPaper, par
     group_sizes = select(func.count().filter(is_upper), func.count().filter(is_lower)).where(is_of_paper)
     upper_size, lower_size = (await session.execute(group_sizes)).one()
 
-    groups = (
-        select(AttemptResult.attempt_id, is_upper.label("is_upper"), is_lower.label("is_lower"))
-        .where(is_of_paper)
-        .subquery()
-    )
-    rows = await session.execute(
-        select(
-            FrozenQuestion.question_id,
-            func.count().filter(MATCHES_KEY).label("correct_count"),
-            func.count(MATCHES_KEY).label("answered_count"),
-            func.count().filter(groups.c.is_upper, MATCHES_KEY).label("upper_correct_count"),
-            func.count().filter(groups.c.is_lower, MATCHES_KEY).label("lower_correct_count"),
-            build_choice_counts().label("choice_counts"),
-            build_choice_counts(groups.c.is_upper).label("upper_choice_counts"),
-        )
-        .join(AttemptAnswer, ANSWER_JOIN_CONDITION)
-        .join(groups, groups.c.attempt_id == AttemptAnswer.attempt_id)
-        .where(FrozenQuestion.exam_paper_id == paper.id)
-        .group_by(FrozenQuestion.question_id)
-    )
+    rows = await session.execute(select_question_counts(paper.id, is_upper, is_lower))
     median_times = await fetch_median_times(session, paper.id)
     session.add_all(
         QuestionStatistics(
             exam_paper_id=paper.id,
             question_id=row.question_id,
             correct_count=row.correct_count,
-            wrong_count=row.answered_count - row.correct_count,
+            wrong_count=row.wrong_count,
             choice_counts=row.choice_counts,
             upper_choice_counts=row.upper_choice_counts,
             discrimination=row.upper_correct_count / upper_size - row.lower_correct_count / lower_size,
