@@ -5,9 +5,9 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, literal, select, union_all
-from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy import ColumnElement, Select, Subquery, func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kasauti.accounts.models import User
 from kasauti.core.schemas import ApiModel
@@ -22,7 +22,7 @@ from kasauti.withdrawals.models import OPEN_STATUSES, REVERSED_STATUSES, Withdra
 
 MAX_LISTED_MISMATCH_COUNT = 20
 
-# Selects (reference id, user id, amount).
+# Selects (reference id, user id, amount), with one row per reference and user.
 Amounts = Select[*tuple[Any, ...]]
 
 
@@ -75,13 +75,18 @@ def select_entries(type: TransactionType) -> Amounts:
     return select(entry.reference_id, entry.user_id, func.abs(entry.amount_inr)).where(entry.type == type)
 
 
+def sum_by_user(user_id: InstrumentedAttribute[UUID], amount_inr: InstrumentedAttribute[int]) -> Amounts:
+    return select(user_id.label("reference_id"), user_id, func.sum(amount_inr)).group_by(user_id)
+
+
+def sum_by_reference(*sources: Amounts) -> Amounts:
+    reference_id, user_id, amount_inr = union_all(*sources).subquery().c
+    return select(reference_id, user_id, func.sum(amount_inr)).group_by(reference_id, user_id)
+
+
 BALANCES = select(Wallet.user_id.label("reference_id"), Wallet.user_id, Wallet.balance_inr)
-ENTRIES_BY_WALLET = select(
-    WalletTransaction.user_id.label("reference_id"), WalletTransaction.user_id, WalletTransaction.amount_inr
-)
-WINNINGS = select(
-    YearlyWinnings.user_id.label("reference_id"), YearlyWinnings.user_id, YearlyWinnings.prizes_inr
-)
+ENTRIES_BY_WALLET = sum_by_user(WalletTransaction.user_id, WalletTransaction.amount_inr)
+WINNINGS = sum_by_user(YearlyWinnings.user_id, YearlyWinnings.prizes_inr)
 PUBLISHED_PRIZES = (
     select(AttemptResult.attempt_id, AttemptResult.user_id, AttemptResult.prize_inr)
     .join(ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
@@ -101,20 +106,23 @@ REGISTRATION_FEES = (
     )
 )
 IS_WALLET_PAYMENT = Payment.method == PaymentMethod.WALLET
+REVERSALS = sum_by_reference(
+    WITHDRAWALS.where(Withdrawal.status.in_(REVERSED_STATUSES)), REFUNDS.where(IS_WALLET_PAYMENT)
+)
+DELETED_ACCOUNTS = select(User.id.label("reference_id"), User.id, literal(0)).where(
+    User.deleted_at.is_not(None)
+)
 
-# The sources of the expected amounts, and the sources of the actual ones.
-CHECK_SOURCES: dict[CheckName, tuple[list[Amounts], list[Amounts]]] = {
-    CheckName.BALANCES: ([ENTRIES_BY_WALLET], [BALANCES]),
-    CheckName.PRIZES: ([PUBLISHED_PRIZES], [select_entries(TransactionType.PRIZE)]),
-    CheckName.WINNINGS: ([ENTRIES_BY_WALLET.where(IS_PRIZE)], [WINNINGS]),
-    CheckName.WALLET_FEES: ([PAYMENTS.where(IS_WALLET_PAYMENT)], [select_entries(TransactionType.FEE)]),
-    CheckName.WITHDRAWALS: ([WITHDRAWALS], [select_entries(TransactionType.WITHDRAWAL)]),
-    CheckName.REVERSALS: (
-        [WITHDRAWALS.where(Withdrawal.status.in_(REVERSED_STATUSES)), REFUNDS.where(IS_WALLET_PAYMENT)],
-        [select_entries(TransactionType.REVERSAL)],
-    ),
-    CheckName.PAYMENTS: ([REGISTRATION_FEES, REFUNDS], [PAYMENTS]),
-    CheckName.DELETED_ACCOUNTS: ([], [BALANCES.join(User).where(User.deleted_at.is_not(None))]),
+# The expected amounts and the actual ones.
+CHECK_SOURCES: dict[CheckName, tuple[Amounts, Amounts]] = {
+    CheckName.BALANCES: (ENTRIES_BY_WALLET, BALANCES),
+    CheckName.PRIZES: (PUBLISHED_PRIZES, select_entries(TransactionType.PRIZE)),
+    CheckName.WINNINGS: (ENTRIES_BY_WALLET.where(IS_PRIZE), WINNINGS),
+    CheckName.WALLET_FEES: (PAYMENTS.where(IS_WALLET_PAYMENT), select_entries(TransactionType.FEE)),
+    CheckName.WITHDRAWALS: (WITHDRAWALS, select_entries(TransactionType.WITHDRAWAL)),
+    CheckName.REVERSALS: (REVERSALS, select_entries(TransactionType.REVERSAL)),
+    CheckName.PAYMENTS: (sum_by_reference(REGISTRATION_FEES, REFUNDS), PAYMENTS),
+    CheckName.DELETED_ACCOUNTS: (DELETED_ACCOUNTS, BALANCES.join(User).where(User.deleted_at.is_not(None))),
 }
 TOTAL_SOURCES: dict[str, Amounts] = {
     "card_fees_inr": PAYMENTS.where(~IS_WALLET_PAYMENT),
@@ -132,36 +140,40 @@ def sum_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     return func.coalesce(func.sum(column), 0)
 
 
-def label_amounts(source: Amounts, *, is_expected: bool) -> Amounts:
-    reference_id, user_id, amount_inr = source.subquery().c
-    return select(
-        reference_id.label("reference_id"),
-        user_id.label("user_id"),
-        (amount_inr if is_expected else literal(0)).label("expected_inr"),
-        (literal(0) if is_expected else amount_inr).label("actual_inr"),
+def pair_records(expected_source: Amounts, actual_source: Amounts) -> Subquery:
+    """Return the fields of `ReconciliationMismatch` for every record. A missing side counts as 0."""
+    expected, actual = expected_source.subquery(), actual_source.subquery()
+    expected_reference_id, expected_user_id, expected_inr = expected.c
+    actual_reference_id, actual_user_id, actual_inr = actual.c
+    is_same_record = (expected_reference_id == actual_reference_id) & (expected_user_id == actual_user_id)
+    return (
+        select(
+            func.coalesce(expected_reference_id, actual_reference_id).label("reference_id"),
+            func.coalesce(expected_user_id, actual_user_id).label("user_id"),
+            func.coalesce(expected_inr, 0).label("expected_inr"),
+            func.coalesce(actual_inr, 0).label("actual_inr"),
+        )
+        .join_from(expected, actual, is_same_record, full=True)
+        .subquery()
     )
 
 
 async def run_check(session: AsyncSession, name: CheckName) -> ReconciliationCheck:
     """Compare per reference and user, so that two errors cannot cancel out in the totals."""
-    expected_sources, actual_sources = CHECK_SOURCES[name]
-    amounts = union_all(
-        *(label_amounts(source, is_expected=True) for source in expected_sources),
-        *(label_amounts(source, is_expected=False) for source in actual_sources),
-    ).subquery()
-    key = (amounts.c.reference_id, amounts.c.user_id)
-    sums = [func.sum(amounts.c[column]).label(column) for column in ("expected_inr", "actual_inr")]
-    records = select(*key, *sums).group_by(*key).cte()
+    records = pair_records(*CHECK_SOURCES[name])
     is_mismatch = records.c.expected_inr != records.c.actual_inr
-    listed = select(records).where(is_mismatch).limit(MAX_LISTED_MISMATCH_COUNT).subquery()
-    statement = select(
-        sum_column(records.c.expected_inr).label("expected_inr"),
-        sum_column(records.c.actual_inr).label("actual_inr"),
-        func.count().filter(is_mismatch).label("mismatch_count"),
-        select(func.json_agg(listed.table_valued(), type_=JSON)).label("mismatches"),
+    totals = select(
+        sum_column(records.c.expected_inr), sum_column(records.c.actual_inr), func.count().filter(is_mismatch)
     )
-    row = (await session.execute(statement)).mappings().one()
-    return ReconciliationCheck.model_validate({**row, "name": name, "mismatches": row["mismatches"] or []})
+    expected_inr, actual_inr, mismatch_count = (await session.execute(totals)).one()
+    listed = select(records).where(is_mismatch).limit(MAX_LISTED_MISMATCH_COUNT)
+    return ReconciliationCheck(
+        name=name,
+        expected_inr=expected_inr,
+        actual_inr=actual_inr,
+        mismatch_count=mismatch_count,
+        mismatches=list(await session.execute(listed)) if mismatch_count else [],
+    )
 
 
 async def reconcile_ledger(session: AsyncSession, now: datetime) -> ReconciliationReport:

@@ -1,8 +1,9 @@
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from kasauti.accounts.models import User
-from kasauti.payments.models import Payment
+from kasauti.payments.models import Payment, RefundReason
+from kasauti.payments.refunds import queue_refund
 from kasauti.registrations.models import Registration
 from kasauti.results.models import AttemptResult
 from kasauti.wallet.models import Wallet, YearlyWinnings
@@ -77,6 +78,22 @@ async def test_errors_that_cancel_out_in_the_total_are_flagged(backend, reviewer
 
     [check] = [check for check in checks if check["mismatchCount"]]
     assert (check["expectedInr"], check["actualInr"], check["mismatchCount"]) == (400, 400, 2)
+
+
+async def test_payment_that_is_both_refunded_and_registered_is_flagged(backend, reviewer):
+    [payment] = await backend.fetch_all(select(Payment).filter_by(method="card", amount_inr=49))
+    async with backend.begin_transaction() as session:
+        queue_refund(session, payment, RefundReason.DUPLICATE_PAYMENT, backend.clock.now())
+
+    checks = read_json(await reviewer.get("/staff/reconciliation"))["checks"]
+
+    [mismatch] = [mismatch for check in checks for mismatch in check["mismatches"]]
+    assert mismatch == {
+        "referenceId": str(payment.id),
+        "userId": str(payment.user_id),
+        "expectedInr": 98,
+        "actualInr": 49,
+    }
 
 
 async def test_student_cannot_read_the_report(student):
