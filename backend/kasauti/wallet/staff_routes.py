@@ -5,6 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query, Response
 from sqlalchemy import Select, or_, select
+from sqlalchemy.orm import Bundle
 
 from kasauti.accounts.audit import add_audit_details
 from kasauti.accounts.dependencies import FinanceReviewer
@@ -18,8 +19,13 @@ from kasauti.wallet.models import WalletTransaction, YearlyWinnings
 from kasauti.wallet.schemas import StudentWinnings, WalletTransactionResponse
 
 WINNINGS_COLUMN_TITLES = [
-    *["Student ID", "Name", "E-mail", "Phone"],
-    *["Prizes", "Winnings (INR)", "Largest prize (INR)"],
+    "Student ID",
+    "Name",
+    "E-mail",
+    "Phone",
+    "Prizes",
+    "Winnings (INR)",
+    "Largest prize (INR)",
 ]
 
 router = APIRouter(tags=["staff: wallet"])
@@ -29,13 +35,20 @@ async def select_winnings(
     financial_year: FinancialYear,
     search: Annotated[str, Query(max_length=254)] = "",
     min_prizes_inr: Annotated[int, Query(alias="minPrizesInr", ge=0, le=10**9)] = 0,
-) -> Select[*tuple[Any, ...]]:
-    """Select the fields of `StudentWinnings`. `search` is part of a name, or a whole address."""
+) -> Select[Any]:
+    """Select a bundle of `StudentWinnings` fields. `search` is part of a name, or a whole address."""
+    winnings = Bundle[Any](
+        "winnings",
+        YearlyWinnings.user_id,
+        User.display_name,
+        User.email,
+        User.phone,
+        YearlyWinnings.prize_count,
+        YearlyWinnings.prizes_inr,
+        YearlyWinnings.largest_prize_inr,
+    )
     statement = (
-        select(
-            *(User.id, User.display_name, User.email, User.phone),
-            *(YearlyWinnings.prize_count, YearlyWinnings.prizes_inr, YearlyWinnings.largest_prize_inr),
-        )
+        select(winnings)
         .join_from(YearlyWinnings, User, User.id == YearlyWinnings.user_id)
         .where(YearlyWinnings.financial_year == financial_year, YearlyWinnings.prizes_inr >= min_prizes_inr)
     )
@@ -50,7 +63,7 @@ async def select_winnings(
     return statement
 
 
-WinningsQuery = Annotated[Select[*tuple[Any, ...]], Depends(select_winnings)]
+WinningsQuery = Annotated[Select[Any], Depends(select_winnings)]
 
 
 @router.get("/students/{user_id}/prizes")
@@ -69,8 +82,7 @@ async def list_winnings(
     """Largest winnings first."""
     sort_key = (YearlyWinnings.prizes_inr, YearlyWinnings.user_id)
     rows, next_cursor = await fetch_page(session, statement, pagination, sort_key)
-    items = [StudentWinnings(**dict(zip(StudentWinnings.model_fields, row, strict=True))) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return Page[StudentWinnings](items=rows, next_cursor=next_cursor)
 
 
 @router.post("/winnings/export")
@@ -82,12 +94,12 @@ async def export_winnings(
     format: SpreadsheetFormat = "xlsx",
 ) -> Response:
     """Largest winnings first. It is a POST so that the audit log records who took the contact details."""
-    winners = (await session.execute(statement.order_by(YearlyWinnings.prizes_inr.desc()))).all()
+    winners = (await session.scalars(statement.order_by(YearlyWinnings.prizes_inr.desc()))).all()
     add_audit_details(session, financial_year=financial_year, student_count=len(winners))
     totals = [sum(winner.prize_count for winner in winners), sum(winner.prizes_inr for winner in winners)]
     rows: list[list[Any]] = [
         WINNINGS_COLUMN_TITLES,
-        *([str(winner.id), *winner[1:]] for winner in winners),
+        *([str(winner.user_id), *winner[1:]] for winner in winners),
         ["Total", None, None, None, *totals],
     ]
     return await build_spreadsheet_response(rows, f"winnings-{format_financial_year(financial_year)}", format)

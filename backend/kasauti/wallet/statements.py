@@ -22,12 +22,12 @@ from kasauti.wallet.history import (
     sum_amounts,
     sum_user_entries,
 )
-from kasauti.wallet.models import WalletTransaction
+from kasauti.wallet.models import TransactionType, WalletTransaction
 from kasauti.wallet.schemas import StatementSummary
 
 COLUMN_TITLES = {
     Language.ENGLISH: ["Date (IST)", "Transaction", "Type", "Details", "Amount (INR)", "Balance (INR)"],
-    Language.HINDI: ["तारीख़ (IST)", "लेन-देन", "प्रकार", "विवरण", "राशि (₹)", "बैलेंस (₹)"],
+    Language.HINDI: ["तारीख (IST)", "लेन-देन", "प्रकार", "विवरण", "राशि (₹)", "बैलेंस (₹)"],
 }
 LABELS = {
     Language.ENGLISH: {
@@ -37,7 +37,8 @@ LABELS = {
         "prize": "Prize",
         "fee": "Test fee",
         "withdrawal": "Withdrawal",
-        "reversal": "Returned to wallet",
+        "fee_reversal": "Fee refunded",
+        "withdrawal_reversal": "Withdrawal reversed",
     },
     Language.HINDI: {
         "title": "कसौटी वॉलेट स्टेटमेंट",
@@ -46,7 +47,8 @@ LABELS = {
         "prize": "इनाम",
         "fee": "टेस्ट शुल्क",
         "withdrawal": "निकासी",
-        "reversal": "वॉलेट में वापसी",
+        "fee_reversal": "शुल्क वापस मिला",
+        "withdrawal_reversal": "निकासी की राशि लौटी",
     },
 }
 
@@ -80,6 +82,12 @@ async def summarize_statements(session: AsyncSession, user_id: UUID, now: dateti
     return summaries[::-1]
 
 
+def get_label_key(entry: WalletTransaction) -> str:
+    if entry.type != TransactionType.REVERSAL:
+        return entry.type
+    return "withdrawal_reversal" if entry.withdrawal_id else "fee_reversal"
+
+
 async def build_statement_rows(
     session: AsyncSession, user: User, financial_year: int, language: Language
 ) -> list[list[CellValue]]:
@@ -101,6 +109,6 @@ async def build_statement_rows(
         balance_inr += entry.amount_inr
         time = f"{entry.created_at.astimezone(INDIA_TIME_ZONE):%Y-%m-%d %H:%M}"
         details = (language == Language.HINDI and entry.description_hi) or entry.description
-        rows.append([time, entry.id, labels[entry.type], details, entry.amount_inr, balance_inr])
+        rows.append([time, entry.id, labels[get_label_key(entry)], details, entry.amount_inr, balance_inr])
     rows.append([None, None, labels["closing"], None, None, balance_inr])
     return rows

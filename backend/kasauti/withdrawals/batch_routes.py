@@ -71,7 +71,7 @@ async def list_payout_batches(
     rows, next_cursor = await fetch_page(
         session, batches.select_batch_summaries(), pagination, [PayoutBatch.id]
     )
-    return Page(items=[batches.build_batch_response(row) for row in rows], next_cursor=next_cursor)
+    return Page[PayoutBatchResponse](items=rows, next_cursor=next_cursor)
 
 
 @router.get("/{batch_id}")

@@ -1,12 +1,12 @@
 """Payout batches: the approved withdrawals that go to the bank in one file."""
 
-from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Select, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
 
 from kasauti.core.errors import NotFoundError
 from kasauti.core.settings import Settings
@@ -55,8 +55,8 @@ async def get_batch(session: AsyncSession, batch_id: int) -> PayoutBatch:
     return batch
 
 
-def select_batch_summaries() -> Select[*tuple[Any, ...]]:
-    """Select the fields of `PayoutBatchResponse`, in their order."""
+def select_batch_summaries() -> Select[Any]:
+    """Select one bundle with the fields of `PayoutBatchResponse`."""
     totals = aggregate_totals(
         total=true(),
         awaiting_bank=IS_AWAITING_BANK,
@@ -65,16 +65,12 @@ def select_batch_summaries() -> Select[*tuple[Any, ...]]:
     )
     batch_totals = select(*totals).where(Withdrawal.batch_id == PayoutBatch.id).lateral()
     columns = (PayoutBatch.id, PayoutBatch.created_at, PayoutBatch.last_exported_at, *batch_totals.c)
-    return select(*columns).join_from(PayoutBatch, batch_totals, true())
-
-
-def build_batch_response(row: Sequence[Any]) -> PayoutBatchResponse:
-    return PayoutBatchResponse(**dict(zip(PayoutBatchResponse.model_fields, row, strict=True)))
+    return select(Bundle("summary", *columns)).join_from(PayoutBatch, batch_totals, true())
 
 
 async def fetch_batch_summary(session: AsyncSession, batch: PayoutBatch) -> PayoutBatchResponse:
     statement = select_batch_summaries().where(PayoutBatch.id == batch.id)
-    return build_batch_response((await session.execute(statement)).one())
+    return PayoutBatchResponse.model_validate((await session.scalars(statement)).one())
 
 
 def build_export_row(settings: Settings, withdrawal: Withdrawal) -> list[CellValue]:

@@ -23,6 +23,7 @@ class WithdrawalStatus(StrEnum):
     RETURNED = "returned"
 
 
+REFERENCE_PREFIX = "KW"
 OPEN_STATUSES = (WithdrawalStatus.PENDING, WithdrawalStatus.APPROVED)
 REVERSED_STATUSES = (WithdrawalStatus.REJECTED, WithdrawalStatus.CANCELLED, WithdrawalStatus.RETURNED)
 
@@ -90,4 +91,4 @@ class Withdrawal(EncryptedDestinationColumns, Base):
     @property
     def reference(self) -> str:
         """The identifier that the student and the bank see. A UUID is too long for a bank's field."""
-        return f"KW{self.number:08d}"
+        return f"{REFERENCE_PREFIX}{self.number:08d}"

@@ -48,9 +48,12 @@ async def get_wallet(user: CurrentUser, session: DatabaseSession, runtime: AppRu
 async def get_withdrawal_options(
     user: CurrentUser, session: DatabaseSession, runtime: AppRuntime
 ) -> WithdrawalOptions:
+    last_failures = await service.fetch_last_failures(session, user.id)
     saved_destinations = [
         SavedDestinationResponse(
-            id=row.id, **destinations.decrypt_destination(runtime.settings, row).describe(is_masked=True)
+            id=row.id,
+            last_failure=last_failures.get(row.destination_fingerprint),
+            **destinations.decrypt_destination(runtime.settings, row).describe(is_masked=True),
         )
         for row in await session.scalars(destinations.select_saved_destinations(user.id))
     ]

@@ -71,8 +71,16 @@ class WalletSummary(ApiModel):
     open_withdrawals: list[WithdrawalResponse]
 
 
+class WithdrawalFailure(ApiModel):
+    status: WithdrawalStatus
+    reason: str
+
+
 class SavedDestinationResponse(DestinationResponse):
     id: UUID
+    last_failure: WithdrawalFailure | None = Field(
+        description="Set when the student's latest withdrawal to this destination was rejected or returned."
+    )
 
 
 class WithdrawalOptions(ApiModel):

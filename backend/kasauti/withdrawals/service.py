@@ -4,6 +4,7 @@ from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import Select, exists, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import CodePurpose, User
@@ -46,6 +47,21 @@ async def has_closing_withdrawal(session: AsyncSession, user_id: UUID) -> bool:
         Withdrawal.status.not_in(REVERSED_STATUSES),
     )
     return bool(await session.scalar(select(condition)))
+
+
+async def fetch_last_failures(session: AsyncSession, user_id: UUID) -> dict[bytes, Withdrawal]:
+    """Map a destination's fingerprint to its latest withdrawal, if that was rejected or returned."""
+    latest_withdrawals = await session.scalars(
+        select(Withdrawal)
+        .where(Withdrawal.user_id == user_id, Withdrawal.status != WithdrawalStatus.CANCELLED)
+        .ext(distinct_on(Withdrawal.destination_fingerprint))
+        .order_by(Withdrawal.destination_fingerprint, Withdrawal.number.desc())
+    )
+    return {
+        withdrawal.destination_fingerprint: withdrawal
+        for withdrawal in latest_withdrawals
+        if withdrawal.status in REVERSED_STATUSES
+    }
 
 
 def get_confirmation_address(user: User) -> str:

@@ -12,7 +12,7 @@ from kasauti.withdrawals import review, transitions
 from kasauti.withdrawals.batch_routes import MAX_BATCH_ID
 from kasauti.withdrawals.batch_routes import router as batch_router
 from kasauti.withdrawals.destinations import Destination
-from kasauti.withdrawals.models import OPEN_STATUSES, Withdrawal, WithdrawalStatus
+from kasauti.withdrawals.models import OPEN_STATUSES, REFERENCE_PREFIX, Withdrawal, WithdrawalStatus
 from kasauti.withdrawals.reissues import reissue_withdrawal
 from kasauti.withdrawals.schemas import (
     BulkReviewOutcome,
@@ -39,10 +39,13 @@ async def list_withdrawals_for_review(
     reference: Annotated[str | None, Query(pattern=r"^[Kk][Ww][0-9]{1,9}$")] = None,
 ) -> Page[StaffWithdrawal]:
     """Open withdrawals and a batch are listed oldest first, and any other selection newest first."""
-    filters = {"status": status, "batch_id": batch_id, "number": reference and int(reference[2:])}
-    statement = review.select_staff_withdrawals().where(
-        *(getattr(Withdrawal, name) == value for name, value in filters.items() if value is not None)
-    )
+    statement = review.select_staff_withdrawals()
+    if status:
+        statement = statement.where(Withdrawal.status == status)
+    if batch_id:
+        statement = statement.where(Withdrawal.batch_id == batch_id)
+    if reference:
+        statement = statement.where(Withdrawal.number == int(reference[len(REFERENCE_PREFIX) :]))
     is_queue = status in OPEN_STATUSES or batch_id is not None
     rows, next_cursor = await fetch_page(
         session, statement, pagination, [Withdrawal.number], descending=not is_queue

@@ -143,6 +143,23 @@ async def test_criteria_freeze_at_the_first_application(backend, students, revie
     assert read_error(response) == (409, "scholarship_terms_frozen")
 
 
+async def test_seats_cannot_be_reduced_below_the_awards(backend, students, reviewer):
+    offer_id = await create_offer(backend, reviewer, seats=2)
+    for student in students[:2]:
+        await reviewer.post(f"{await create_application_path(student, offer_id)}/award")
+
+    response = await reviewer.put(f"/staff/scholarships/{offer_id}", json=build_offer(backend, seats=1))
+
+    assert read_error(response) == (409, "seats_below_awards")
+
+
+async def test_offer_without_a_free_seat_refuses_applications(backend, students, reviewer):
+    offer_id = await create_offer(backend, reviewer)
+    await reviewer.post(f"{await create_application_path(students[0], offer_id)}/award")
+
+    assert read_error(await post_application(students[1], offer_id)) == (409, "scholarship_full")
+
+
 async def test_account_deletion_withdraws_an_undecided_application(backend, students, reviewer):
     await post_application(students[0], await create_offer(backend, reviewer))
 

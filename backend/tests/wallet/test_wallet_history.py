@@ -102,6 +102,12 @@ async def test_statement_runs_from_the_opening_to_the_closing_balance(backend, a
     assert (rows[4][0], *rows[4][2:5]) == ("2027-01-10 09:00", "Test fee", "Sample Test", "-49")
 
 
+async def test_statement_names_what_each_reversal_reverses(active_student):
+    rows = read_csv_rows(await active_student.get("/wallet/statement", params={"financialYear": 2026}))
+
+    assert [row[2] for row in rows[5:8]] == ["Fee refunded", "Withdrawal", "Withdrawal reversed"]
+
+
 async def test_statement_is_in_the_students_language_and_keeps_titles_as_text(backend):
     student = await backend.create_student(language="hi")
     await post_entry(backend, student, TransactionType.PRIZE, 5, exam_paper=build_titled_paper("=1+1"))
