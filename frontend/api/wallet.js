@@ -9,7 +9,7 @@ import { usePagedQuery } from './pagination';
 export const walletKeys = {
   all: ['wallet'],
   summary: ['wallet', 'summary'],
-  transactions: (category) => ['wallet', 'transactions', category],
+  history: (category) => ['wallet', 'history', category],
   transaction: (transactionId) => ['wallet', 'transaction', transactionId],
   statements: ['wallet', 'statements'],
   withdrawal: (withdrawalId) => ['wallet', 'withdrawal', withdrawalId],
@@ -21,13 +21,17 @@ export function useWallet() {
   return useQuery({ queryKey: walletKeys.summary, queryFn: () => apiClient.get('/wallet') });
 }
 
-/** @param {Schemas['TransactionCategory'] | null} category */
-export function useWalletTransactions(category) {
-  return usePagedQuery({
-    queryKey: walletKeys.transactions(category),
-    path: '/wallet/transactions',
-    params: { category },
-  });
+/**
+ * Lists ledger entries, except for `withdrawals`: that lists the requests, which have a status.
+ *
+ * @param {Schemas['TransactionCategory'] | null} category
+ */
+export function useWalletHistory(category) {
+  const request =
+    category === 'withdrawals'
+      ? { path: '/withdrawals' }
+      : { path: '/wallet/transactions', params: { category } };
+  return usePagedQuery({ queryKey: walletKeys.history(category), ...request });
 }
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['WalletTransactionDetail']>} */

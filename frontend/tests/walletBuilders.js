@@ -9,6 +9,7 @@ export function buildSavedDestination(overrides) {
     holderName: 'Riya Sharma',
     walletProvider: null,
     walletNumber: null,
+    lastFailure: null,
     ...overrides,
   };
 }

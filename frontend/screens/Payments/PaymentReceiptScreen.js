@@ -69,7 +69,7 @@ function Receipt({ payment, ref }) {
             <DetailRow label={t('receipt.refundedOn')} value={formatDate(refund.settledAt, 'dateTime')} />
           )}
           {refund.gatewayReference && (
-            <DetailRow label={t('receipt.reference')} value={refund.gatewayReference} />
+            <DetailRow label={t('receipt.refundReference')} value={refund.gatewayReference} />
           )}
         </>
       )}

@@ -75,7 +75,9 @@ export default function OfferCard({ offer, onApply }) {
       <Row wraps justify="space-between">
         <OfferStatusTag offer={offer} hasFreeSeat={freeSeatCount > 0} />
         <AppText variant="caption" color="foregroundSecondary">
-          {t('seatsAndClosing', { count: freeSeatCount, date: formatDate(offer.closesAt, 'dayMonth') })}
+          {freeSeatCount > 0
+            ? t('seatsAndClosing', { count: freeSeatCount, date: formatDate(offer.closesAt, 'dayMonth') })
+            : t('seatsAwarded', { count: offer.seats })}
         </AppText>
       </Row>
       {offer.isEligible && !offer.applicationStatus && freeSeatCount > 0 && (

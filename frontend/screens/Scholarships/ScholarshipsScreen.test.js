@@ -33,6 +33,14 @@ it('shows progress instead of Apply to a student who is not eligible', async () 
   expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
 });
 
+it('offers no Apply when every seat is awarded', async () => {
+  renderOffer({ awardedCount: 5 });
+
+  await screen.findByText('5 seats awarded');
+
+  expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull();
+});
+
 it('explains a refused application', async () => {
   mockApi.onPost('/scholarships/offer-1/applications').reply(409, buildErrorBody('scholarship_closed'));
   renderOffer();

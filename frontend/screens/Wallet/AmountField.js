@@ -29,12 +29,16 @@ export default function AmountField({ form, wallet }) {
         maxLength={MAX_AMOUNT_LENGTH}
         inputStyle={styles.input}
       />
-      <Row wraps>
+      <Row wraps style={styles.chips}>
         {listQuickAmounts(wallet.balanceInr).map((amountInr) => (
           <Chip
             key={amountInr}
             role="radio"
-            label={amountInr === wallet.balanceInr ? t('withdraw.wholeBalance') : formatRupees(amountInr)}
+            label={
+              amountInr === wallet.balanceInr
+                ? t('withdraw.wholeBalance', { amountInr })
+                : formatRupees(amountInr)
+            }
             isSelected={amount === String(amountInr)}
             onPress={() =>
               form.setValue('amount', String(amountInr), { shouldDirty: true, shouldValidate: true })
@@ -48,6 +52,7 @@ export default function AmountField({ form, wallet }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
+  chips: { rowGap: 0 },
   input: {
     fontSize: TEXT_VARIANTS.title.fontSize,
     fontFamily: getFontFamily('', TEXT_VARIANTS.title.weight),

@@ -8,6 +8,7 @@ import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ChoiceRow from '../../components/ChoiceRow';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import Notice from '../../components/Notice';
 import { spacing } from '../../theme/metrics';
 import { describeDestination } from './descriptions';
 import NewDestinationFields from './NewDestinationFields';
@@ -19,6 +20,13 @@ function describeSavedDestination(destination) {
     ...description,
     subtitle: [description.subtitle, destination.holderName].filter(Boolean).join(' · '),
   };
+}
+
+function describeChoice(destination, t) {
+  const description = describeSavedDestination(destination);
+  if (!destination.lastFailure) return description;
+  const subtitle = `${description.subtitle}\n${t('destination.lastFailure.label')}`;
+  return { ...description, subtitle, icon: 'alert-circle', tone: 'warning' };
 }
 
 function RemoveDestinationButton({ destination }) {
@@ -71,7 +79,7 @@ export default function DestinationPicker({ form, options }) {
       {savedDestinations.map((destination) => (
         <ChoiceRow
           key={destination.id}
-          {...describeSavedDestination(destination)}
+          {...describeChoice(destination, t)}
           isSelected={destination === selectedDestination}
           onPress={() => selectDestination(destination.id)}
         />
@@ -82,6 +90,14 @@ export default function DestinationPicker({ form, options }) {
           title={t('destination.new')}
           isSelected={!selectedDestination}
           onPress={() => selectDestination(NEW_DESTINATION)}
+        />
+      )}
+      {selectedDestination?.lastFailure && (
+        <Notice
+          tone="warning"
+          message={t(`destination.lastFailure.${selectedDestination.lastFailure.status}`, {
+            reason: selectedDestination.lastFailure.reason,
+          })}
         />
       )}
       {selectedDestination ? (

@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
@@ -18,7 +18,10 @@ const MAX_HOLDER_NAME_LENGTH = 100;
 
 function BankFields({ form, bankNames }) {
   const { t } = useTranslation('wallet');
-  const ifsc = useWatch({ control: form.control, name: 'ifsc' });
+  const [ifsc, repeatedAccountNumber] = useWatch({
+    control: form.control,
+    name: ['ifsc', 'repeatedAccountNumber'],
+  });
   const bankName = findBankName(bankNames, ifsc);
 
   function getFieldProps(name, nextName) {
@@ -30,13 +33,18 @@ function BankFields({ form, bankNames }) {
       autoCorrect: false,
       autoComplete: 'off',
       returnKeyType: nextName ? 'next' : 'done',
+      submitBehavior: nextName ? 'submit' : 'blurAndSubmit',
       onSubmitEditing: () => nextName && form.setFocus(nextName),
     };
   }
 
   return (
     <>
-      <FormTextField {...getFieldProps('accountNumber', 'repeatedAccountNumber')} keyboardType="number-pad" />
+      <FormTextField
+        {...getFieldProps('accountNumber', 'repeatedAccountNumber')}
+        keyboardType="number-pad"
+        rules={{ deps: repeatedAccountNumber ? ['repeatedAccountNumber'] : [] }}
+      />
       <FormTextField {...getFieldProps('repeatedAccountNumber', 'ifsc')} keyboardType="number-pad" />
       <FormTextField
         {...getFieldProps('ifsc', 'holderName')}
@@ -64,7 +72,7 @@ function MobileWalletFields({ control, providerNames }) {
         <AppText variant="caption" weight={600} color="foregroundSecondary">
           {t('destination.fields.walletProvider')}
         </AppText>
-        <Row wraps>
+        <Row wraps style={styles.chips}>
           {Object.entries(providerNames).map(([provider, name]) => (
             <Chip
               key={provider}
@@ -118,3 +126,7 @@ export default function NewDestinationFields({ form, options }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+});

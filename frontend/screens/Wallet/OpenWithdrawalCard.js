@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
@@ -10,14 +10,18 @@ import StatusTag from '../../components/StatusTag';
 import { spacing } from '../../theme/metrics';
 import { describeDestination, listWithdrawalSteps, WITHDRAWAL_STATUS_TONES } from './descriptions';
 
+// On a narrower screen the icon leaves too little room for the bank's name.
+const MIN_WIDTH_WITH_ICON = 360;
+
 export default function OpenWithdrawalCard({ withdrawal, onPress }) {
   const { t } = useTranslation('wallet');
+  const { width } = useWindowDimensions();
   const { icon, title, subtitle } = describeDestination(withdrawal);
   const tone = WITHDRAWAL_STATUS_TONES[withdrawal.status];
   return (
     <ContentCard onPress={onPress}>
       <ListRow
-        icon={icon}
+        icon={width >= MIN_WIDTH_WITH_ICON ? icon : undefined}
         tone={tone}
         title={t('withdrawal.amountTo', { amountInr: withdrawal.amountInr, destination: title })}
         subtitle={subtitle}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useWallet, useWalletTransactions } from '../../api/wallet';
+import { useWallet, useWalletHistory } from '../../api/wallet';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import FilterChips from '../../components/FilterChips';
 import IconButton from '../../components/IconButton';
@@ -15,6 +15,7 @@ import Skeleton from '../../components/Skeleton';
 import BalanceCard from './BalanceCard';
 import OpenWithdrawalCard from './OpenWithdrawalCard';
 import TransactionRow from './TransactionRow';
+import WithdrawalRow from './WithdrawalRow';
 
 const CATEGORIES = [null, 'prizes', 'fees', 'withdrawals'];
 const BALANCE_CARD_HEIGHT = 196;
@@ -23,13 +24,13 @@ export default function WalletScreen({ navigation }) {
   const { t } = useTranslation('wallet');
   const [category, setCategory] = useState(null);
   const walletQuery = useWallet();
-  const transactionsQuery = useWalletTransactions(category);
+  const historyQuery = useWalletHistory(category);
   // The balance and the list refresh together, so that they never disagree.
   const listQuery = {
-    ...transactionsQuery,
+    ...historyQuery,
     refetch(options) {
       walletQuery.refetch(options);
-      return transactionsQuery.refetch(options);
+      return historyQuery.refetch(options);
     },
   };
   const openPaymentHistory = () => navigation.navigate('PaymentHistory');
@@ -90,14 +91,11 @@ export default function WalletScreen({ navigation }) {
     );
   }
 
-  function renderTransaction({ item, index }) {
-    return (
-      <TransactionRow
-        transaction={item}
-        previous={transactionsQuery.data[index - 1]}
-        next={transactionsQuery.data[index + 1]}
-        onPress={() => navigation.navigate('WalletTransaction', { transactionId: item.id })}
-      />
+  function renderRow({ item, index }) {
+    return category === 'withdrawals' ? (
+      <WithdrawalRow withdrawal={item} items={historyQuery.data} index={index} />
+    ) : (
+      <TransactionRow transaction={item} items={historyQuery.data} index={index} />
     );
   }
 
@@ -109,9 +107,9 @@ export default function WalletScreen({ navigation }) {
             query={listQuery}
             header={renderHeader(wallet)}
             empty={empty}
-            keyExtractor={(transaction) => String(transaction.id)}
+            keyExtractor={(item) => String(item.id)}
             ItemSeparatorComponent={null}
-            renderItem={renderTransaction}
+            renderItem={renderRow}
           />
         )}
       </QueryContent>

@@ -48,9 +48,22 @@ describe('WalletScreen', () => {
   it('filters by category', async () => {
     renderWallet([buildTransaction()]);
 
+    fireEvent.press(await screen.findByText('Prizes'));
+
+    expect(await screen.findByText('No prizes yet')).toBeOnTheScreen();
+  });
+
+  it('lists past withdrawals with their status, and opens one', async () => {
+    mockApi.onGet('/withdrawals').reply(200, buildPage([buildWithdrawal({ status: 'rejected' })]));
+    const { onNavigate } = renderWallet([buildTransaction()]);
     fireEvent.press(await screen.findByText('Withdrawals'));
 
-    expect(await screen.findByText('No withdrawals yet')).toBeOnTheScreen();
+    fireEvent.press(await screen.findByText('Rejected'));
+
+    expect(onNavigate).toHaveBeenCalledWith({
+      name: 'WithdrawalDetail',
+      params: { withdrawalId: 'withdrawal-1' },
+    });
   });
 });
 

@@ -73,6 +73,58 @@ it.each([
   expect(screen.queryByText('Check your request')).toBeNull();
 });
 
+it('clears the mismatch when the first account number is corrected', async () => {
+  renderWithdrawScreen();
+  await fillFields({ ...BANK_FIELDS, 'Account number': '001234567899' });
+  await pressText('Review request');
+  await screen.findByText(/do not match/);
+
+  await fillFields({ 'Account number': '001234567890' });
+
+  await waitFor(() => expect(screen.queryByText(/do not match/)).toBeNull());
+});
+
+it('groups the account number for review', async () => {
+  renderWithdrawScreen();
+  await fillFields(BANK_FIELDS);
+
+  await pressText('Review request');
+
+  expect(await screen.findByText('0012 3456 7890')).toBeOnTheScreen();
+});
+
+describe('a saved account whose last transfer was returned', () => {
+  const savedDestinations = [
+    buildSavedDestination({ lastFailure: { status: 'returned', reason: 'Account closed' } }),
+  ];
+
+  it('is not preselected', async () => {
+    renderWithdrawScreen({ savedDestinations });
+
+    expect(await screen.findByRole('radio', { name: /HDFC Bank/ })).not.toBeChecked();
+  });
+
+  it('shows the reason when it is selected', async () => {
+    renderWithdrawScreen({ savedDestinations });
+
+    await pressText('HDFC Bank');
+
+    expect(await screen.findByText(/returned the last transfer.*Account closed/)).toBeOnTheScreen();
+  });
+});
+
+it('shows the pending request when the response to it is lost', async () => {
+  renderWithdrawScreen();
+  mockApi.onPost('/withdrawals').reply(() => {
+    mockApi.onGet('/wallet').reply(200, buildWallet({ openWithdrawals: [buildWithdrawal()] }));
+    return [504];
+  });
+
+  await submitFields(BANK_FIELDS);
+
+  expect(await screen.findByText('Your ₹200 request is pending')).toBeOnTheScreen();
+});
+
 it('names the bank from the IFSC', async () => {
   renderWithdrawScreen();
 

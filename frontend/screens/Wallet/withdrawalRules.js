@@ -12,7 +12,9 @@ export const NEW_DESTINATION = 'new';
 
 const AMOUNT_PATTERN = /^[0-9]+$/;
 const BANK_CODE_LENGTH = 4;
-const QUICK_AMOUNTS_INR = [100, 500, 1000];
+const QUICK_AMOUNTS_INR = [100, 500, 1000, 5000];
+// With the whole balance, this many fill one line on a 320 px screen.
+const MAX_QUICK_AMOUNT_COUNT = 2;
 
 /** "1,200" -> 1200. Returns null for anything but whole rupees. */
 function parseAmount(text) {
@@ -25,13 +27,14 @@ export function findBankName(bankNames, ifsc) {
 }
 
 export function listQuickAmounts(balanceInr) {
-  return [...QUICK_AMOUNTS_INR.filter((amountInr) => amountInr < balanceInr), balanceInr];
+  const lowerAmounts = QUICK_AMOUNTS_INR.filter((amountInr) => amountInr < balanceInr);
+  return [...lowerAmounts.slice(-MAX_QUICK_AMOUNT_COUNT), balanceInr];
 }
 
 export function buildDefaultValues(savedDestinations) {
   return {
     amount: '',
-    destinationId: savedDestinations[0]?.id ?? NEW_DESTINATION,
+    destinationId: savedDestinations.find(({ lastFailure }) => !lastFailure)?.id ?? NEW_DESTINATION,
     destType: 'bank',
     accountNumber: '',
     repeatedAccountNumber: '',
