@@ -25,6 +25,9 @@ test('scholarships in the app', async ({ page, browser }) => {
   await openApp(page, await createStudent(), 'scholarships?section=applications');
   await page.getByText('No applications yet').waitFor();
   await captureScreenshot(page, 'scholarships/applications.empty');
+  await page.getByRole('button', { name: 'See open offers' }).click();
+  await page.getByText('No result yet').first().waitFor();
+  await captureScreenshot(page, 'scholarships/offers.new-student');
 });
 
 test('scholarships in the console', async ({ page }) => {
@@ -41,4 +44,22 @@ test('scholarships in the console', async ({ page }) => {
   await captureConsolePage(page, 'scholarships/console-applicants');
   await page.getByRole('button', { name: 'Edit offer' }).click();
   await captureConsolePage(page, 'scholarships/console-offer-form');
+});
+
+test('awarded and declined applications', async ({ page }) => {
+  const [student, reviewer] = await Promise.all([
+    signIn('student@kasauti.example'),
+    signIn('finance@kasauti.example'),
+  ]);
+  const { items } = await student.get('/scholarship-applications');
+  const undecided = items.filter(({ status }) => status === 'applied');
+  for (const [index, { id, offer }] of undecided.entries()) {
+    await reviewer.post(
+      `/staff/scholarships/${offer.id}/applications/${id}/${index === 0 ? 'decline' : 'award'}`,
+    );
+  }
+
+  await openApp(page, student, 'scholarships?section=applications');
+  await page.getByText('Declined').waitFor();
+  await captureScreenshot(page, 'scholarships/applications.decided');
 });

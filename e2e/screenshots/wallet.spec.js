@@ -50,6 +50,8 @@ test('withdrawal form, detail and wallet', async ({ page }) => {
   await clickButton(page, 'Withdraw ₹1,000');
   await getVisibleText(page, 'Cancel request').waitFor();
   await captureVariants(page, 'wallet/withdrawal.pending');
+  await clickButton(page, 'Cancel request');
+  await captureScreenshot(page, 'wallet/withdrawal.cancel');
 
   await openScreen(page, student, 'wallet', 'Prize');
   await captureVariants(page, 'wallet/wallet');
@@ -65,6 +67,19 @@ test('withdrawal form, detail and wallet', async ({ page }) => {
   await captureVariants(page, 'wallet/withdrawal.rejected');
   await openScreen(page, student, `withdrawals/${paid.id}`, 'Bank reference');
   await captureScreenshot(page, 'wallet/withdrawal.paid');
+
+  await openScreen(page, student, 'wallet', 'Withdrawal reversed');
+  await page.getByRole('tab', { name: 'Fees' }).click();
+  await captureScreenshot(page, 'wallet/wallet.fees');
+  await page.getByRole('tab', { name: 'Withdrawals' }).click();
+  await getVisibleText(page, 'Rejected').waitFor();
+  await captureVariants(page, 'wallet/wallet.withdrawals');
+  await clickButton(page, /Rejected/);
+  await clickButton(page, 'Make a new request');
+  await page.getByRole('radio', { name: /did not go through/ }).click();
+  await captureVariants(page, 'wallet/withdraw.failed-account');
+  await clickButton(page, 'Remove the selected account');
+  await captureScreenshot(page, 'wallet/withdraw.remove-account');
 });
 
 test('transaction, statements and empty states', async ({ page }) => {
@@ -162,4 +177,18 @@ test('closing withdrawal and its reissue', async ({ page }) => {
   await clickButton(page, 'Pay again');
   await clickButton(page, 'Create request');
   await captureConsolePage(page, 'finance/reissue');
+});
+
+test('large amounts and a returned withdrawal', async ({ page }) => {
+  const [student] = await createWinners(1, 120_000);
+  const reviewer = await createStaff('finance');
+  const destination = { ...BANK_DESTINATION, ifsc: 'SBIN0001234' };
+  const request = await student.post('/withdrawals', { amountInr: 110_000, ...destination });
+  await reviewer.post(`/staff/withdrawals/${request.id}/approve`);
+  await openScreen(page, student, 'wallet', 'Prize');
+  await captureVariants(page, 'wallet/wallet.large-amounts');
+
+  await returnWithdrawal(reviewer, await payWithdrawal(reviewer, request));
+  await openScreen(page, student, `withdrawals/${request.id}`, 'Returned by the bank');
+  await captureScreenshot(page, 'wallet/withdrawal.returned');
 });
