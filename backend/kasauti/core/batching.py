@@ -9,8 +9,7 @@ from collections import deque
 from collections.abc import Sequence
 from typing import Generic, TypeVar
 
-from sqlalchemy.exc import DataError, IntegrityError
-
+from kasauti.core.database import DATABASE_OUTAGE_ERRORS
 from kasauti.core.errors import ServiceUnavailableError
 
 MAX_BATCH_SIZE = 256
@@ -75,10 +74,12 @@ class Batcher(ABC, Generic[RequestT, ResultT]):
         except TimeoutError:
             message = f"batch exceeded timeout_sec={BATCH_TIMEOUT_SEC}"
             return [ServiceUnavailableError(message, retry_after_sec=RETRY_AFTER_SEC)] * len(requests)
-        except (DataError, IntegrityError) as error:
-            if len(requests) == 1:
-                return [error]
-            # One request's values failed the batch, so each request gets a batch of its own.
-            return [outcome for request in requests for outcome in await self.run_batch([request])]
         except Exception as error:
-            return [error] * len(requests)
+            if len(requests) == 1 or isinstance(error, DATABASE_OUTAGE_ERRORS):
+                return [error] * len(requests)
+        # One request's values can have failed the batch, and bisection isolates that request.
+        middle_index = len(requests) // 2
+        return [
+            *await self.run_batch(requests[:middle_index]),
+            *await self.run_batch(requests[middle_index:]),
+        ]

@@ -5,6 +5,8 @@ from enum import StrEnum
 from typing import Annotated, Any
 from uuid import UUID, uuid4
 
+import psycopg
+import sqlalchemy.exc
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker, create_async_engine
@@ -23,6 +25,12 @@ CONNECTION_OPTIONS = {
 DIRECT_OPTIONS = {"options": "-c timezone=UTC -c jit=off"}
 # Transaction pooling keeps no session state, so it supports neither startup options nor prepared statements.
 POOLER_OPTIONS = {"prepare_threshold": None}
+# A lost connection, a server that refuses work, or an exhausted pool. A later retry can succeed.
+DATABASE_OUTAGE_ERRORS = (
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+    psycopg.OperationalError,
+)
 
 SessionFactory = async_sessionmaker[AsyncSession]
 UuidPrimaryKey = Annotated[

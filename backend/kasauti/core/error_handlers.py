@@ -3,7 +3,6 @@
 from http import HTTPStatus
 from typing import Any
 
-import psycopg
 import sqlalchemy.exc
 import structlog
 from fastapi import FastAPI, Request
@@ -13,6 +12,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.middleware.errors import ServerErrorMiddleware
 
+from kasauti.core.database import DATABASE_OUTAGE_ERRORS
 from kasauti.core.errors import (
     ApiError,
     InternalError,
@@ -76,11 +76,11 @@ def register_error_handlers(app: FastAPI) -> None:
         message = "a value is out of range, or contains a NUL character or an unpaired surrogate"
         return build_error_response(InvalidRequestError(message))
 
-    @app.exception_handler(sqlalchemy.exc.OperationalError)
-    @app.exception_handler(sqlalchemy.exc.TimeoutError)
-    @app.exception_handler(psycopg.OperationalError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database_unavailable", error=str(error))
         return build_error_response(
             ServiceUnavailableError("database is unavailable", retry_after_sec=DATABASE_RETRY_AFTER_SEC)
         )
+
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_database_outage)

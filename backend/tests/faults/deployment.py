@@ -49,6 +49,7 @@ class Entry:
         return httpx.AsyncClient(
             base_url=f"http://127.0.0.1:{port or self.port}",
             timeout=CONDITION_TIMEOUT_SEC,
+            limits=httpx.Limits(max_connections=None),
             trust_env=False,
             # Plain HTTP needs no certificates, and loading them takes longer than the requests.
             verify=False,

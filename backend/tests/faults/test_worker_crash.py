@@ -89,7 +89,7 @@ async def test_worker_killed_during_refunds_refunds_each_payment_once(backend, d
     journal_path = tmp_path / "refunds.txt"
     journal_path.touch()
     deployment.variables |= {
-        "PAYMENT_GATEWAY": "tests.faults.journal_gateway:JournalGateway",
+        "PAYMENT_GATEWAY": "tests.faults.gateways:JournalGateway",
         "REFUND_JOURNAL_PATH": str(journal_path),
     }
     paper = await create_scheduled_paper(backend)

@@ -1,13 +1,19 @@
-"""A card processor whose refunds outlive the worker process. PAYMENT_GATEWAY loads it."""
+"""Card processors that a real process loads through PAYMENT_GATEWAY."""
 
+import asyncio
 import os
 from pathlib import Path
 
 from kasauti.payments.gateway import GatewayRefund, GatewayRefundStatus
 
 
+class HangingGateway:
+    async def charge(self, *_arguments, **_options):
+        await asyncio.Event().wait()
+
+
 class JournalGateway:
-    """Appends one line per refund to REFUND_JOURNAL_PATH. A repeated idempotency key is appended too."""
+    """Appends each refund to REFUND_JOURNAL_PATH, which outlives the worker, even for a repeated key."""
 
     def __init__(self):
         self.journal_path = Path(os.environ["REFUND_JOURNAL_PATH"])
