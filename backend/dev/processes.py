@@ -15,7 +15,9 @@ STOP_TIMEOUT_SEC = 30
 
 
 def build_environment(settings: Settings) -> dict[str, str]:
+    """Every other setting is empty, so a child inherits no real pooler or gateway from the shell."""
     return {
+        **dict.fromkeys(map(str.upper, Settings.model_fields), ""),
         "DATABASE_URL": settings.database_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "DATA_ENCRYPTION_KEY": settings.data_encryption_key.get_secret_value(),

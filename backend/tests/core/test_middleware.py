@@ -6,6 +6,7 @@ from structlog.testing import capture_logs
 
 from kasauti.middleware import load_shedding
 from kasauti.middleware.body_limit import MAX_JSON_BODY_BYTES
+from tests.faults.deployment import open_backend
 from tests.support.attempts import sync_answers
 from tests.support.backend import read_error
 
@@ -25,6 +26,19 @@ async def test_response_is_not_cached_or_sniffed(student):
     headers = (await student.get("/me")).headers
 
     assert (headers["cache-control"], headers["x-content-type-options"]) == ("no-store", "nosniff")
+
+
+@pytest.mark.parametrize(
+    ("origin", "expected_status"), [("https://console.example.com", 200), ("https://example.com", 400)]
+)
+async def test_preflight_succeeds_only_for_a_configured_origin(backend, settings, origin, expected_status):
+    settings = settings.model_copy(update={"cors_origins": ["https://console.example.com"]})
+    headers = {"Origin": origin, "Access-Control-Request-Method": "PATCH"}
+
+    async with open_backend(settings, backend.clock) as configured_backend:
+        response = await configured_backend.client.options("/me", headers=headers)
+
+    assert response.status_code == expected_status
 
 
 async def test_request_log_holds_no_url_or_body(backend):

@@ -1,13 +1,10 @@
-from datetime import UTC, datetime
-
 import pytest
 
-from tests.faults.deployment import Deployment
+from tests.faults.deployment import Deployment, create_current_clock
 
 
 @pytest.fixture
 def deployment(backend, settings, tmp_path):
-    """The production entries read the system clock, so the test's clock starts at the same time."""
-    backend.clock.time = datetime.now(UTC)
+    backend.clock.time = create_current_clock().now()
     with Deployment(settings, tmp_path) as deployment:
         yield deployment

@@ -60,7 +60,8 @@ class Entry:
             return (await client.get("/metrics")).text
 
     def read_log_records(self):
-        return [json.loads(line) for line in self.log_path.read_text().splitlines()]
+        *complete_lines, _partial_line = self.log_path.read_text().split("\n")
+        return list(map(json.loads, complete_lines))
 
 
 class Deployment(contextlib.ExitStack):
@@ -71,6 +72,12 @@ class Deployment(contextlib.ExitStack):
         self.variables = build_environment(settings) | variables
         self.log_directory = log_directory
         self.entries = []
+
+    def __exit__(self, *exception_details):
+        # The processes then shut down concurrently.
+        for entry in self.entries:
+            entry.process.terminate()
+        return super().__exit__(*exception_details)
 
     def start_entry(self, name, *arguments, port=None):
         log_path = self.log_directory / f"{name}-{len(self.entries)}.log"

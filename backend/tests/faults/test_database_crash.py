@@ -5,8 +5,8 @@ import pytest
 from sqlalchemy import select
 
 from dev.settings import build_development_settings
-from kasauti.exam_papers.models import ExamPaper
 from kasauti.migrations import upgrade_database
+from kasauti.results.models import AttemptResult
 from tests.faults.cluster import find_binary_directory, run_cluster
 from tests.faults.deployment import Deployment, create_current_clock, open_backend, wait_until
 from tests.faults.traffic import LiveTest
@@ -89,5 +89,5 @@ async def test_worker_resumes_its_jobs_after_a_database_crash(cluster, backend, 
         backend, build_answer_rows(1), start_at=backend.clock.now() - timedelta(days=1)
     )
 
-    await wait_until(lambda: backend.fetch_all(select(ExamPaper).filter_by(stored_state="published")))
+    await wait_until(lambda: backend.fetch_all(select(AttemptResult)))
     assert any("OperationalError" in record.get("exception", "") for record in worker.read_log_records())

@@ -24,7 +24,8 @@ from tests.support.uploads import upload_image
 from tests.support.wallet import fund_wallet
 from tests.support.withdrawals import BANK_DESTINATION, post_withdrawal
 
-pytestmark = pytest.mark.faults
+# One pytest worker runs the whole module, so that the deployment starts once.
+pytestmark = [pytest.mark.faults, pytest.mark.xdist_group("production_entries")]
 
 ADMIN_EMAIL = "admin@example.com"
 
@@ -45,9 +46,9 @@ async def production(empty_database_url, tmp_path_factory):
     smtp_port = str(smtp_server.sockets[0].getsockname()[1])
     with Deployment(settings, directory, SMTP_PORT=smtp_port, SMTP_SECURITY="none") as deployment:
         await asyncio.to_thread(deployment.run_command, "migrate")
-        await asyncio.to_thread(deployment.run_command, "create-admin", ADMIN_EMAIL, "First Admin")
         apis = [deployment.start_api("--trusted-proxy=127.0.0.1"), deployment.start_api()]
         workers = [deployment.start_worker(), deployment.start_worker()]
+        await asyncio.to_thread(deployment.run_command, "create-admin", ADMIN_EMAIL, "First Admin")
         await deployment.wait_until_started()
         async with (
             smtp_server,
@@ -128,6 +129,18 @@ async def test_internal_path_is_not_served(production, path):
     assert read_error(await production.direct_client.post(path, json={})) == (404, "not_found")
 
 
+async def test_no_browser_origin_is_allowed_by_default(production):
+    response = await production.direct_client.get("/time", headers={"Origin": "https://example.com"})
+
+    assert "access-control-allow-origin" not in response.headers
+
+
+async def test_sms_and_cards_are_not_offered_without_their_gateways(production):
+    config = read_json(await production.direct_client.get("/config"))
+
+    assert (config["isSmsAvailable"], config["isCardPaymentAvailable"]) == (False, False)
+
+
 async def test_forwarded_address_counts_only_from_a_trusted_proxy(production):
     for client, address in [
         (production.proxied_client, "203.0.113.1"),
@@ -185,7 +198,8 @@ async def test_logs_are_json_without_codes_tokens_or_account_numbers(production)
 
 
 async def test_api_serves_sync_latency(production):
-    await production.direct_client.put(f"/attempts/{uuid4()}/answers", json={"answers": {}})
+    response = await production.direct_client.put(f"/attempts/{uuid4()}/answers", json={"answers": {}})
+    await wait_for_log_records(production.apis[1], response)
 
     metrics = await production.apis[1].fetch_metrics()
 

@@ -24,6 +24,8 @@ QUESTION_COUNT = 60
 PRIZE_INR = 50
 # Each student has this many answers and messages acknowledged before the fault.
 WARM_UP_ROUND_COUNT = 5
+# The load leaves these questions unanswered, for the rounds after the fault.
+RESERVED_QUESTION_COUNT = 5
 
 
 class Examinee:
@@ -81,11 +83,12 @@ class Examinee:
                 failures.add((outcome.json() if isinstance(outcome, httpx.Response) else outcome).get("code"))
         return failures - {None}
 
-    async def run_until_failure(self):
-        while len(self.acknowledged_choices) < QUESTION_COUNT - WARM_UP_ROUND_COUNT:
+    async def run_until_failure(self, is_fault_injected):
+        while len(self.acknowledged_choices) < QUESTION_COUNT - RESERVED_QUESTION_COUNT:
             if failures := await self.run_round():
                 return failures
-        return set()
+        await is_fault_injected.wait()
+        return await self.run_round()
 
 
 class LiveTest(contextlib.AsyncExitStack):
@@ -120,7 +123,8 @@ class LiveTest(contextlib.AsyncExitStack):
         """Call `inject_fault` while requests are in flight, and return the failures that the students saw."""
         for _ in range(WARM_UP_ROUND_COUNT):
             assert await self.run_round() == set()
-        load = asyncio.gather(*(examinee.run_until_failure() for examinee in self.examinees))
+        is_fault_injected = asyncio.Event()
+        load = asyncio.gather(*(examinee.run_until_failure(is_fault_injected) for examinee in self.examinees))
 
         async def is_under_load():
             round_count = max(len(examinee.acknowledged_client_ids) for examinee in self.examinees)
@@ -128,6 +132,7 @@ class LiveTest(contextlib.AsyncExitStack):
 
         await wait_until(is_under_load)
         await asyncio.to_thread(inject_fault)
+        is_fault_injected.set()
         return set().union(*await load)
 
     async def fetch_stored_writes(self):
