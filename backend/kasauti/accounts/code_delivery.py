@@ -12,20 +12,16 @@ DELIVERY_TIMEOUT_SEC = 10
 
 SUBJECTS = {Language.ENGLISH: "Your Kasauti code", Language.HINDI: "आपका कसौटी कोड"}
 MESSAGES = {
-    (CodePurpose.SIGN_IN, Language.ENGLISH): (
-        "{code} is your Kasauti sign-in code. It expires in 10 minutes. Do not share it."
-    ),
-    (
-        CodePurpose.SIGN_IN,
-        Language.HINDI,
-    ): "{code} आपका कसौटी साइन-इन कोड है। 10 मिनट तक मान्य। इसे किसी को न बताएँ।",
-    (CodePurpose.WITHDRAWAL, Language.ENGLISH): (
-        "{code} confirms a withdrawal from your Kasauti wallet to a new account. Do not share it."
-    ),
-    (
-        CodePurpose.WITHDRAWAL,
-        Language.HINDI,
-    ): "{code} से कसौटी वॉलेट से नए खाते में निकासी होगी। इसे किसी को न बताएँ।",
+    CodePurpose.SIGN_IN: {
+        Language.ENGLISH: "{code} is your Kasauti sign-in code. It expires in 10 minutes. Do not share it.",
+        Language.HINDI: "{code} आपका कसौटी साइन-इन कोड है। 10 मिनट तक मान्य। इसे किसी को न बताएँ।",
+    },
+    CodePurpose.WITHDRAWAL: {
+        Language.ENGLISH: (
+            "{code} confirms a withdrawal from your Kasauti wallet to a new account. Do not share it."
+        ),
+        Language.HINDI: "{code} से कसौटी वॉलेट से नए खाते में निकासी होगी। इसे किसी को न बताएँ।",
+    },
 }
 
 
@@ -35,7 +31,7 @@ class CodeDelivery:
     sms_sender: SmsSender | None
 
     async def send_code(self, address: str, code: str, purpose: CodePurpose, language: Language) -> None:
-        text = MESSAGES[purpose, language].format(code=code)
+        text = MESSAGES[purpose][language].format(code=code)
         try:
             async with asyncio.timeout(DELIVERY_TIMEOUT_SEC):
                 if is_email_address(address):

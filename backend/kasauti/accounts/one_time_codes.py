@@ -70,6 +70,7 @@ async def consume_code(
     if not hmac.compare_digest(stored_code.code_hash, hash_code(settings, address, code)):
         stored_code.failed_attempt_count += 1
         await session.commit()
+        require_remaining_attempts(stored_code, now)
         remaining_count = MAX_FAILED_ATTEMPT_COUNT - stored_code.failed_attempt_count
         raise IncorrectCodeError("code does not match", remaining_attempt_count=remaining_count)
     await session.delete(stored_code)

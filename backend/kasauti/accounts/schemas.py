@@ -5,10 +5,10 @@ from uuid import UUID
 from pydantic import Field, StringConstraints, model_validator
 
 from kasauti.accounts.addresses import EmailAddress, PhoneNumber
+from kasauti.accounts.display_names import DisplayName
 from kasauti.accounts.models import Language, StaffRole
 from kasauti.core.schemas import ApiModel
 
-DisplayName = Annotated[str, StringConstraints(strip_whitespace=True, min_length=3, max_length=30)]
 SixDigitCode = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
 
 

@@ -55,6 +55,8 @@ class KannelSmsSender:
     def __init__(self, url: str, settings: Settings) -> None:
         self.url = url
         self.settings = settings
+        # Loading the CA bundle blocks the event loop, so it happens once.
+        self.ssl_context = httpx.create_ssl_context()
 
     async def send_sms(self, phone: str, text: str) -> None:
         parameters = {
@@ -67,7 +69,8 @@ class KannelSmsSender:
         if not text.isascii():
             parameters |= {"coding": "2", "charset": "UTF-8"}
         try:
-            async with httpx.AsyncClient() as client:
+            # `CodeDelivery` sets the timeout. A proxy from the environment would see the password and code.
+            async with httpx.AsyncClient(verify=self.ssl_context, timeout=None, trust_env=False) as client:
                 (await client.get(self.url, params=parameters)).raise_for_status()
         except httpx.HTTPError as error:
             # The httpx message contains the URL, and with it the password and the code.

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
+from kasauti.accounts.display_names import DisplayName
 from kasauti.accounts.models import Language, StaffRole, TargetExam
-from kasauti.accounts.schemas import DisplayName
 from kasauti.core.schemas import ApiModel
 from kasauti.notifications.kinds import NotificationCategory
 from kasauti.syllabus.service import SUBJECTS

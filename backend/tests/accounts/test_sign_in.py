@@ -78,6 +78,12 @@ async def test_incorrect_code_reports_remaining_attempts(backend):
     assert response.json()["details"] == {"remainingAttemptCount": 3}
 
 
+async def test_fifth_incorrect_code_reports_the_lockout(backend):
+    response = await guess_incorrectly(backend, await request_code(backend), guess_count=5)
+
+    assert read_error(response) == (429, "code_attempts_exhausted")
+
+
 async def test_code_expires_after_ten_minutes(backend):
     code = await request_code(backend)
     backend.clock.advance(minutes=10)

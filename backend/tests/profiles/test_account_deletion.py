@@ -8,9 +8,7 @@ from tests.support.exam_papers import create_scheduled_paper
 from tests.support.registrations import cancel_paper, pay_by_card, register_student, start_checkout
 from tests.support.results import build_answer_rows, create_evaluated_paper, create_published_paper
 from tests.support.wallet import fund_wallet
-from tests.support.withdrawals import (
-    create_pending_withdrawal,
-)
+from tests.support.withdrawals import create_pending_withdrawal
 
 
 async def read_blockers(student):

@@ -20,8 +20,25 @@ async def test_omitted_fields_stay_unchanged(student):
 
 
 @pytest.mark.parametrize(
+    ("display_name", "expected_name"),
+    [(" Riya\n\n\nS. ", "Riya S."), ("\u202eRiya S.", "Riya S."), ("लक्\u200dष्मी", "लक्\u200dष्मी")],
+)
+async def test_display_name_is_normalized(student, display_name, expected_name):
+    profile = read_json(await student.patch("/me", json={"displayName": display_name}))
+
+    assert profile["displayName"] == expected_name
+
+
+@pytest.mark.parametrize(
     "changes",
-    [{"displayName": " ab "}, {"displayName": "x" * 31}, {"displayName": "Ri\x00ya"}, {"interests": ["Art"]}],
+    [
+        {"displayName": "\u200b\u200d\u200d\u200d"},
+        {"displayName": 123},
+        {"displayName": " ab "},
+        {"displayName": "x" * 31},
+        {"displayName": "Ri\x00ya"},
+        {"interests": ["Art"]},
+    ],
 )
 async def test_invalid_change_is_refused(student, changes):
     assert read_error(await student.patch("/me", json=changes)) == (422, "invalid_request")
