@@ -9,7 +9,23 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.kasauti', config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: 'app.kasauti',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Required by "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Kasauti adds a picture to your photos only when you save one.',
+    },
+  },
+  locales: {
+    hi: {
+      ios: {
+        NSPhotoLibraryUsageDescription: 'कसौटी आपकी फ़ोटो तभी खोलता है जब आप पोस्ट या संदेश में फ़ोटो जोड़ते हैं।',
+        NSPhotoLibraryAddUsageDescription: 'कसौटी आपकी फ़ोटो में कोई चित्र तभी जोड़ता है जब आप उसे सहेजते हैं।',
+      },
+    },
+  },
   android: {
     package: 'app.kasauti',
     // A restored backup would copy this device's id and answer queue to another phone.
@@ -21,7 +37,13 @@ module.exports = {
     },
     // Without it Android 12 and later may deliver a reminder after its test has started.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries declare these. The system photo picker and the app's private files need none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     'expo-font',
@@ -29,7 +51,7 @@ module.exports = {
     'expo-web-browser',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'hi'] }],
-    ['expo-notifications', { icon: './assets/icon-foreground.png', color: darkColors.primary }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: darkColors.primary }],
     [
       'expo-image-picker',
       {
