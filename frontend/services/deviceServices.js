@@ -1,20 +1,19 @@
 import { browser } from './browser';
 import { fileStore } from './fileStore';
 import { imagePicker } from './imagePicker';
-import { createNetworkMonitor } from './network';
-import { createPushNotifier } from './pushNotifier';
+import { network } from './network';
 import { screenProtection } from './screenProtection';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
-export function createDeviceServices(apiUrl) {
+export function createDeviceServices(apiUrl, pushNotifier) {
   return {
     apiUrl,
     browser,
     fileStore,
     imagePicker,
-    network: createNetworkMonitor(apiUrl),
-    pushNotifier: createPushNotifier(),
+    network,
+    pushNotifier,
     screenProtection,
     sharing,
     tokenStorage,

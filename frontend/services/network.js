@@ -1,9 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createNetworkMonitor(apiUrl) {
-  // By default NetInfo probes a third party's URL.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
-  return {
-    subscribe: (onChange) => NetInfo.addEventListener((state) => onChange(state.isConnected !== false)),
-  };
-}
+export const network = {
+  subscribe(onChange) {
+    // By default NetInfo polls a third party's URL for `isInternetReachable`, which the app does not read.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener((state) => onChange(state.isConnected !== false));
+  },
+};
