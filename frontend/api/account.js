@@ -1,15 +1,26 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 
+import i18n from '../locales/i18n';
 import { useServices } from '../services/ServicesContext';
-import { clearCredentials, storeCredentials, storeProfile, useAuthStore } from '../stores/authStore';
+import {
+  clearCredentials,
+  storeCredentials,
+  storeProfile,
+  useAuthStore,
+  useProfile,
+} from '../stores/authStore';
 import { clearDrafts } from '../stores/draftStore';
 import { clearOutbox } from '../stores/outboxStore';
 import { setLanguage } from '../stores/preferencesStore';
+import { showToast } from '../stores/toastStore';
 import { apiClient } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
+const PROFILE_UPDATE_KEY = ['me', 'update'];
+export const DELETION_CHECK_KEY = ['me', 'deletion-check'];
 
 export function useRequestCode() {
   return useMutation({
@@ -43,6 +54,9 @@ export function useProfileRefresh() {
 export function useUpdateProfile() {
   const queryClient = useQueryClient();
   return useMutation({
+    mutationKey: PROFILE_UPDATE_KEY,
+    // One request at a time, so that the server applies the changes in the order in which they were made.
+    scope: { id: 'profile' },
     mutationFn: async (/** @type {Schemas['ProfileUpdate']} */ changes) =>
       applyProfile(await apiClient.patch('/me', changes)),
     // The exam, language and interests select the tests, posts and people that other queries return.
@@ -50,9 +64,19 @@ export function useUpdateProfile() {
   });
 }
 
+/** Returns the profile with its pending changes applied. A change that fails reverts. */
+export function useOptimisticProfile() {
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: PROFILE_UPDATE_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  return Object.assign({}, useProfile(), ...pendingChanges);
+}
+
 function useClearAccount() {
   const { pushNotifier } = useServices();
-  return () => Promise.all([pushNotifier.cancelAll(), clearCredentials()]);
+  // The image cache holds the photos of the account's chats.
+  return () => Promise.allSettled([clearCredentials(), pushNotifier.cancelAll(), Image.clearDiskCache()]);
 }
 
 /** Signs out on this device even when the server cannot be reached. */
@@ -66,7 +90,7 @@ export function useSignOut() {
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['DeletionCheck']>} */
 export function useDeletionCheck() {
   return useQuery({
-    queryKey: ['me', 'deletion-check'],
+    queryKey: DELETION_CHECK_KEY,
     queryFn: () => apiClient.get('/me/deletion-check'),
     staleTime: 0,
     meta: { persist: false },
@@ -77,8 +101,9 @@ export function useDeleteAccount() {
   const clearAccount = useClearAccount();
   return useMutation({
     mutationFn: () => apiClient.delete('/me'),
-    // Sign-out keeps these for the same account's next sign-in.
     onSuccess() {
+      showToast(i18n.t('profile:deletion.done'));
+      // Sign-out keeps these for the same account's next sign-in.
       clearDrafts();
       clearOutbox();
       return clearAccount();

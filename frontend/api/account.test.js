@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import ActionButton from '../components/ActionButton';
 import { useAuthStore } from '../stores/authStore';
@@ -31,4 +32,14 @@ it('erases drafts and unsent messages from the device with the account', async (
 
   await waitFor(() => expect(useAuthStore.getState().token).toBeNull());
   expect(await readStoredText()).not.toContain('Private');
+});
+
+it('erases cached photos from the device with the account', async () => {
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
+  mockApi.onDelete('/me').reply(204);
+  renderScreen(DeleteButton);
+
+  fireEvent.press(screen.getByLabelText('Delete'));
+
+  await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
 });

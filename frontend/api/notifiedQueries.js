@@ -1,23 +1,48 @@
+import { DELETION_CHECK_KEY } from './account';
+import { forumKeys } from './forum';
 import { paymentKeys } from './payments';
+import { postKeys } from './posts';
 import { resultKeys } from './results';
 import { scholarshipKeys } from './scholarships';
 import { testKeys } from './tests';
 import { walletKeys } from './wallet';
 
-// A kind that reaches every participant at once only marks its queries stale, so that it causes no requests.
-const INVALIDATIONS = {
-  withdrawal_updated: { queryKeys: [walletKeys.all], refetchType: 'active' },
-  scholarship_decided: { queryKeys: [scholarshipKeys.all], refetchType: 'active' },
-  challenge_resolved: { queryKeys: [resultKeys.all], refetchType: 'active' },
-  result_published: { queryKeys: [resultKeys.all, testKeys.all], refetchType: 'none' },
-  prize_credited: { queryKeys: [walletKeys.all], refetchType: 'none' },
-  payment_refunded: { queryKeys: [walletKeys.all, paymentKeys.all, testKeys.all], refetchType: 'none' },
-  test_cancelled: { queryKeys: [testKeys.all, paymentKeys.all, resultKeys.all], refetchType: 'none' },
-  test_rescheduled: { queryKeys: [testKeys.all], refetchType: 'none' },
+export const MAX_REFETCH_DELAY_MS = 10_000;
+
+const QUERY_KEYS_BY_KIND = {
+  withdrawal_updated: () => [walletKeys.all, DELETION_CHECK_KEY],
+  scholarship_decided: () => [scholarshipKeys.all],
+  challenge_resolved: () => [resultKeys.all],
+  result_published: () => [resultKeys.all, testKeys.all],
+  prize_credited: () => [walletKeys.all],
+  payment_refunded: () => [walletKeys.all, paymentKeys.all, testKeys.all],
+  test_cancelled: () => [testKeys.all, paymentKeys.all, resultKeys.all],
+  test_rescheduled: () => [testKeys.all],
+  post_commented: ({ postId }) => [postKeys.detail(postId), postKeys.comments(postId)],
+  question_answered: ({ questionId }) => [forumKeys.detail(questionId), forumKeys.answers(questionId)],
+  answer_accepted: ({ questionId }) => [forumKeys.detail(questionId), forumKeys.answers(questionId)],
+};
+
+/**
+ * The kinds that reach every participant at once, with the screens that show their data. To spread the load,
+ * only a student on one of those screens refetches, after a random delay. Other screens refetch on focus.
+ */
+const ROUTE_NAMES_BY_BROADCAST_KIND = {
+  result_published: ['Results'],
+  prize_credited: ['Wallet', 'Profile'],
+  payment_refunded: ['Wallet', 'PaymentHistory', 'PaymentReceipt'],
+  test_cancelled: ['Tests', 'TestDetail', 'WaitingRoom', 'Results'],
+  test_rescheduled: ['Tests', 'TestDetail', 'WaitingRoom'],
 };
 
 /** Invalidates the queries whose data the event behind a pushed notification has changed. */
-export function invalidateNotifiedQueries(queryClient, kind) {
-  const { queryKeys = [], refetchType } = INVALIDATIONS[kind] ?? {};
-  for (const queryKey of queryKeys) queryClient.invalidateQueries({ queryKey, refetchType });
+export function invalidateNotifiedQueries(queryClient, { kind, parameters }, currentRouteName) {
+  const routeNames = ROUTE_NAMES_BY_BROADCAST_KIND[kind];
+  const delayMs = Math.random() * MAX_REFETCH_DELAY_MS;
+  for (const queryKey of QUERY_KEYS_BY_KIND[kind]?.(parameters) ?? []) {
+    queryClient.invalidateQueries({ queryKey, refetchType: routeNames ? 'none' : 'active' });
+    if (routeNames?.includes(currentRouteName)) {
+      setTimeout(() => queryClient.refetchQueries({ queryKey, type: 'active', stale: true }), delayMs);
+    }
+  }
 }

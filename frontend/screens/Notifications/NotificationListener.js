@@ -1,5 +1,6 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 
 import { cacheNotification } from '../../api/notifications';
 import { invalidateNotifiedQueries } from '../../api/notifiedQueries';
@@ -9,6 +10,7 @@ import useLocalAlert from './useLocalAlert';
 
 export default function NotificationListener() {
   const queryClient = useQueryClient();
+  const navigation = use(NavigationContainerRefContext);
   const showAlert = useLocalAlert();
 
   useEffect(
@@ -16,14 +18,14 @@ export default function NotificationListener() {
       chatSocket.subscribe(({ type, notification }) => {
         if (type !== 'notification.new') return;
         cacheNotification(queryClient, notification);
-        invalidateNotifiedQueries(queryClient, notification.kind);
+        invalidateNotifiedQueries(queryClient, notification, navigation.getCurrentRoute().name);
         const { title, body, path } = describeNotification(notification);
         showAlert(
           () => ({ id: `notification-${notification.id}`, title, body, path }),
           (route) => route.name === 'Notifications',
         );
       }),
-    [queryClient, showAlert],
+    [queryClient, navigation, showAlert],
   );
 
   return null;
