@@ -1,4 +1,5 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { getLinkingURL } from 'expo-linking';
 
 import App from './App';
 import { buildErrorBody, buildPage, buildProfile } from './tests/builders';
@@ -54,11 +55,30 @@ it('opens the tabs with the stored profile when the server is unreachable', asyn
   expect(await screen.findByText('JEE tests')).toBeOnTheScreen();
 });
 
-it('returns to sign-in when the server rejects the token', async () => {
+it('opens a pending link once the student is signed in', async () => {
+  mockApi.onAny().networkError();
+  getLinkingURL.mockReturnValueOnce('kasauti://rules');
+
+  renderSignedInApp();
+
+  expect(await screen.findByText('During the test')).toBeOnTheScreen();
+});
+
+it('includes unread messages in the accessible name of the Chat tab', async () => {
+  mockApi.onGet('/chats/unread-count').reply(200, { unreadCount: 3 });
+  mockApi.onAny().networkError();
+
+  renderSignedInApp();
+
+  expect(await screen.findByLabelText('Chat, 3 unread')).toBeOnTheScreen();
+});
+
+it('returns to sign-in with an explanation when the server rejects the token', async () => {
   mockApi.onGet('/me').reply(401, buildErrorBody('unauthenticated'));
   mockApi.onGet('/tests').reply(200, buildPage([]));
 
   renderSignedInApp();
 
   expect(await screen.findByText(SIGN_IN_HEADLINE)).toBeOnTheScreen();
+  expect(screen.getByText(/You were signed out/)).toBeOnTheScreen();
 });

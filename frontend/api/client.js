@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 import { clearCredentials, useAuthStore } from '../stores/authStore';
+import { showErrorToast } from '../stores/toastStore';
 import { convertAxiosError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -30,10 +31,12 @@ apiClient.interceptors.request.use(
 apiClient.interceptors.response.use(
   (response) => response.data,
   async (error) => {
+    const apiError = convertAxiosError(error);
     const sentHeader = error.config?.headers?.Authorization;
-    if (error.response?.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
+    if (apiError.status === 401 && sentHeader && sentHeader === getAuthorizationHeader()) {
+      showErrorToast(apiError);
       await clearCredentials();
     }
-    throw convertAxiosError(error);
+    throw apiError;
   },
 );

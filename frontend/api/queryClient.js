@@ -4,6 +4,7 @@ import Constants from 'expo-constants';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+import { useAuthStore } from '../stores/authStore';
 import { shouldRetryQuery } from './ApiError';
 
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -22,10 +23,15 @@ export function createQueryClient() {
 
 /** A query with `meta: { persist: false }` stays in memory. A different account or version discards the file. */
 export function createPersistOptions(fileStore, userId) {
+  // A throttled write can run after its account has signed out or been deleted.
+  async function writeWhileSignedIn(name, content) {
+    if (useAuthStore.getState().userId === userId) await fileStore.write(name, content);
+  }
+
   return {
     persister: createAsyncStoragePersister({
       key: 'query-cache.json',
-      storage: { getItem: fileStore.readText, setItem: fileStore.write, removeItem: fileStore.remove },
+      storage: { getItem: fileStore.readText, setItem: writeWhileSignedIn, removeItem: fileStore.remove },
       throttleTime: PERSIST_THROTTLE_MS,
     }),
     buster: `${Constants.expoConfig?.version}:${userId}`,

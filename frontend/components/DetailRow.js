@@ -20,5 +20,5 @@ export default function DetailRow({ label, value, color }) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '60%' },
-  value: { flex: 1 },
+  value: { flex: 1, minWidth: 0 },
 });

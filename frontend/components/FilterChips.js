@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../theme/metrics';
 import Chip from './Chip';
@@ -12,12 +13,16 @@ export default function FilterChips({ options, value, onChange }) {
   const scrollViewRef = useRef(null);
   const windowWidth = useWindowDimensions().width;
   const [centerByValue, setCenterByValue] = useState({});
+  const isMotionReduced = useReducedMotion();
   const selectedCenter = centerByValue[value];
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
-    scrollViewRef.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
+    scrollViewRef.current.scrollTo({
+      x: Math.max(0, selectedCenter - windowWidth / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedCenter, windowWidth, isMotionReduced]);
 
   function storeCenter(optionValue, { x, width }) {
     setCenterByValue((centers) => ({ ...centers, [optionValue]: x + width / 2 }));

@@ -6,16 +6,18 @@ import { useColors } from '../theme/useColors';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './Row';
+import useAnnouncement from './useAnnouncement';
 
 const DEFAULT_ICONS = { danger: 'alert-circle', warning: 'warning', success: 'checkmark-circle' };
 
-/** An inline message. `isBanner` makes it a full-width strip. */
+/** An inline message. `isBanner` makes it a full-width strip. An error is announced when it appears. */
 export default function Notice({ message, tone = 'primary', icon, isBanner, trailing }) {
   const { tint } = getToneColors(useColors(), tone);
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <Row
       role="alert"
-      aria-live="polite"
+      aria-live={isBanner ? 'polite' : undefined}
       style={[isBanner ? styles.banner : styles.notice, { backgroundColor: tint }]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone] ?? 'information-circle'} size={18} color={TONE_TOKENS[tone]} />

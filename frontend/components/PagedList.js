@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -28,6 +29,22 @@ function NextPageStatus({ query }) {
   );
 }
 
+/** Returns the handler of `onEndReached`, which fires once, so a call during a refetch is deferred. */
+function useNextPageLoader({ hasNextPage, isRefetching, isFetching, isFetchNextPageError, fetchNextPage }) {
+  const isDeferred = useRef(false);
+
+  function loadNextPage() {
+    isDeferred.current = isRefetching;
+    if (hasNextPage && !isFetching && !isFetchNextPageError) fetchNextPage();
+  }
+
+  useEffect(() => {
+    if (isDeferred.current) loadNextPage();
+  });
+
+  return loadNextPage;
+}
+
 /** The list of a `usePagedQuery`, with every state. `header` scrolls with it and stays in all states. */
 export default function PagedList({
   query,
@@ -38,10 +55,8 @@ export default function PagedList({
   ...listProps
 }) {
   const refreshControl = useQueryRefresh(query);
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
-  }
+  const loadNextPage = useNextPageLoader(query);
+  const isEmpty = !query.data?.length;
 
   return (
     <FlashList
@@ -53,7 +68,11 @@ export default function PagedList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: bottomPadding }}
+      contentContainerStyle={{
+        flexGrow: isEmpty ? 1 : 0,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: bottomPadding,
+      }}
       ItemSeparatorComponent={ItemGap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={

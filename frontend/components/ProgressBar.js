@@ -11,6 +11,7 @@ export default function ProgressBar({ progress, tone = 'primary', height = 6, la
   const backgroundColor = tone === 'primary' ? colors.primary : colors[TONE_TOKENS[tone]];
   return (
     <View
+      accessible={Boolean(label)}
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,10 +1,10 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../theme/metrics';
 import AppText from './AppText';
 import ContentCard from './ContentCard';
 import Divider from './Divider';
-import { spacing } from '../theme/metrics';
 
 /** A card of rows with dividers between them, under an optional `label`. */
 export default function RowGroup({ label, children }) {

@@ -40,6 +40,7 @@ export default function ScoreDistribution({ counts, markerIndex, markerLabel, he
 
   return (
     <View
+      accessible={Boolean(label)}
       role="img"
       aria-label={label}
       aria-hidden={!label}

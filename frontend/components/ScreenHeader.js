@@ -41,7 +41,7 @@ export function TabHeader({ title, eyebrow, actions }) {
             {eyebrow}
           </AppText>
         ) : null}
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText variant="title" role="heading" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
       </View>

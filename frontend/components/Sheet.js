@@ -45,6 +45,9 @@ function OpenSheet({ title, onClose, children }) {
     };
   }, []);
 
+  // A link or a notification can open another screen, which the portal would cover.
+  useEffect(() => navigation?.addListener('blur', () => modalRef.current?.dismiss()), [navigation]);
+
   return (
     <BottomSheetModal
       ref={modalRef}

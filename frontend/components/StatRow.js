@@ -4,6 +4,9 @@ import { spacing } from '../theme/metrics';
 import AppText from './AppText';
 import Row from './Row';
 
+// At a larger scale, one word is wider than a quarter of a card.
+const MAX_LABEL_SCALE = 1.15;
+
 /** `stats` is a list of `{ value, label, color }`, shown as equal columns. */
 export default function StatRow({ stats }) {
   return (
@@ -20,7 +23,12 @@ export default function StatRow({ stats }) {
           >
             {value}
           </AppText>
-          <AppText variant="caption" color="foregroundSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="foregroundSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
             {label}
           </AppText>
         </View>

@@ -5,6 +5,7 @@ import { BUTTON_HEIGHT, radius, spacing } from '../theme/metrics';
 import { getFontFamily, MAX_FONT_SCALE } from '../theme/typography';
 import { useColors, useThemedStyles } from '../theme/useColors';
 import AppText from './AppText';
+import FieldError from './FieldError';
 import Icon from './Icon';
 
 /** Inside a `Sheet`, pass `InputComponent={BottomSheetTextInput}` so that the sheet follows the keyboard. */
@@ -43,6 +44,7 @@ export default function TextField({
         )}
         <InputComponent
           aria-label={label}
+          accessibilityHint={error || hint}
           placeholderTextColor={colors.foregroundTertiary}
           keyboardAppearance={colors.isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -59,11 +61,7 @@ export default function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText variant="caption" color="danger" role="alert">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
       {hint && !error ? (
         <AppText variant="caption" color="foregroundTertiary">
           {hint}

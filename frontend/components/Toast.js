@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { withOpacity } from '../theme/colors';
 import { MOTION_DURATION_MS, radius, spacing } from '../theme/metrics';
 import { useThemedStyles } from '../theme/useColors';
 import Notice from './Notice';
+import useAnnouncement from './useAnnouncement';
 
 const VISIBLE_DURATION_MS = 4000;
 const FOOTER_CLEARANCE = 92;
@@ -17,10 +18,11 @@ export default function Toast() {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  // `Notice` announces an error itself.
+  useAnnouncement(toast?.tone === 'success' ? toast.message : null);
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);

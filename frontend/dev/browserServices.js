@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import i18n from '../locales/i18n';
@@ -60,6 +61,8 @@ const sharing = {
 
 /** Replaces what a browser lacks. End-to-end tests set `window.apiPort` and call `window.changeLanguage`. */
 export function createBrowserServices(apiPort) {
+  // react-native-web has no system controls to recolour, and omits this function.
+  Appearance.setColorScheme = () => {};
   window.changeLanguage = (language) => i18n.changeLanguage(language);
   return {
     apiUrl: `http://${location.hostname}:${window.apiPort ?? apiPort}`,

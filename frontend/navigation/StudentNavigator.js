@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer, useLinkTo } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { clearInitialURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../services/ServicesContext';
@@ -20,11 +21,14 @@ function AppWideEffects() {
   return BACKGROUND_COMPONENTS.map((Background, index) => <Background key={index} />);
 }
 
-/** Mounts after sign-in and onboarding, so a link that launched the app opens then. */
+/** Mounts after sign-in and onboarding, so a link that arrived earlier opens then. */
 export default function StudentNavigator() {
   const theme = useNavigationTheme();
   const [linking] = useState(createLinking);
   const [isReady, setIsReady] = useState(false);
+
+  // A link that this account opened must not open again after the next sign-in.
+  useEffect(() => clearInitialURL, []);
 
   return (
     <NavigationContainer

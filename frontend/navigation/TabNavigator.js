@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useUnreadMessageCount } from '../api/chats';
 import AppText from '../components/AppText';
+import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import { TAB_ROUTES } from './routes';
 
@@ -14,18 +16,15 @@ function getTabColor(isFocused) {
   return isFocused ? 'primaryForeground' : 'foregroundTertiary';
 }
 
-function buildTabOptions({ icon, Badge }, label) {
+function buildTabOptions(t, { name, icon }, unreadCount) {
+  const label = t(`tabs.${name}`);
   return {
     title: label,
-    tabBarAccessibilityLabel: label,
+    tabBarAccessibilityLabel: unreadCount ? t('unreadTab', { label, count: unreadCount }) : label,
     tabBarIcon: ({ focused }) => (
       <View>
         <Icon name={focused ? icon : `${icon}-outline`} size={23} color={getTabColor(focused)} />
-        {Badge && (
-          <View style={styles.badge}>
-            <Badge />
-          </View>
-        )}
+        <CountBadge count={unreadCount} style={styles.badge} />
       </View>
     ),
     tabBarLabel: ({ focused }) => (
@@ -46,6 +45,7 @@ function buildTabOptions({ icon, Badge }, label) {
 export default function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const unreadCountByTab = { Chat: useUnreadMessageCount() };
   const tabBarStyle = { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 };
   return (
     <Tab.Navigator screenOptions={{ headerShown: false, tabBarLabelPosition: 'below-icon', tabBarStyle }}>
@@ -54,7 +54,7 @@ export default function TabNavigator() {
           key={route.name}
           name={route.name}
           component={route.component}
-          options={buildTabOptions(route, t(`tabs.${route.name}`))}
+          options={buildTabOptions(t, route, unreadCountByTab[route.name])}
         />
       ))}
     </Tab.Navigator>

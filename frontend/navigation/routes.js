@@ -15,7 +15,7 @@ import walletRoutes from '../screens/Wallet/routes';
 /**
  * @typedef {object} FeatureRoutes
  * @property {{ name: string, component: Function, path?: string, options?: object }[]} screens
- * @property {{ name: string, component: Function, path: string, icon: string, Badge?: Function }} [tab]
+ * @property {{ name: string, component: Function, path: string, icon: string }} [tab]
  * @property {Function} [Background] Rendered once while a student is signed in, for app-wide effects.
  */
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import i18n from '../locales/i18n';
 import { useAuthStore } from '../stores/authStore';
@@ -18,7 +19,11 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `kasauti://${path}` }));
+jest.mock('expo-linking', () => ({
+  createURL: (path) => `kasauti://${path}`,
+  getLinkingURL: jest.fn(() => null),
+  clearInitialURL: jest.fn(),
+}));
 // FlashList renders no item until its container has a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -28,7 +33,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Libraries update state from their own timers, which can fire between a test's `act` scopes.
 notifyManager.setNotifyFunction((notify) => act(() => notify()));
+const requestUnwrappedFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = (callback) =>
+  requestUnwrappedFrame((timestamp) => act(() => void callback(timestamp)));
+// Without layout events a FlatList's batch renders no further item, so it is postponed beyond the test.
+FlatList.defaultProps = { updateCellsBatchingPeriod: 3_600_000 };
 
 beforeEach(async () => {
   mockApi.reset();

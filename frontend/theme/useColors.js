@@ -21,6 +21,11 @@ export const useThemeStore = create(
 // One subscription for the whole app: every text and icon reads the palette.
 Appearance.addChangeListener(({ colorScheme }) => useThemeStore.setState({ systemScheme: colorScheme }));
 
+// The keyboard, system bars, pickers and share sheet follow the native colour scheme.
+useThemeStore.subscribe(({ mode }, previousState) => {
+  if (mode !== previousState.mode) Appearance.setColorScheme(mode === 'system' ? 'unspecified' : mode);
+});
+
 function selectColors({ mode, systemScheme }) {
   return (mode === 'system' ? systemScheme : mode) === 'dark' ? darkColors : lightColors;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,25 +13,29 @@ import ScrollBody from '../../components/ScrollBody';
 import { showToast } from '../../stores/toastStore';
 import { spacing } from '../../theme/metrics';
 import { formatAddress } from '../../utils/addresses';
+import ResendButton from './ResendButton';
 
-const RESEND_DELAY_SEC = 30;
+const NO_BREAK_SPACE = '\u00A0';
 
 export default function CodeEntryScreen({ route }) {
   const { channel, address } = route.params;
   const { t, i18n } = useTranslation('auth');
   const [code, setCode] = useState('');
-  const [resendDelaySec, setResendDelaySec] = useState(RESEND_DELAY_SEC);
+  const [resendCount, setResendCount] = useState(0);
   const verifyCode = useVerifyCode();
   const requestCode = useRequestCode();
-
-  useEffect(() => {
-    if (resendDelaySec === 0) return undefined;
-    const timer = setTimeout(() => setResendDelaySec(resendDelaySec - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [resendDelaySec]);
+  const displayedAddress = formatAddress(address).replaceAll(' ', NO_BREAK_SPACE);
 
   function submitCode(enteredCode) {
-    verifyCode.mutate({ [channel]: address, code: enteredCode });
+    verifyCode.mutate(
+      { [channel]: address, code: enteredCode },
+      {
+        onError(error) {
+          // A code that did not reach the server stays, for Retry.
+          if (!error.isTransient) setCode('');
+        },
+      },
+    );
   }
 
   function changeCode(enteredCode) {
@@ -42,12 +46,13 @@ export default function CodeEntryScreen({ route }) {
   }
 
   function resendCode() {
-    changeCode('');
+    setCode('');
+    verifyCode.reset();
     requestCode.mutate(
       { [channel]: address, language: i18n.language },
       {
         onSuccess: () => {
-          setResendDelaySec(RESEND_DELAY_SEC);
+          setResendCount((count) => count + 1);
           showToast(t('code.resent'));
         },
       },
@@ -69,7 +74,7 @@ export default function CodeEntryScreen({ route }) {
         <AppText variant="title" role="heading">
           {t('code.title')}
         </AppText>
-        <AppText color="foregroundSecondary">{t('code.sentTo', { address: formatAddress(address) })}</AppText>
+        <AppText color="foregroundSecondary">{t('code.sentTo', { address: displayedAddress })}</AppText>
         <CodeInput
           label={t('code.label')}
           value={code}
@@ -77,14 +82,7 @@ export default function CodeEntryScreen({ route }) {
           isInvalid={verifyCode.error?.isTransient === false}
         />
         <ErrorNotice error={verifyCode.error ?? requestCode.error} />
-        <ActionButton
-          variant="text"
-          isCompact
-          label={resendDelaySec > 0 ? t('code.resendIn', { seconds: resendDelaySec }) : t('code.resend')}
-          disabled={resendDelaySec > 0}
-          isLoading={requestCode.isPending}
-          onPress={resendCode}
-        />
+        <ResendButton key={resendCount} isLoading={requestCode.isPending} onPress={resendCode} />
       </ScrollBody>
     </Screen>
   );

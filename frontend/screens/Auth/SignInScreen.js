@@ -7,10 +7,11 @@ import AppText from '../../components/AppText';
 import BrandMark from '../../components/BrandMark';
 import Row from '../../components/Row';
 import ScoreDistribution, { buildMotifCounts } from '../../components/ScoreDistribution';
-import Touchable from '../../components/Touchable';
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { BUTTON_HEIGHT, spacing } from '../../theme/metrics';
+import UnfinishedTestNotice from '../LiveTest/UnfinishedTestNotice';
 import AddressForm from './AddressForm';
 import LanguageToggle from './LanguageToggle';
+import LegalLinks from './LegalLinks';
 
 const MOTIF_COUNTS = buildMotifCounts(34);
 const MOTIF_MARKER_INDEX = 26;
@@ -22,13 +23,13 @@ export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const safePadding = { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.sm };
 
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, safePadding]}
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
     >
       <Row gap={10}>
         <BrandMark />
@@ -49,24 +50,19 @@ export default function SignInScreen({ navigation }) {
         </AppText>
         <AppText color="foregroundSecondary">{t('signIn.pitch')}</AppText>
       </View>
-      <AddressForm onCodeSent={(request) => navigation.navigate('CodeEntry', request)} />
-      <Touchable role="link" onPress={() => navigation.navigate('Rules')} style={styles.rulesLink}>
-        <AppText variant="caption" color="foregroundSecondary" align="center">
-          {t('signIn.consentPrefix')}
-          <AppText variant="caption" color="primaryForeground">
-            {t('signIn.consentLink')}
-          </AppText>
-          {t('signIn.consentSuffix')}
-        </AppText>
-      </Touchable>
+      <View style={styles.form}>
+        <UnfinishedTestNotice />
+        <AddressForm onCodeSent={(request) => navigation.navigate('CodeEntry', request)} />
+      </View>
+      <LegalLinks onOpenRules={() => navigation.navigate('Rules')} />
     </KeyboardAwareScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.xxl },
+  content: { flexGrow: 1, paddingTop: spacing.xl, paddingHorizontal: spacing.xxl },
   brandName: { flex: 1 },
   pitch: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xxl, gap: spacing.md },
   headline: { marginTop: spacing.lg },
-  rulesLink: { minHeight: MIN_TOUCH_SIZE, marginTop: spacing.xs, justifyContent: 'center' },
+  form: { gap: spacing.lg },
 });

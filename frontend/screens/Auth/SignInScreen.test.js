@@ -40,6 +40,16 @@ it('offers Retry when the server is unreachable', async () => {
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
+it('opens the privacy policy that the server names', async () => {
+  const privacyPolicyUrl = 'https://kasauti.example/privacy';
+  mockApi.onGet('/config').reply(200, { isSmsAvailable: true, privacyPolicyUrl });
+  const { services } = renderScreen(SignInScreen);
+
+  await userEvent.press(await screen.findByRole('link', { name: 'Privacy' }));
+
+  expect(services.browser.openLink).toHaveBeenCalledWith(privacyPolicyUrl);
+});
+
 it('offers only e-mail when the server has no SMS gateway', async () => {
   mockApi.onGet('/config').reply(200, { isSmsAvailable: false });
   renderScreen(SignInScreen);

@@ -1,10 +1,9 @@
 import ChatConnection from './ChatConnection';
 import ChatListScreen from './ChatListScreen';
 import ChatThreadScreen from './ChatThreadScreen';
-import UnreadBadge from './UnreadBadge';
 
 export default {
-  tab: { name: 'Chat', component: ChatListScreen, path: 'chats', icon: 'chatbubble', Badge: UnreadBadge },
+  tab: { name: 'Chat', component: ChatListScreen, path: 'chats', icon: 'chatbubble' },
   screens: [{ name: 'ChatThread', component: ChatThreadScreen, path: 'chats/:chatId' }],
   Background: ChatConnection,
 };

@@ -27,12 +27,12 @@ export default function NotificationCard({ notification, onOpen }) {
           <AppText variant="caption" color="foregroundSecondary">
             {body}
           </AppText>
-        </View>
-        <View style={styles.status}>
-          <AppText variant="caption" color="foregroundTertiary">
-            {formatAge(notification.createdAt, getServerTimeMs())}
-          </AppText>
-          {isUnread && <StatusTag tone="primary" label={t('new')} />}
+          <Row justify="space-between" style={styles.status}>
+            <AppText variant="caption" color="foregroundTertiary">
+              {formatAge(notification.createdAt, getServerTimeMs())}
+            </AppText>
+            {isUnread && <StatusTag tone="primary" label={t('new')} />}
+          </Row>
         </View>
       </Row>
     </ContentCard>
@@ -41,5 +41,5 @@ export default function NotificationCard({ notification, onOpen }) {
 
 const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
-  status: { alignItems: 'flex-end', gap: spacing.xs },
+  status: { minHeight: 24 },
 });

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProfile } from '../../api/account';
+import { useOptimisticProfile, useUpdateProfile } from '../../api/account';
 import AppText from '../../components/AppText';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SwitchRow from '../../components/SwitchRow';
-import { useProfile } from '../../stores/authStore';
 import { showErrorToast } from '../../stores/toastStore';
 import PermissionCard from './PermissionCard';
 
@@ -26,17 +25,13 @@ const CATEGORY_GROUPS = {
 
 export default function NotificationSettingsScreen() {
   const { t } = useTranslation('notifications');
-  const profile = useProfile();
-  const update = useUpdateProfile();
-  // A pending change is shown at once, and a failed one reverts.
-  const { mutedNotificationCategories: mutedCategories } = update.isPending ? update.variables : profile;
+  const updateProfile = useUpdateProfile();
+  const mutedCategories = useOptimisticProfile().mutedNotificationCategories;
 
   function setCategoryEnabled(category, isEnabled) {
     const otherCategories = mutedCategories.filter((muted) => muted !== category);
-    update.mutate(
-      { mutedNotificationCategories: isEnabled ? otherCategories : [...otherCategories, category] },
-      { onError: showErrorToast },
-    );
+    const mutedNotificationCategories = isEnabled ? otherCategories : [...otherCategories, category];
+    updateProfile.mutateAsync({ mutedNotificationCategories }).catch(showErrorToast);
   }
 
   return (

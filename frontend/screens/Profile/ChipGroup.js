@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
+import FieldError from '../../components/FieldError';
 import Row from '../../components/Row';
 import { spacing } from '../../theme/metrics';
 
@@ -12,7 +13,7 @@ export default function ChipGroup({ label, role, options, selectedValues, onSele
       <AppText variant="caption" weight={600} color="foregroundSecondary">
         {label}
       </AppText>
-      <Row wraps>
+      <Row wraps style={styles.chips}>
         {options.map((option) => {
           const isSelected = selectedValues.includes(option.value);
           return (
@@ -27,15 +28,13 @@ export default function ChipGroup({ label, role, options, selectedValues, onSele
           );
         })}
       </Row>
-      {error ? (
-        <AppText variant="caption" color="danger" role="alert">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { marginTop: spacing.xs, gap: spacing.xs },
+  // A chip's touch area already separates the rows.
+  chips: { rowGap: 0 },
 });

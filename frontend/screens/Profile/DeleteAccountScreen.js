@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +20,24 @@ const BLOCKERS = {
 };
 const CONSEQUENCE_ICONS = { profile: 'person-remove', posts: 'chatbox-ellipses', records: 'archive' };
 
-export default function DeleteAccountScreen({ navigation }) {
+function BlockerRow({ blocker, check: { blockers, balanceInr } }) {
+  const { t } = useTranslation('profile');
+  const navigation = useNavigation();
+  const { icon, route } = BLOCKERS[blocker];
+  // Every other blocker can still change the balance, so it is withdrawn last.
+  const isDeferred = blocker === 'wallet_balance' && blockers.length > 1;
+  return (
+    <ListRow
+      icon={icon}
+      tone="warning"
+      title={t(`deletion.blockers.${blocker}.title`, { balanceInr })}
+      subtitle={t(`deletion.blockers.${blocker}.${isDeferred ? 'deferredHint' : 'hint'}`)}
+      onPress={isDeferred ? undefined : () => navigation.navigate(...route)}
+    />
+  );
+}
+
+export default function DeleteAccountScreen() {
   const { t } = useTranslation('profile');
   const checkQuery = useDeletionCheck();
   const deleteAccount = useDeleteAccount();
@@ -37,19 +55,12 @@ export default function DeleteAccountScreen({ navigation }) {
     <Screen title={t('deletion.title')} footer={footer}>
       <ScrollBody query={checkQuery}>
         <QueryContent query={checkQuery}>
-          {({ blockers, balanceInr }) => (
+          {(check) => (
             <>
-              {blockers.length > 0 && (
+              {check.blockers.length > 0 && (
                 <RowGroup label={t('deletion.blockedTitle')}>
-                  {blockers.map((blocker) => (
-                    <ListRow
-                      key={blocker}
-                      icon={BLOCKERS[blocker].icon}
-                      tone="warning"
-                      title={t(`deletion.blockers.${blocker}.title`, { balanceInr })}
-                      subtitle={t(`deletion.blockers.${blocker}.hint`)}
-                      onPress={() => navigation.navigate(...BLOCKERS[blocker].route)}
-                    />
+                  {check.blockers.map((blocker) => (
+                    <BlockerRow key={blocker} blocker={blocker} check={check} />
                   ))}
                 </RowGroup>
               )}
@@ -78,7 +89,10 @@ export default function DeleteAccountScreen({ navigation }) {
         isLoading={deleteAccount.isPending}
         error={deleteAccount.error}
         onConfirm={() => deleteAccount.mutate(undefined, { onError: () => checkQuery.refetch() })}
-        onCancel={() => setIsConfirmOpen(false)}
+        onCancel={() => {
+          setIsConfirmOpen(false);
+          deleteAccount.reset();
+        }}
       />
     </Screen>
   );

@@ -1,32 +1,31 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateProfile } from '../../api/account';
+import { useOptimisticProfile, useUpdateProfile } from '../../api/account';
 import ContentCard from '../../components/ContentCard';
-import ErrorNotice from '../../components/ErrorNotice';
 import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import SegmentedControl from '../../components/SegmentedControl';
 import SwitchRow from '../../components/SwitchRow';
 import { LANGUAGE_OPTIONS } from '../../locales/i18n';
-import { useProfile } from '../../stores/authStore';
+import { showErrorToast } from '../../stores/toastStore';
 import { THEME_MODES, useThemeStore } from '../../theme/useColors';
 
 export default function PreferencesScreen() {
   const { t } = useTranslation('profile');
   const themeMode = useThemeStore((state) => state.mode);
   const updateProfile = useUpdateProfile();
-  const profile = { ...useProfile(), ...(updateProfile.isPending && updateProfile.variables) };
+  const profile = useOptimisticProfile();
+  const saveChanges = (changes) => updateProfile.mutateAsync(changes).catch(showErrorToast);
 
   return (
     <Screen title={t('preferences.title')}>
       <ScrollBody>
-        <ErrorNotice error={updateProfile.error} />
         <ContentCard title={t('language')}>
           <SegmentedControl
             options={LANGUAGE_OPTIONS}
             value={profile.language}
-            onChange={(language) => updateProfile.mutate({ language })}
+            onChange={(language) => saveChanges({ language })}
           />
         </ContentCard>
         <ContentCard title={t('preferences.theme')}>
@@ -41,13 +40,13 @@ export default function PreferencesScreen() {
             title={t('preferences.leaderboards')}
             subtitle={t('preferences.leaderboardsHint')}
             value={profile.isOnLeaderboards}
-            onChange={(isOnLeaderboards) => updateProfile.mutate({ isOnLeaderboards })}
+            onChange={(isOnLeaderboards) => saveChanges({ isOnLeaderboards })}
           />
           <SwitchRow
             title={t('preferences.publicResults')}
             subtitle={t('preferences.publicResultsHint')}
             value={profile.areResultsPublic}
-            onChange={(areResultsPublic) => updateProfile.mutate({ areResultsPublic })}
+            onChange={(areResultsPublic) => saveChanges({ areResultsPublic })}
           />
         </RowGroup>
       </ScrollBody>

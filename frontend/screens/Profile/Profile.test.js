@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Appearance, Switch } from 'react-native';
 
 import { useAuthStore } from '../../stores/authStore';
 import { buildProfile } from '../../tests/builders';
@@ -66,6 +67,29 @@ describe('PreferencesScreen', () => {
 
     expect(await screen.findByText('थीम')).toBeOnTheScreen();
   });
+
+  it('applies the chosen theme to native controls', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    renderScreen(PreferencesScreen);
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Dark' }));
+    await userEvent.press(screen.getByRole('tab', { name: 'System' }));
+
+    expect(setColorScheme.mock.calls).toEqual([['dark'], ['unspecified']]);
+  });
+
+  it('shows two pending changes and sends them one at a time', async () => {
+    mockApi.onPatch('/me').reply(() => new Promise(() => {}));
+    renderScreen(PreferencesScreen);
+
+    fireEvent(screen.getByLabelText('Show my name on leaderboards'), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Show my results on my profile'), 'valueChange', true);
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.value)).toEqual([false, true]),
+    );
+    expect(mockApi.history.patch).toHaveLength(1);
+  });
 });
 
 describe('DeleteAccountScreen', () => {
@@ -76,6 +100,17 @@ describe('DeleteAccountScreen', () => {
     await userEvent.press(await screen.findByText('₹51 is in your wallet'));
 
     expect(onNavigate).toHaveBeenCalledWith({ name: 'Withdraw', params: { isClosingAccount: true } });
+  });
+
+  it('offers no withdrawal while a result can still change the balance', async () => {
+    mockApi
+      .onGet('/me/deletion-check')
+      .reply(200, { blockers: ['unpublished_test', 'wallet_balance'], balanceInr: 51 });
+    renderScreen(DeleteAccountScreen);
+
+    await screen.findByText('Withdraw it once the items above are settled.');
+
+    expect(screen.queryByRole('button', { name: /in your wallet/ })).toBeNull();
   });
 
   it('signs out after the deletion is confirmed', async () => {

@@ -8,8 +8,8 @@ import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import StatusTag from '../../components/StatusTag';
 import { spacing } from '../../theme/metrics';
-import { getSyllabusLabel } from '../../utils/labels';
 import { formatAddress } from '../../utils/addresses';
+import { getSyllabusLabel } from '../../utils/labels';
 
 export default function ProfileCard({ profile, onEdit }) {
   const { t } = useTranslation('profile');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSyllabus } from '../../api/config';
 import AppText from '../../components/AppText';
 import ChoiceRow from '../../components/ChoiceRow';
+import FieldError from '../../components/FieldError';
 import FormTextField from '../../components/FormTextField';
 import QueryContent from '../../components/QueryContent';
 import Skeleton from '../../components/Skeleton';
@@ -28,6 +29,12 @@ export default function ProfileFields({ form: { control } }) {
   });
   const selectedSubjects = interests.field.value;
 
+  function validateName(name) {
+    const { length } = [...name.trim().replace(/\s+/g, ' ')];
+    if (length === 0) return t('fields.nameRequired');
+    return length >= MIN_NAME_LENGTH || t('fields.nameTooShort');
+  }
+
   function selectExam(targetExam, subjects) {
     if (targetExam === exam.field.value) return;
     exam.field.onChange(targetExam);
@@ -46,7 +53,7 @@ export default function ProfileFields({ form: { control } }) {
       <FormTextField
         control={control}
         name="displayName"
-        rules={{ validate: (name) => [...name.trim()].length >= MIN_NAME_LENGTH || t('fields.nameTooShort') }}
+        rules={{ validate: validateName }}
         label={t('fields.name')}
         hint={t('fields.nameHint')}
         autoComplete="name"
@@ -70,11 +77,7 @@ export default function ProfileFields({ form: { control } }) {
                   onPress={() => selectExam(name, Object.keys(unitsBySubject))}
                 />
               ))}
-              {exam.fieldState.error && (
-                <AppText variant="caption" color="danger" role="alert">
-                  {exam.fieldState.error.message}
-                </AppText>
-              )}
+              <FieldError message={exam.fieldState.error?.message} />
             </View>
             {exam.field.value && (
               <ChipGroup

@@ -15,8 +15,9 @@ import RowGroup from '../../components/RowGroup';
 import Screen from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import ScrollBody from '../../components/ScrollBody';
+import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../stores/authStore';
-import { showToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import { formatRupees } from '../../utils/numbers';
 import ProfileCard from './ProfileCard';
 
@@ -24,7 +25,8 @@ export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation('profile');
   const profile = useProfile();
   const walletQuery = useWallet();
-  const supportEmail = useClientConfig().data?.supportEmail;
+  const { supportEmail, privacyPolicyUrl } = useClientConfig().data ?? {};
+  const { browser } = useServices();
   const signOut = useSignOut();
   const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const linkTo = (name, params) => () => navigation.navigate(name, params);
@@ -91,6 +93,14 @@ export default function ProfileScreen({ navigation }) {
         </RowGroup>
         <RowGroup label={t('sections.help')}>
           <ListRow icon="document-text" tone="neutral" title={t('rules.title')} onPress={linkTo('Rules')} />
+          {privacyPolicyUrl && (
+            <ListRow
+              icon="shield-checkmark"
+              tone="neutral"
+              title={t('menu.privacyPolicy')}
+              onPress={() => browser.openLink(privacyPolicyUrl).catch(showErrorToast)}
+            />
+          )}
           {supportEmail && (
             <ListRow
               icon="help-buoy"
