@@ -18,6 +18,7 @@ def build_development_settings(
         data_encryption_key=SecretStr("development-only-encryption-key-0123456789"),
         upload_directory=upload_directory,
         support_email="support@kasauti.example",
+        privacy_policy_url="https://kasauti.example/privacy",
         cors_origins=["*"],
         smtp_host="127.0.0.1",
         smtp_port=smtp_port,

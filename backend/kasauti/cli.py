@@ -10,6 +10,7 @@ from importlib import resources
 import click
 import prometheus_client
 import sqlalchemy.exc
+import structlog
 import uvicorn
 from pydantic import ValidationError
 from pydantic_settings import SettingsError
@@ -32,6 +33,8 @@ from kasauti.services import Services, create_production_services
 from kasauti.worker import run_worker
 
 TYPESETTER_BUNDLE = resources.files("kasauti.rich_text") / "typesetter.bundle.js"
+
+logger = structlog.get_logger()
 
 host_option = click.option("--host", default="127.0.0.1", show_default=True, help="The address to listen on.")
 metrics_port_option = click.option("--metrics-port", type=int, help="Serve Prometheus metrics on this port.")
@@ -104,6 +107,7 @@ def prepare_process(host: str, metrics_port: int | None) -> tuple[Settings, Serv
     if metrics_port is not None:
         start_metrics_server(host, metrics_port)
     configure_logging()
+    logger.info("startup_checks_passed", key_id=calculate_key_id(settings.data_encryption_key))
     return settings, services
 
 
@@ -191,7 +195,10 @@ async def commit_key_rotation(previous: Settings, settings: Settings) -> int:
 @main.command("rotate-data-key")
 @report_expected_errors()
 def replace_data_key() -> None:
-    """Re-encrypt stored data from PREVIOUS_DATA_ENCRYPTION_KEY to DATA_ENCRYPTION_KEY."""
+    """Re-encrypt stored data with a new key.
+
+    PREVIOUS_DATA_ENCRYPTION_KEY holds the key to replace, and DATA_ENCRYPTION_KEY the new one.
+    """
     settings = load_settings()
     if settings.previous_data_encryption_key in (None, settings.data_encryption_key):
         raise click.ClickException(

@@ -20,6 +20,7 @@ class ClientConfig(ApiModel):
     is_sms_available: bool
     is_card_payment_available: bool
     support_email: str
+    privacy_policy_url: str | None
 
 
 @router.get("/time")
@@ -34,6 +35,7 @@ async def get_client_config(request: Request, runtime: AppRuntime) -> ClientConf
         is_sms_available=services.sms_sender is not None,
         is_card_payment_available=services.payment_gateway is not None,
         support_email=runtime.settings.support_email,
+        privacy_policy_url=runtime.settings.privacy_policy_url,
     )
 
 

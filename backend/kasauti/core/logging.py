@@ -1,14 +1,25 @@
 """JSON log lines on standard error, from structlog and from libraries that use `logging`."""
 
 import logging
+import re
 
 import structlog
-from structlog.typing import Processor
+from structlog.typing import EventDict, Processor, WrappedLogger
 
 from kasauti.core.metrics import LOGGED_ERRORS
 
 # httpx logs each URL, which for Kannel holds a password and a code. APScheduler logs every run.
 QUIET_LOGGER_NAMES = ["httpx", "apscheduler"]
+# PostgreSQL quotes the failing row or input here. It ends at SQLAlchemy's statement or the next traceback.
+DATABASE_DETAIL_PATTERN = re.compile(
+    r"\n(DETAIL|CONTEXT):  .*?(?=\n\[SQL: |\n\nThe above exception|\n\nDuring handling|\Z)", re.DOTALL
+)
+
+
+def remove_row_values(_logger: WrappedLogger, _method_name: str, event: EventDict) -> EventDict:
+    if "exception" in event:
+        event["exception"] = DATABASE_DETAIL_PATTERN.sub("", event["exception"])
+    return event
 
 
 def count_error_record(record: logging.LogRecord) -> bool:
@@ -23,6 +34,7 @@ def configure_logging() -> None:
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
+        remove_row_values,
     ]
     structlog.configure(
         processors=[*shared_processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],

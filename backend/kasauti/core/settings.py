@@ -24,6 +24,7 @@ class Settings(BaseSettings):
     previous_data_encryption_key: SecretStr | None = None
     upload_directory: Path
     support_email: str
+    privacy_policy_url: str | None = None
     cors_origins: list[str] = []
 
     smtp_host: str
@@ -50,7 +51,7 @@ class Settings(BaseSettings):
             raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/NAME")
         return url
 
-    @field_validator("kannel_url", "insight_server_url")
+    @field_validator("privacy_policy_url", "kannel_url", "insight_server_url")
     @classmethod
     def require_http_url(cls, url: str | None) -> str | None:
         if url is not None and not url.startswith(("http://", "https://")):

@@ -65,6 +65,7 @@ async def test_settings_error_prints_no_secret(read_refusal):
     [
         ("DATABASE_URL", "localhost/kasauti"),
         ("CORS_ORIGINS", "https://example.com"),
+        ("PRIVACY_POLICY_URL", "example.com/privacy"),
         ("KANNEL_URL", "127.0.0.1/cgi-bin/sendsms"),
         ("INSIGHT_SERVER_URL", "127.0.0.1/v1"),
         ("PAYMENT_GATEWAY", "missing_module:Gateway"),

@@ -135,10 +135,11 @@ async def test_no_browser_origin_is_allowed_by_default(production):
     assert "access-control-allow-origin" not in response.headers
 
 
-async def test_sms_and_cards_are_not_offered_without_their_gateways(production):
+async def test_config_offers_nothing_that_is_not_configured(production):
     config = read_json(await production.direct_client.get("/config"))
 
     assert (config["isSmsAvailable"], config["isCardPaymentAvailable"]) == (False, False)
+    assert config["privacyPolicyUrl"] is None
 
 
 async def test_forwarded_address_counts_only_from_a_trusted_proxy(production):
@@ -173,7 +174,7 @@ async def test_unhandled_exception_has_the_error_body_and_a_traceback_under_the_
     request_record, error_record = await wait_for_log_records(production.apis[1], response, record_count=2)
     assert (request_record["status"], error_record["level"]) == (500, "error")
     assert 'violates check constraint "injected"' in error_record["exception"]
-    assert BANK_DESTINATION["accountNumber"] not in error_record["exception"]
+    assert str(student.id) not in error_record["exception"]
     assert "kasauti_logged_errors_total 1.0" in await production.apis[1].fetch_metrics()
 
 
