@@ -22,7 +22,11 @@ CONNECTION_OPTIONS = {
     "keepalives_count": 3,
     "tcp_user_timeout": 25_000,
 }
-DIRECT_OPTIONS = {"options": "-c timezone=UTC -c jit=off"}
+# With its default keepalive, PostgreSQL keeps the locks of a client host that lost power for two hours.
+DIRECT_OPTIONS = {
+    "options": "-c timezone=UTC -c jit=off "
+    "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3"
+}
 # Transaction pooling keeps no session state, so it supports neither startup options nor prepared statements.
 POOLER_OPTIONS = {"prepare_threshold": None}
 # A lost connection, a server that refuses work, or an exhausted pool. A later retry can succeed.
