@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
-import { createStaff, readLatestCode, signIn } from '../support/api.js';
-import { openApp, openConsole } from '../support/pages.js';
+import { createStaff, createStudent, readLatestCode, signIn } from '../support/api.js';
+import { clickButton, getVisibleText, openApp, openConsole } from '../support/pages.js';
 import {
   captureConsolePage,
   captureQueryStates,
@@ -14,6 +14,10 @@ test('sign-in and onboarding', async ({ page }) => {
   await page.getByLabel('Mobile number').waitFor();
   await captureVariants(page, 'account/sign-in');
 
+  await page.getByLabel('Mobile number').fill('12345');
+  await clickButton(page, 'Send code');
+  await captureScreenshot(page, 'account/sign-in.invalid');
+
   await page.getByLabel('Mobile number').fill('98765 43210');
   await page.getByRole('button', { name: 'Send code' }).click();
   await page.getByLabel('6-digit code').fill('482');
@@ -23,6 +27,8 @@ test('sign-in and onboarding', async ({ page }) => {
   await captureScreenshot(page, 'account/code.error');
 
   await page.getByLabel('6-digit code').fill(await readLatestCode('+919876543210'));
+  await clickButton(page, 'Show my tests');
+  await captureScreenshot(page, 'account/onboarding.invalid');
   await page.getByLabel('Display name').fill('Riya S.');
   await page.getByRole('radio', { name: /JEE/ }).click();
   await captureVariants(page, 'account/onboarding');
@@ -43,6 +49,27 @@ test('profile', async ({ page, browser }) => {
     await captureVariants(page, `account/${name}`);
   }
   await captureQueryStates(browser, student, 'profile/delete', 'account/delete');
+});
+
+test('dialogs', async ({ page }) => {
+  await openApp(page, await createStudent({ displayName: 'Venkatalakshmi Subramaniam' }), 'profile');
+  await clickButton(page, 'Edit profile');
+  await page.getByRole('radio', { name: /UPSC/ }).click();
+  await captureScreenshot(page, 'account/edit.upsc');
+  await clickButton(page, 'Back');
+  await captureScreenshot(page, 'account/edit.discard');
+  await clickButton(page, 'Discard');
+
+  await getVisibleText(page, 'Sign out').click();
+  await captureVariants(page, 'account/sign-out');
+  await clickButton(page, 'Cancel');
+
+  await getVisibleText(page, 'Delete account').click();
+  await clickButton(page, 'Delete my account');
+  await captureScreenshot(page, 'account/delete.confirm');
+  await clickButton(page, 'Delete');
+  await page.getByLabel('Mobile number').waitFor();
+  await captureScreenshot(page, 'account/delete.done');
 });
 
 test('console shell', async ({ page }) => {

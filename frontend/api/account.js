@@ -18,7 +18,6 @@ import { apiClient } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const SIGN_OUT_TIMEOUT_MS = 5000;
 const PROFILE_UPDATE_KEY = ['me', 'update'];
 export const DELETION_CHECK_KEY = ['me', 'deletion-check'];
 
@@ -79,11 +78,11 @@ function useClearAccount() {
   return () => Promise.allSettled([clearCredentials(), pushNotifier.cancelAll(), Image.clearDiskCache()]);
 }
 
-/** Signs out on this device even when the server cannot be reached. */
+/** Signs out on this device at once, without waiting for the server to revoke the token. */
 export function useSignOut() {
+  const clearAccount = useClearAccount();
   return useMutation({
-    mutationFn: () => apiClient.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }),
-    onSettled: useClearAccount(),
+    mutationFn: () => Promise.allSettled([apiClient.post('/auth/sign-out'), clearAccount()]),
   });
 }
 

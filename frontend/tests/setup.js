@@ -1,3 +1,6 @@
+// Replaces `requestAnimationFrame` when it loads, so it must load before that function is wrapped below.
+import 'react-native-worklets';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';

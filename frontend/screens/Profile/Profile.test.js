@@ -1,7 +1,7 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Appearance, Switch } from 'react-native';
 
-import { useAuthStore } from '../../stores/authStore';
+import { useAuthStore, useProfile } from '../../stores/authStore';
 import { buildProfile } from '../../tests/builders';
 import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
@@ -17,6 +17,17 @@ describe('ProfileScreen', () => {
     renderScreen(ProfileScreen);
 
     expect(await screen.findByText('₹1,20,000')).toBeOnTheScreen();
+  });
+
+  it('signs out before the server answers the revocation', async () => {
+    mockApi.onPost('/auth/sign-out').reply(() => new Promise(() => {}));
+    renderScreen(() => (useProfile() ? <ProfileScreen /> : null));
+
+    await userEvent.press(screen.getByRole('button', { name: /Sign out/ }));
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+    await waitFor(() => expect(useAuthStore.getState().token).toBeNull());
+    expect(mockApi.history.post[0].headers.Authorization).toBe('Bearer token');
   });
 });
 

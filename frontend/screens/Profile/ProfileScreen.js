@@ -128,7 +128,6 @@ export default function ProfileScreen({ navigation }) {
         title={t('signOut.title')}
         message={t('signOut.message')}
         confirmLabel={t('signOut.action')}
-        isLoading={signOut.isPending}
         onConfirm={() => signOut.mutate()}
         onCancel={() => setIsSignOutOpen(false)}
       />
