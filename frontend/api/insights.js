@@ -4,7 +4,8 @@ import { apiClient } from './client';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const REPORT_POLL_INTERVAL_MS = 1500;
+const REPORT_POLL_STEP_MS = 1000;
+const MAX_REPORT_POLL_INTERVAL_MS = 20_000;
 
 export const insightKeys = {
   prediction: (attemptId, attemptState) => ['attempts', 'prediction', attemptId, attemptState],
@@ -29,7 +30,10 @@ export function usePerformanceReport(attemptId, language) {
     queryFn: () => apiClient.get(`/attempts/${attemptId}/report`, { params: { language } }),
     // A ready report is final.
     staleTime: ({ state }) => (state.data?.status === 'ready' ? Infinity : 0),
-    refetchInterval: ({ state }) => state.data?.status === 'generating' && REPORT_POLL_INTERVAL_MS,
+    // After a large test the queue is long, so each poll waits longer than the one before.
+    refetchInterval: ({ state }) =>
+      state.data?.status === 'generating' &&
+      Math.min(state.dataUpdateCount * REPORT_POLL_STEP_MS, MAX_REPORT_POLL_INTERVAL_MS),
   });
 }
 

@@ -60,7 +60,8 @@ class TipWriter:
         tips = []
         for unit in self.analysis.weak_units:
             answers = list_unit_answers(unit, self.analysis.evidence.answers)
-            if items := [item for item in self.analysis.missed_items if item.answer in answers]:
+            numbers = {answer.number for answer in answers}
+            if items := [item for item in self.analysis.missed_items if item.answer.number in numbers]:
                 values: dict[str, str | float] = {
                     "unit": unit.unit,
                     "correct": unit.correct_count,
