@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from datetime import datetime
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, func, select
+from sqlalchemy import Row, Select, and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.attempts.models import Attempt
@@ -62,7 +63,7 @@ def build_attempt_summary(
 
 async def fetch_result_trend(session: AsyncSession, user_id: UUID) -> ResultTrend:
     results = (
-        select(AttemptResult.attempt_id, AttemptResult.percentile, ExamPaper.start_at)
+        select(AttemptResult.attempt_id, AttemptResult.percentile, ExamPaper.start_at, ExamPaper.subjects)
         .join(ExamPaper, ExamPaper.id == AttemptResult.exam_paper_id)
         .where(AttemptResult.user_id == user_id, IS_PUBLISHED)
     )
@@ -79,12 +80,18 @@ async def fetch_result_trend(session: AsyncSession, user_id: UUID) -> ResultTren
     for result in await session.scalars(select(SubjectResult).where(is_of_latest)):
         subject_percentiles[result.attempt_id][result.subject] = float(result.percentile)
 
+    def build_point(row: Row[UUID, Decimal, datetime, list[str]]) -> TrendPoint:
+        percentiles = subject_percentiles[row.attempt_id]
+        return TrendPoint(
+            attempt_id=row.attempt_id,
+            start_at=row.start_at,
+            percentile=row.percentile,
+            subject_percentiles={name: percentiles[name] for name in row.subjects if name in percentiles},
+        )
+
     return ResultTrend(
         test_count=test_count,
         best_percentile=best_percentile,
         total_prize_inr=total_prize_inr,
-        points=[
-            TrendPoint(**row._mapping, subject_percentiles=subject_percentiles[row.attempt_id])
-            for row in reversed(latest)
-        ],
+        points=[build_point(row) for row in reversed(latest)],
     )

@@ -47,7 +47,7 @@ class TrendPoint(ApiModel):
     attempt_id: UUID
     start_at: datetime
     percentile: float
-    subject_percentiles: dict[str, float]
+    subject_percentiles: dict[str, float] = Field(description="In paper order.")
 
 
 class ResultTrend(ApiModel):

@@ -24,23 +24,33 @@ def calculate_median(frequencies: FrequencyTable) -> float:
     return sum(frequencies[bisect_left(cumulative_counts, position)][0] for position in middle_positions) / 2
 
 
-def calculate_bin_index(frequencies: FrequencyTable, value: int) -> int:
+def calculate_bin_width(frequencies: FrequencyTable) -> int:
+    """Return a multiple of the step between values, so that every bin holds equally many possible ones."""
     lowest_value = frequencies[0][0]
+    step = math.gcd(*(value - lowest_value for value, _ in frequencies)) or 1
     bin_count = min(max(len(frequencies), MIN_BIN_COUNT), MAX_BIN_COUNT)
-    # An integer bin width gives every bin the same number of possible scores.
-    bin_width = math.ceil((frequencies[-1][0] - lowest_value + 1) / bin_count)
-    return (value - lowest_value) // bin_width
+    possible_value_count = (frequencies[-1][0] - lowest_value) // step + 1
+    return step * math.ceil(possible_value_count / bin_count)
+
+
+def calculate_bin_index(frequencies: FrequencyTable, value: int) -> int:
+    return (value - frequencies[0][0]) // calculate_bin_width(frequencies)
+
+
+def count_per_bin(frequencies: FrequencyTable) -> list[int]:
+    lowest_value, bin_width = frequencies[0][0], calculate_bin_width(frequencies)
+    bin_counts = [0] * ((frequencies[-1][0] - lowest_value) // bin_width + 1)
+    for value, count in frequencies:
+        bin_counts[(value - lowest_value) // bin_width] += count
+    return bin_counts
 
 
 def build_score_distribution(paper: ExamPaper, frequencies: FrequencyTable) -> ScoreDistribution:
-    bin_counts = [0] * (calculate_bin_index(frequencies, frequencies[-1][0]) + 1)
-    for value, count in frequencies:
-        bin_counts[calculate_bin_index(frequencies, value)] += count
     return ScoreDistribution(
         lowest_score=calculate_score(paper, frequencies[0][0]),
         median_score=calculate_score(paper, calculate_median(frequencies)),
         top_score=calculate_score(paper, frequencies[-1][0]),
-        bin_counts=bin_counts,
+        bin_counts=count_per_bin(frequencies),
     )
 
 
