@@ -118,8 +118,8 @@ test('provisional key and challenges', async ({ page, browser }) => {
   await clickButton(page, 'Check my answers');
   await clickButton(page, /^Question 2,/);
   await clickButton(page, 'Challenge this key');
-  await page.getByLabel('Why is the key wrong?').fill('My textbook draws this molecule as square planar.');
   await captureScreenshot(page, 'results/challenge-form');
+  await page.getByLabel('Why is the key wrong?').fill('My textbook draws this molecule as square planar.');
   await clickButton(page, 'Send challenge');
   await getVisibleText(page, /An editor will review it/).scrollIntoViewIfNeeded();
   await captureScreenshot(page, 'results/challenge-sent');
@@ -154,4 +154,34 @@ test('provisional key and challenges', async ({ page, browser }) => {
   await getVisibleText(page, 'By subject').waitFor();
   await page.waitForTimeout(COUNT_UP_DURATION_MS);
   await captureScreenshot(page, 'results/result-detail.few-participants');
+});
+
+test('delayed and cancelled results', async ({ page }) => {
+  const scheduledTest = await createScheduledTest({ title: 'Weekend Mock' });
+  const [student] = await sitTest(scheduledTest, { 'Riya S.': [1, 1, null, '6'] });
+  const path = `results/${student.attemptId}`;
+  await advancePastGracePeriod(scheduledTest);
+  const challenge = { questionId: scheduledTest.questions[1].id, reason: 'Option B is correct too.' };
+  await student.post(`/attempts/${student.attemptId}/challenges`, challenge);
+
+  await openApp(page, student, `${path}/solutions`);
+  await page.getByRole('heading', { name: 'Solution', exact: true }).waitFor();
+  await getVisibleText(page, 'Challenges close on').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'results/solutions.challenges-open');
+
+  await advanceClockTo(scheduledTest.resultsAt, 1);
+  await openApp(page, student, path);
+  await getVisibleText(page, 'Challenges have closed').waitFor();
+  await captureScreenshot(page, 'results/result-detail.delayed');
+  await clickButton(page, 'Check my answers');
+  await clickButton(page, /^Question 1,/);
+  await page.getByRole('heading', { name: 'Solution', exact: true }).waitFor();
+  await getVisibleText(page, 'The time for challenges is over.').scrollIntoViewIfNeeded();
+  await captureScreenshot(page, 'results/solutions.challenges-closed');
+
+  const reason = 'The paper was shared before the test started.';
+  await scheduledTest.editor.post(`/staff/tests/${scheduledTest.id}/cancel`, { reason });
+  await openApp(page, student, path);
+  await getVisibleText(page, reason).waitFor();
+  await captureScreenshot(page, 'results/result-detail.cancelled');
 });

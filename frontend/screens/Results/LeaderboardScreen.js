@@ -23,6 +23,22 @@ import { formatCount, formatMarks, formatPercentile, formatRupees } from '../../
 const SCOPES = ['top', 'nearby', 'connections'];
 const PODIUM_SIZE = 3;
 
+function ColumnHeadings() {
+  const { t } = useTranslation('results');
+  const labelProps = { variant: 'label', color: 'foregroundTertiary' };
+  return (
+    <Row aria-hidden style={styles.headings}>
+      <AppText {...labelProps} style={styles.rankHeading}>
+        {t('leaderboard.columns.rank')}
+      </AppText>
+      <AppText {...labelProps} style={styles.studentHeading}>
+        {t('leaderboard.columns.student')}
+      </AppText>
+      <AppText {...labelProps}>{t('percentile')}</AppText>
+    </Row>
+  );
+}
+
 function EntryCard({ entry }) {
   const { t } = useTranslation('results');
   const name = entry.displayName ?? t('leaderboard.anonymous');
@@ -49,7 +65,12 @@ function EntryCard({ entry }) {
         }
         trailing={
           <View style={styles.figures}>
-            <AppText variant="strong" weight={700} isTabular>
+            <AppText
+              aria-label={`${t('percentile')} ${formatPercentile(entry.percentile)}`}
+              variant="strong"
+              weight={700}
+              isTabular
+            >
               {formatPercentile(entry.percentile)}
             </AppText>
             {entry.prizeInr > 0 && (
@@ -99,6 +120,7 @@ export default function LeaderboardScreen({ navigation, route }) {
       <PagedList
         key={scope}
         query={hasOnlyOwnEntry ? { ...query, data: [] } : query}
+        header={query.data && !hasOnlyOwnEntry && <ColumnHeadings />}
         keyExtractor={(_, index) => String(index)}
         skeleton={<Skeleton cardCount={7} />}
         renderItem={({ item }) => <EntryCard entry={item} />}
@@ -117,6 +139,9 @@ export default function LeaderboardScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   scopes: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  headings: { paddingLeft: spacing.sm, paddingRight: spacing.lg, marginBottom: -spacing.xs },
+  rankHeading: { minWidth: 80 },
+  studentHeading: { flex: 1 },
   entry: { paddingVertical: 0, paddingLeft: spacing.sm, paddingRight: spacing.lg },
   rank: { minWidth: 32 },
   figures: { alignItems: 'flex-end' },

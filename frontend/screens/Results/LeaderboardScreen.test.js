@@ -15,6 +15,9 @@ const OWN_ENTRY = {
 };
 const UNNAMED_ENTRY = { ...OWN_ENTRY, rank: 1, displayName: null, isCurrentUser: false };
 
+// FlashList updates its cells on a timer, which must fire inside `act`.
+jest.useFakeTimers();
+
 beforeEach(() => {
   mockApi
     .onGet('/attempts/attempt-1/leaderboard')

@@ -40,7 +40,7 @@ export default function PercentileCard({ result, label, header, markerName, isAn
       <AppText variant="label" color="heroForeground">
         {label}
       </AppText>
-      <Row justify="space-between" align="flex-end" wraps gap={0}>
+      <Row justify="space-between" align="flex-end" wraps style={styles.figures}>
         <Percentile percentile={result.percentile} isAnimated={isAnimated} />
         <View accessible style={styles.rank}>
           <AppText variant="heading" weight={800}>
@@ -71,6 +71,7 @@ export default function PercentileCard({ result, label, header, markerName, isAn
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  figures: { rowGap: 0 },
   percentile: { fontSize: 54, lineHeight: 58, letterSpacing: -2, marginTop: -spacing.xs },
   rank: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -119,6 +119,7 @@ export default function PublishedResult({ attempt }) {
               </RowGroup>
               <TimeChart
                 questions={result.questions}
+                hasStatistics={result.hasStatistics}
                 onQuestionPress={(questionId) => openScreen('Solutions', { questionId })}
               />
               <PercentileFormulaSheet

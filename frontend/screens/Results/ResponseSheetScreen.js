@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
   row: { minHeight: 50, padding: spacing.xs, paddingVertical: spacing.md, justifyContent: 'center', gap: 6 },
   number: { width: 36 },
   answer: { flex: 1.2 },
-  answerText: { flexShrink: 1 },
-  key: { flex: 1 },
+  answerText: { flexShrink: 1, minWidth: 0 },
+  key: { flex: 1, minWidth: 0 },
   marks: { width: 72 },
 });

@@ -18,6 +18,9 @@ jest.mock('./useCountUp', () => ({
   COUNT_UP_DURATION_MS: 200,
 }));
 
+// FlatList updates its cells on a timer, which must fire inside `act`.
+jest.useFakeTimers();
+
 function renderDetail(attempt, resultOverrides) {
   mockApi.onGet('/attempts/attempt-1').reply(200, attempt);
   mockApi.onGet('/attempts/attempt-1/result').reply(200, buildResultDetail(resultOverrides));

@@ -6,6 +6,9 @@ import { renderScreen } from '../../tests/renderWithProviders';
 import { buildPendingAttempt, buildPublishedAttempt } from '../../tests/resultBuilders';
 import ResultsScreen from './ResultsScreen';
 
+// FlashList updates its cells on a timer, which must fire inside `act`.
+jest.useFakeTimers();
+
 function renderResults(attempts, points = []) {
   mockApi.onGet('/attempts').reply(200, buildPage(attempts));
   mockApi.onGet('/result-trend').reply(200, { testCount: 2, bestPercentile: 91, totalPrizeInr: 0, points });

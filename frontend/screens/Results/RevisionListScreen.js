@@ -41,14 +41,16 @@ function BookmarkCard({ bookmark, onPress }) {
 
 export default function RevisionListScreen({ navigation }) {
   const { t } = useTranslation('results');
-  const [subject, setSubject] = useState(undefined);
-  const query = useRevisionList(subject);
+  const [selectedSubject, setSelectedSubject] = useState(undefined);
   const subjects = useRevisionSubjects().data ?? [];
+  // Removing the last bookmark of a subject also removes its filter.
+  const subject = subjects.includes(selectedSubject) ? selectedSubject : undefined;
+  const query = useRevisionList(subject);
 
-  const subjectChips = (subjects.length > 1 || subject !== undefined) && (
+  const subjectChips = subjects.length > 1 && (
     <FilterChips
       value={subject}
-      onChange={setSubject}
+      onChange={setSelectedSubject}
       options={[
         { value: undefined, label: t('solutions.filters.all') },
         ...subjects.map((value) => ({ value, label: getSyllabusLabel(value) })),

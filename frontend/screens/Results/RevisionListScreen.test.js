@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { solutionKeys } from '../../api/solutions';
 import { buildPage } from '../../tests/builders';
 import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
@@ -16,7 +17,10 @@ const BOOKMARKS = SUBJECTS.map((subject, index) => ({
   text: { en: buildParagraph(`${subject} question`) },
 }));
 
-it('filters by subject and opens the solution of a bookmark', async () => {
+// FlashList updates its cells on a timer, which must fire inside `act`.
+jest.useFakeTimers();
+
+function renderRevisionList() {
   mockApi.onGet('/revision-list/subjects').reply(200, { subjects: SUBJECTS });
   mockApi
     .onGet('/revision-list')
@@ -24,7 +28,11 @@ it('filters by subject and opens the solution of a bookmark', async () => {
       200,
       buildPage(BOOKMARKS.filter(({ subject }) => subject === (params.subject ?? subject))),
     ]);
-  const { onNavigate } = renderScreen(RevisionListScreen);
+  return renderScreen(RevisionListScreen);
+}
+
+it('filters by subject and opens the solution of a bookmark', async () => {
+  const { onNavigate } = renderRevisionList();
 
   await userEvent.press(await screen.findByRole('tab', { name: 'Physics' }));
   await userEvent.press(await screen.findByText('Physics question'));
@@ -34,4 +42,14 @@ it('filters by subject and opens the solution of a bookmark', async () => {
     name: 'Solutions',
     params: { attemptId: 'attempt-1', questionId: 'question-2' },
   });
+});
+
+it('shows every subject once the selected one has no bookmark left', async () => {
+  const { queryClient } = renderRevisionList();
+  await userEvent.press(await screen.findByRole('tab', { name: 'Physics' }));
+  await screen.findByText('Physics question');
+
+  queryClient.setQueryData(solutionKeys.revisionSubjects, ['Chemistry']);
+
+  expect(await screen.findByText('Chemistry question')).toBeVisible();
 });

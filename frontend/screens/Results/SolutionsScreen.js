@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
@@ -83,6 +83,11 @@ export default function SolutionsScreen({ route }) {
   // Loads the next question before the student moves to it.
   useSolution(attemptId, nextRow?.questionId);
 
+  const bodyRef = useRef(null);
+  useEffect(() => {
+    bodyRef.current.scrollTo({ y: 0, animated: false });
+  }, [row?.questionId]);
+
   function changeFilter(name) {
     setFilter(name);
     setSelectedId(undefined);
@@ -120,11 +125,12 @@ export default function SolutionsScreen({ route }) {
           {row && <QuestionStrip key={filter} rows={rows} selectedIndex={index} onSelect={setSelectedId} />}
         </View>
       )}
-      <ScrollBody key={row?.questionId} query={query}>
+      <ScrollBody ref={bodyRef} query={query}>
         <QueryContent query={query} skeleton={<Skeleton heroHeight={140} />}>
           {() =>
             row ? (
               <QuestionReview
+                key={row.questionId}
                 attemptId={attemptId}
                 sheet={sheet}
                 row={row}

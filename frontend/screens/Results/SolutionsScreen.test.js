@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useToastStore } from '../../stores/toastStore';
 import { buildErrorBody } from '../../tests/builders';
@@ -19,6 +19,9 @@ const REASON = 'Option A is correct too.';
 const OPEN_CHALLENGE = { status: 'open', reason: REASON, resolution: null };
 const PROVISIONAL = { isProvisional: true, ...buildChallengeWindow(60) };
 const SHEET_PATH = '/attempts/attempt-1/response-sheet';
+
+// FlatList updates its cells on a timer, which must fire inside `act`.
+jest.useFakeTimers();
 
 function renderSheet(Component, sheetOverrides, params) {
   const options = ['Joule', 'Newton', 'Watt', 'Pascal'].map(buildParagraph);
@@ -231,4 +234,15 @@ it.each([
 
   expect(await screen.findByText('The time for challenges is over.')).toBeVisible();
   expect(screen.queryByText(/challenge (this key|it)/i)).toBeNull();
+});
+
+it('does not download the response sheet again for the next question', async () => {
+  renderSheet(SolutionsScreen);
+  await screen.findByText('Text of question-1');
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Text of question-2')).toBeVisible();
+  expect(mockApi.history.get.filter(({ url }) => url === SHEET_PATH)).toHaveLength(1);
 });

@@ -45,13 +45,17 @@ function QuestionColumn({ question, series, maxTimeSec, onPress }) {
   );
 }
 
-export default function TimeChart({ questions, onQuestionPress }) {
+export default function TimeChart({ questions, hasStatistics, onQuestionPress }) {
   const { t } = useTranslation('results');
   const colors = useColors();
   const series = [
     { field: 'timeSpentSec', label: t('you'), color: colors.primary },
-    { field: 'medianTimeSec', label: t('time.median'), color: withOpacity(colors.foregroundTertiary, 0.4) },
-  ];
+    hasStatistics && {
+      field: 'medianTimeSec',
+      label: t('time.median'),
+      color: withOpacity(colors.foregroundTertiary, 0.4),
+    },
+  ].filter(Boolean);
   const maxTimeSec = Math.max(
     1,
     ...questions.flatMap((question) => series.map(({ field }) => question[field])),
