@@ -3,7 +3,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { renderWithProviders } from '../../tests/renderWithProviders';
-import { calculateColumnWidths, sumNumbers } from './geometry';
+import { calculateColumnWidths, CELL_PADDING_EM, sumNumbers } from './geometry';
 import RichText from './index';
 import { splitIntoWords } from './splitIntoWords';
 
@@ -128,6 +128,17 @@ describe('splitIntoWords', () => {
 });
 
 describe('calculateColumnWidths', () => {
+  // The widths are sums of the glyph advances of Inter Bold.
+  it.each([
+    ['40000', 3.36],
+    ['Momentum', 5.56],
+    ['COMMON', 4.9],
+  ])('leaves room for %s in the narrowest column', (word, wordWidthEm) => {
+    const [width] = calculateColumnWidths(buildTable([word]), 1);
+
+    expect(width - 2 * CELL_PADDING_EM).toBeGreaterThan(wordWidthEm);
+  });
+
   it('fills the available width and gives longer text the wider column', () => {
     const widths = calculateColumnWidths(buildTable(['P', 'one two three four five six seven eight']), 20);
 

@@ -2,12 +2,23 @@
 
 // The math font has a smaller x-height than Inter, so formulas are drawn 15% larger.
 const EM_PER_PATH_UNIT = 1.15 / 200;
-const AVERAGE_CHARACTER_WIDTH_EM = 0.56;
 const MAX_UNBROKEN_WIDTH_EM = 14;
-const CELL_MARKER_WIDTH_EM = 1.5;
+// Upper bounds for Inter Bold, so that a table column never breaks a word or a number. The first match applies.
+const CHARACTER_WIDTHS_EM = [
+  [/[\u0900-\u0903\u093a-\u094f]/, 0.2],
+  [/[ijlI!',.:;]/, 0.34],
+  [/[ftr1()[\]/|-]/, 0.47],
+  [/[mwMW%@]/, 1.04],
+  [/[a-z]/, 0.63],
+  [/[A-Z]/, 0.78],
+  [/./, 0.68],
+];
+const WORD_SPACING_EM = 0.35;
 
 // In path units. Keeps a hairline, such as the minus sign of an exponent, visible on a low-density screen.
 export const FORMULA_STROKE_WIDTH = 2;
+// Indexed by the length of an item's marker, so that labels such as (i) and (iv) share one indent.
+export const MARKER_WIDTHS_EM = [0, 1, 1.5, 2, 2, 2, 2.7];
 export const LINE_HEIGHT_EM = 1.6;
 export const CELL_PADDING_EM = 0.5;
 export const TABLE_FONT_RATIO = 0.9;
@@ -29,16 +40,18 @@ export function sumNumbers(numbers) {
   return numbers.reduce((total, number) => total + number, 0);
 }
 
+function estimateWordWidth(word) {
+  const getCharacterWidth = (character) =>
+    CHARACTER_WIDTHS_EM.find(([pattern]) => pattern.test(character))[1];
+  return sumNumbers([...word].map(getCharacterWidth)) + WORD_SPACING_EM;
+}
+
 /** Returns the estimated width in em of each piece of `node` that cannot be broken. */
 export function listPieceWidths(node) {
   if (node.type === 'formula') return node.parts.map((part) => measurePart(part).width);
   if (node.type === 'figure') return [MAX_UNBROKEN_WIDTH_EM / 2];
-  if (node.children)
-    return [
-      (node.marker?.length ?? 0) * AVERAGE_CHARACTER_WIDTH_EM,
-      ...node.children.flatMap(listPieceWidths),
-    ];
-  return node.text.split(/\s+/).map((word) => (word ? word.length + 0.5 : 0.5) * AVERAGE_CHARACTER_WIDTH_EM);
+  if (node.children) return node.children.flatMap(listPieceWidths);
+  return node.text.split(/\s+/).map(estimateWordWidth);
 }
 
 /** Returns the cells of `row`, each with the index of its first column. */
@@ -57,9 +70,12 @@ export function calculateColumnWidths(table, availableWidth) {
   const maxWidths = [];
   for (const { cell, span, columnIndex } of table.children.flatMap(locateCells)) {
     const pieceWidths = listPieceWidths(cell);
-    const markerWidth = cell.children.some((block) => block.marker) ? CELL_MARKER_WIDTH_EM : 0;
-    const minWidth = Math.min(Math.max(...pieceWidths), MAX_UNBROKEN_WIDTH_EM) + markerWidth;
-    const maxWidth = Math.max(minWidth, sumNumbers(pieceWidths));
+    const markerWidth = Math.max(
+      0,
+      ...cell.children.map(({ marker = '' }) => MARKER_WIDTHS_EM[marker.length]),
+    );
+    const minWidth = Math.min(Math.max(0, ...pieceWidths), MAX_UNBROKEN_WIDTH_EM) + markerWidth;
+    const maxWidth = sumNumbers(pieceWidths) + markerWidth;
     for (let index = columnIndex; index < columnIndex + span; index += 1) {
       minWidths[index] = Math.max(minWidths[index] ?? 0, minWidth / span + 2 * CELL_PADDING_EM);
       maxWidths[index] = Math.max(maxWidths[index] ?? 0, maxWidth / span + 2 * CELL_PADDING_EM);

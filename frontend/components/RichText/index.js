@@ -5,14 +5,12 @@ import { spacing } from '../../theme/metrics';
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../../theme/typography';
 import { useColors } from '../../theme/useColors';
 import Figure from './Figure';
-import { listPieceWidths } from './geometry';
+import { listPieceWidths, MARKER_WIDTHS_EM } from './geometry';
 import Paragraph from './Paragraph';
 import Table from './Table';
 import TextRun from './TextRun';
 
 const BLOCK_GAP_EM = 0.5;
-// Indexed by the length of the marker, so that labels such as (i) and (iv) share one indent.
-const MARKER_WIDTHS_EM = [0, 1, 1.5, 2, 2, 2, 2.7];
 const NARROW_FORMULA_WIDTH_EM = 6;
 
 /** Plain text and narrow formulas skip the layout measurement, and so render once. */

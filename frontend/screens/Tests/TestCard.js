@@ -9,13 +9,14 @@ import Row from '../../components/Row';
 import { spacing } from '../../theme/metrics';
 import { formatFee } from './formatters';
 import TestRow from './TestRow';
+import { isRegistrationOpen } from './testState';
 import TestTag from './TestTag';
 import useTestPhase from './useTestPhase';
 
 export default function TestCard({ test, onPress }) {
   const { t } = useTranslation('tests');
   const phase = useTestPhase(test);
-  const fee = (
+  const fee = isRegistrationOpen(phase) && (
     <AppText variant="section" weight={800} isTabular>
       {formatFee(test.feeInr)}
     </AppText>

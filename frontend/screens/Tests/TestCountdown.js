@@ -9,12 +9,7 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
 /** Counts down to the start of `test`, and then to its end. */
-export default function TestCountdown({
-  test,
-  variant = 'headline',
-  labelColor = 'foregroundSecondary',
-  align,
-}) {
+export default function TestCountdown({ test, variant = 'headline', labelColor = 'foregroundSecondary' }) {
   const { t } = useTranslation('tests');
   const nowMs = useServerTime();
   const hasStarted = nowMs >= Date.parse(test.startAt);
@@ -23,10 +18,10 @@ export default function TestCountdown({
   const hours = Math.floor((remainingMs % DAY_MS) / HOUR_MS);
   return (
     <View accessible role="timer">
-      <AppText variant="label" color={labelColor} align={align}>
+      <AppText variant="label" color={labelColor}>
         {t(hasStarted ? 'countdown.endsIn' : 'countdown.startsIn')}
       </AppText>
-      <AppText variant={variant} weight={800} align={align} isTabular>
+      <AppText variant={variant} weight={800} isTabular>
         {days > 0 ? t('countdown.days', { days, hours }) : formatCountdown(remainingMs)}
       </AppText>
     </View>

@@ -51,12 +51,15 @@ export default function TestHero({ test, onOpen }) {
           </AppText>
         </View>
       </Touchable>
-      <Row justify="space-between" align="flex-end" wraps>
-        <TestCountdown test={test} labelColor="heroForeground" />
+      <Row align="flex-end" wraps>
+        <View style={styles.countdown}>
+          <TestCountdown test={test} labelColor="heroForeground" />
+        </View>
         <ActionButton
           isCompact
           label={hasOwnAction ? t(`actions.${action}`) : openLabel}
           onPress={hasOwnAction ? runAction : onOpen}
+          style={styles.button}
         />
       </Row>
     </ContentCard>
@@ -66,4 +69,7 @@ export default function TestHero({ test, onOpen }) {
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
   text: { gap: 2 },
+  // The countdown takes the spare width of a shared line, and a button that wraps fills its own.
+  countdown: { flexGrow: 100 },
+  button: { flexGrow: 1 },
 });

@@ -69,6 +69,14 @@ it('sends no request at the start while another screen covers it', async () => {
   expect(mockApi.history.get.map(({ url }) => url)).not.toContain('/attempts');
 });
 
+it('shows no fee for a test whose registration has closed', async () => {
+  renderList({ all: [buildCatalogTest({ startsInMin: -5 })] });
+
+  await screen.findByText('Live now');
+
+  expect(screen.queryByText('₹49')).toBeNull();
+});
+
 it('explains an empty filter', async () => {
   renderList({ all: [buildCatalogTest()] });
 
