@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { advanceClockTo } from '../support/api.js';
+import { advanceClockTo, signIn } from '../support/api.js';
 import {
   answerQuestion,
   answerQuestions,
@@ -15,9 +15,13 @@ import { API_URL } from '../support/environment.js';
 import { getVisibleText, openApp, openConsole } from '../support/pages.js';
 
 const OFFLINE_BANNER = 'Offline – answers saved on device';
+// Two sync intervals at their longest.
+const SYNC_TIMEOUT_MS = 36_000;
 
 function expectServerValues(student, liveTest, expectedValues) {
-  return expect.poll(async () => (await fetchAttempt(student, liveTest)).values).toEqual(expectedValues);
+  return expect
+    .poll(async () => (await fetchAttempt(student, liveTest)).values, { timeout: SYNC_TIMEOUT_MS })
+    .toEqual(expectedValues);
 }
 
 /** Reconnecting syncs at once, which spares the test the 15-second interval. */
@@ -114,6 +118,23 @@ test('a late joiner whose download fails gets the paper by range, and the remain
   await rangeResponse;
   await expectQuestion(page, 1);
   await expect(page.getByRole('timer')).toHaveAccessibleName(/Time left 19:/);
+});
+
+test('a student who is signed out during a test signs in again and loses no answer', async ({ page }) => {
+  const { liveTest, student } = await createRegistration();
+  await openPlayer(page, student, liveTest);
+  await page.context().setOffline(true);
+  await answerQuestions(page, [1, 2]);
+  await student.post('/auth/sign-out');
+  await page.context().setOffline(false);
+  await expect(getVisibleText(page, 'You were signed out during your test')).toBeVisible();
+
+  const signedInAgain = await signIn(student.email);
+  await openApp(page, signedInAgain);
+  await page.getByRole('button', { name: 'Resume test' }).click();
+
+  await expectQuestion(page, 2);
+  await expectServerValues(signedInAgain, liveTest, [1, 2, null, null]);
 });
 
 test('a submit made offline is queued and sent on reconnect', async ({ page, context }) => {
