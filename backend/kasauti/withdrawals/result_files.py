@@ -137,7 +137,8 @@ def parse_result(status: WithdrawalStatus, values: dict[str, str]) -> PayoutResu
                 f"A spreadsheet rounded the Bank reference to {bank_reference}; import the bank's original "
                 "file, or format the column as Text and type it again"
             )
-        message = f"A paid row needs a Bank reference of 4-64 letters or digits, not {bank_reference!r}"
+        found_text = bank_reference or "a blank"
+        message = f"A paid row needs a Bank reference of 4-64 letters or digits, not {found_text}"
     else:
         fields = {"reason": values["reason"]}
         message = f"A returned row needs a Reason of up to {MAX_REASON_LENGTH} characters"

@@ -29,7 +29,7 @@ export default function AmountField({ form, wallet }) {
         maxLength={MAX_AMOUNT_LENGTH}
         inputStyle={styles.input}
       />
-      <Row wraps style={styles.chips}>
+      <Row wraps style={{ rowGap: 0 }}>
         {listQuickAmounts(wallet.balanceInr).map((amountInr) => (
           <Chip
             key={amountInr}
@@ -52,7 +52,6 @@ export default function AmountField({ form, wallet }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
-  chips: { rowGap: 0 },
   input: {
     fontSize: TEXT_VARIANTS.title.fontSize,
     fontFamily: getFontFamily('', TEXT_VARIANTS.title.weight),

@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
+import { useColors } from '../../theme/useColors';
 import { formatRupees } from '../../utils/numbers';
 
 export default function BalanceCard({ wallet, onWithdraw }) {
   const { t } = useTranslation('wallet');
+  const colors = useColors();
   const { balanceInr, onHoldInr, totalWonInr, prizeCount } = wallet;
+  const canWithdraw = balanceInr >= wallet.minWithdrawalInr;
   const captions = [
     prizeCount > 0 ? t('balance.won', { totalWonInr, count: prizeCount }) : t('balance.noPrizes'),
     onHoldInr > 0 && t('balance.onHold', { onHoldInr }),
@@ -26,7 +29,13 @@ export default function BalanceCard({ wallet, onWithdraw }) {
           {captions.filter(Boolean).join(' · ')}
         </AppText>
       </View>
-      <ActionButton icon="arrow-up-circle-outline" label={t('withdraw.title')} onPress={onWithdraw} />
+      <ActionButton
+        variant={canWithdraw ? 'primary' : 'secondary'}
+        icon="arrow-up-circle-outline"
+        label={t('withdraw.title')}
+        style={!canWithdraw && { backgroundColor: colors.cardBackground }}
+        onPress={onWithdraw}
+      />
     </ContentCard>
   );
 }

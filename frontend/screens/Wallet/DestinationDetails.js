@@ -4,9 +4,9 @@ import DetailRow from '../../components/DetailRow';
 import { formatAddress } from '../../utils/addresses';
 import { describeDestination } from './descriptions';
 
-/** "00123456789" -> "0012 3456 789", and "••••6789" -> "•••• 6789". */
+/** Groups from the end, so that the last group is the part that a masked number shows: "001 2345 6789". */
 function groupDigits(accountNumber) {
-  return accountNumber.match(/.{1,4}/g).join(' ');
+  return accountNumber.replace(/(.)(?=(?:.{4})+$)/g, '$1 ');
 }
 
 export default function DestinationDetails({ destination }) {

@@ -22,11 +22,28 @@ function describeSavedDestination(destination) {
   };
 }
 
-function describeChoice(destination, t) {
-  const description = describeSavedDestination(destination);
-  if (!destination.lastFailure) return description;
-  const subtitle = `${description.subtitle}\n${t('destination.lastFailure.label')}`;
-  return { ...description, subtitle, icon: 'alert-circle', tone: 'warning' };
+function SavedDestinationChoice({ destination, isSelected, onPress }) {
+  const { t } = useTranslation('wallet');
+  const { icon, title, subtitle } = describeSavedDestination(destination);
+  const { lastFailure } = destination;
+  const rowProps = { title, isSelected, onPress };
+  if (!lastFailure) return <ChoiceRow {...rowProps} icon={icon} subtitle={subtitle} />;
+  return (
+    <>
+      <ChoiceRow
+        {...rowProps}
+        icon="alert-circle"
+        tone="warning"
+        subtitle={`${subtitle}\n${t('destination.lastFailure.label')}`}
+      />
+      {isSelected && (
+        <Notice
+          tone="warning"
+          message={t(`destination.lastFailure.${lastFailure.status}`, { reason: lastFailure.reason })}
+        />
+      )}
+    </>
+  );
 }
 
 function RemoveDestinationButton({ destination }) {
@@ -77,9 +94,9 @@ export default function DestinationPicker({ form, options }) {
         {t('destination.heading')}
       </AppText>
       {savedDestinations.map((destination) => (
-        <ChoiceRow
+        <SavedDestinationChoice
           key={destination.id}
-          {...describeChoice(destination, t)}
+          destination={destination}
           isSelected={destination === selectedDestination}
           onPress={() => selectDestination(destination.id)}
         />
@@ -90,14 +107,6 @@ export default function DestinationPicker({ form, options }) {
           title={t('destination.new')}
           isSelected={!selectedDestination}
           onPress={() => selectDestination(NEW_DESTINATION)}
-        />
-      )}
-      {selectedDestination?.lastFailure && (
-        <Notice
-          tone="warning"
-          message={t(`destination.lastFailure.${selectedDestination.lastFailure.status}`, {
-            reason: selectedDestination.lastFailure.reason,
-          })}
         />
       )}
       {selectedDestination ? (

@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
@@ -72,7 +72,7 @@ function MobileWalletFields({ control, providerNames }) {
         <AppText variant="caption" weight={600} color="foregroundSecondary">
           {t('destination.fields.walletProvider')}
         </AppText>
-        <Row wraps style={styles.chips}>
+        <Row wraps style={{ rowGap: 0 }}>
           {Object.entries(providerNames).map(([provider, name]) => (
             <Chip
               key={provider}
@@ -126,7 +126,3 @@ export default function NewDestinationFields({ form, options }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
-});

@@ -147,14 +147,17 @@ describe('WithdrawalDetailScreen', () => {
     expect(await screen.findByText('₹200 is back in your wallet.')).toBeOnTheScreen();
   });
 
-  it('says so when a reviewer decided before the cancellation', async () => {
-    mockApi
-      .onPost('/withdrawals/withdrawal-1/cancel')
-      .reply(409, buildErrorBody('withdrawal_status_changed'));
-    renderDetail({});
+  it('closes the dialog and says why when a reviewer decided before the cancellation', async () => {
+    const withdrawal = {};
+    mockApi.onPost('/withdrawals/withdrawal-1/cancel').reply(() => {
+      Object.assign(withdrawal, { status: 'approved', approvedAt: EVENT_TIME });
+      return [409, buildErrorBody('withdrawal_status_changed')];
+    });
+    renderDetail(withdrawal);
 
     await confirmCancellation();
 
+    await waitFor(() => expect(screen.queryByText('Cancel withdrawal')).toBeNull());
     expect(await screen.findByText(/already been reviewed/)).toBeOnTheScreen();
   });
 });

@@ -14,9 +14,10 @@ export default function WithdrawScreen({ route, navigation }) {
   const walletQuery = useWallet();
   const optionsQuery = useWithdrawalOptions();
   const wallet = walletQuery.data;
-  // A deep link passes the parameter as text. A balance that meets the minimum needs no closing withdrawal.
-  const isClosingAccount =
-    String(route.params?.isClosingAccount) === 'true' && wallet?.balanceInr < wallet?.minWithdrawalInr;
+  // A deep link passes the parameter as text.
+  const isDeletingAccount = String(route.params?.isClosingAccount) === 'true';
+  // A balance that meets the minimum needs no closing withdrawal.
+  const isClosingAccount = isDeletingAccount && wallet?.balanceInr < wallet?.minWithdrawalInr;
   const pendingWithdrawal = wallet?.openWithdrawals.find(({ status }) => status === 'pending');
   const hasEnoughBalance = wallet?.balanceInr >= (isClosingAccount ? 1 : wallet?.minWithdrawalInr);
   const isAllowed = hasEnoughBalance && !pendingWithdrawal;
@@ -27,6 +28,7 @@ export default function WithdrawScreen({ route, navigation }) {
       <WithdrawalForm
         wallet={wallet}
         options={optionsQuery.data}
+        initialAmountInr={isDeletingAccount ? wallet.balanceInr : null}
         isClosingAccount={isClosingAccount}
         onRequested={openWithdrawal}
       />

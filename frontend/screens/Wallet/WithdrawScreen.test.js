@@ -58,6 +58,7 @@ async function waitForRequestBodies(onNavigate, path = '/withdrawals') {
 it.each([
   ['acceptance 8: blocks an amount above the balance', { Amount: '400' }, 'Amount exceeds balance'],
   ['blocks an amount below the minimum', { Amount: '99' }, 'Minimum withdrawal is ₹100'],
+  ['blocks an empty amount', { Amount: '' }, 'Enter an amount'],
   ['blocks a fractional amount', { Amount: '100.50' }, 'Enter an amount in whole rupees'],
   ['blocks a short account number', { 'Account number': '12345678' }, 'Account number must have 9–18 digits'],
   ['blocks a mistyped account number', { 'Re-enter account number': '1234567890' }, /do not match/],
@@ -86,11 +87,15 @@ it('clears the mismatch when the first account number is corrected', async () =>
 
 it('groups the account number for review', async () => {
   renderWithdrawScreen();
-  await fillFields(BANK_FIELDS);
+  await fillFields({
+    ...BANK_FIELDS,
+    'Account number': '00123456789',
+    'Re-enter account number': '00123456789',
+  });
 
   await pressText('Review request');
 
-  expect(await screen.findByText('0012 3456 7890')).toBeOnTheScreen();
+  expect(await screen.findByText('001 2345 6789')).toBeOnTheScreen();
 });
 
 describe('a saved account whose last transfer was returned', () => {
@@ -202,10 +207,10 @@ it('withdraws a whole balance below the minimum to close an account', async () =
   ]);
 });
 
-it('offers the ordinary form to a closing account whose balance meets the minimum', async () => {
+it('prefills the ordinary form for a closing account whose balance meets the minimum', async () => {
   renderWithdrawScreen({ wallet: { balanceInr: 100 }, params: { isClosingAccount: true } });
 
-  expect(await screen.findByLabelText('Amount')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('100');
 });
 
 it('shows the bank fields after the selected destination is removed', async () => {

@@ -7,6 +7,7 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import ContentCard from '../../components/ContentCard';
 import DetailRow from '../../components/DetailRow';
 import Divider from '../../components/Divider';
+import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import Screen from '../../components/Screen';
@@ -47,6 +48,8 @@ export default function WithdrawalDetailScreen({ route, navigation }) {
   const cancelWithdrawal = useCancelWithdrawal(withdrawalId);
   const [isConfirming, setIsConfirming] = useState(false);
   const { status, amountInr = 0, isClosingAccount } = withdrawalQuery.data ?? {};
+  const isCancellationRefused =
+    status !== 'pending' && cancelWithdrawal.error?.code === 'withdrawal_status_changed';
 
   function closeDialog() {
     setIsConfirming(false);
@@ -79,6 +82,7 @@ export default function WithdrawalDetailScreen({ route, navigation }) {
   return (
     <Screen title={t('withdrawal.title')} footer={renderFooter()}>
       <ScrollBody query={withdrawalQuery}>
+        {isCancellationRefused && <ErrorNotice error={cancelWithdrawal.error} />}
         <QueryContent
           query={withdrawalQuery}
           skeleton={<Skeleton heroHeight={160} cardCount={2} lineCount={2} />}
@@ -87,7 +91,7 @@ export default function WithdrawalDetailScreen({ route, navigation }) {
         </QueryContent>
       </ScrollBody>
       <ConfirmDialog
-        isOpen={isConfirming}
+        isOpen={isConfirming && status === 'pending'}
         isDestructive
         title={t('cancel.title')}
         message={t('cancel.message', { amountInr })}

@@ -16,11 +16,11 @@ import DestinationPicker from './DestinationPicker';
 import ReviewSheet from './ReviewSheet';
 import { buildDefaultValues, buildWithdrawalDraft, resolveWithdrawalForm } from './withdrawalRules';
 
-export default function WithdrawalForm({ wallet, options, isClosingAccount, onRequested }) {
+export default function WithdrawalForm({ wallet, options, initialAmountInr, isClosingAccount, onRequested }) {
   const { t } = useTranslation('wallet');
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: buildDefaultValues(options.savedDestinations),
+    defaultValues: buildDefaultValues(options.savedDestinations, initialAmountInr),
     resolver: resolveWithdrawalForm,
     context: { wallet, isClosingAccount, t },
   });

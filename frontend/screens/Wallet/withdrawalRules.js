@@ -31,9 +31,9 @@ export function listQuickAmounts(balanceInr) {
   return [...lowerAmounts.slice(-MAX_QUICK_AMOUNT_COUNT), balanceInr];
 }
 
-export function buildDefaultValues(savedDestinations) {
+export function buildDefaultValues(savedDestinations, initialAmountInr) {
   return {
-    amount: '',
+    amount: String(initialAmountInr ?? ''),
     destinationId: savedDestinations.find(({ lastFailure }) => !lastFailure)?.id ?? NEW_DESTINATION,
     destType: 'bank',
     accountNumber: '',
@@ -47,6 +47,7 @@ export function buildDefaultValues(savedDestinations) {
 }
 
 function findAmountError(text, { balanceInr, minWithdrawalInr }) {
+  if (text.trim() === '') return 'withdraw.errors.missingAmount';
   const amountInr = parseAmount(text);
   if (amountInr === null) return 'withdraw.errors.amount';
   if (amountInr > balanceInr) return 'errors.insufficient_balance';
