@@ -3,16 +3,12 @@ import { expect, test } from '@playwright/test';
 import { createStudent } from '../support/api.js';
 import { createChat, sendMessage, storeMessages } from '../support/chat.js';
 import { chooseSampleImage, SAMPLE_IMAGE_WIDTH } from '../support/images.js';
-import { getVisibleText, openApp } from '../support/pages.js';
+import { clickButton, getVisibleText, openApp } from '../support/pages.js';
 
 async function openSecondApp(browser, user, path) {
   const page = await browser.newPage();
   await openApp(page, user, path);
   return page;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Returns the texts that match `pattern`, from the top of the screen to the bottom. */
@@ -28,18 +24,18 @@ test('acceptance 11: only Connect is offered until the request is accepted', asy
   const riya = await createStudent();
   const arjun = await createStudent({ displayName: 'Arjun K.' });
   await openApp(page, riya, `users/${arjun.userId}`);
-  await expect(getButton(page, 'Connect')).toBeVisible();
-  await expect(getButton(page, 'Message')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Message', exact: true })).toHaveCount(0);
   await expect(riya.post('/chats', { userId: arjun.userId })).rejects.toThrow('not_connected');
 
   const arjunPage = await openSecondApp(browser, arjun, 'notifications');
-  await getButton(page, 'Connect').click();
+  await clickButton(page, 'Connect');
   await getVisibleText(arjunPage, 'Riya S. wants to connect').click();
-  await getButton(arjunPage, 'Accept').click();
+  await clickButton(arjunPage, 'Accept');
 
-  await getButton(page, 'Message').click();
+  await clickButton(page, 'Message');
   await sendMessage(page, 'Hello Arjun');
-  await getButton(arjunPage, 'Message').click();
+  await clickButton(arjunPage, 'Message');
   await expect(page.getByLabel(/Hello Arjun.*Read$/)).toBeVisible();
   await arjunPage.close();
 });
@@ -85,16 +81,16 @@ test('a photo is delivered, and a block then closes the open chat', async ({ pag
   const arjunPage = await openSecondApp(browser, arjun, 'chats');
 
   await chooseSampleImage(page);
-  await getButton(page, 'Send').click();
+  await clickButton(page, 'Send');
   await arjunPage.getByRole('button', { name: /Riya S\..*1 unread, Photo/ }).click();
   await expect(arjunPage.getByRole('img', { name: 'Photo' })).toHaveJSProperty(
     'naturalWidth',
     SAMPLE_IMAGE_WIDTH,
   );
 
-  await getButton(page, 'More options').click();
+  await clickButton(page, 'More options');
   await page.getByRole('dialog').getByText('Block').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Block' }).click();
+  await clickButton(page.getByRole('alertdialog'), 'Block');
 
   await expect(getVisibleText(arjunPage, 'This is no longer available.')).toBeVisible();
   await expect(arjunPage.getByRole('textbox')).toHaveCount(0);
@@ -112,14 +108,14 @@ test('a received message and a profile can be reported', async ({ page }) => {
     const response = page.waitForResponse((candidate) =>
       candidate.request().postData()?.includes('targetType'),
     );
-    await page.getByRole('dialog').getByRole('button', { name: 'Send report' }).click();
+    await clickButton(page, 'Send report');
     expect((await response).ok()).toBe(true);
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
   await getVisibleText(page, 'Buy my answer key').last().click({ delay: 1000 });
   await submitReport('Report message');
-  await getButton(page, 'More options').click();
+  await clickButton(page, 'More options');
   await submitReport('Report profile');
 });
 
@@ -140,10 +136,15 @@ test('a long thread opens at its end, follows new messages and pages back to its
   await expect(getLine(71)).toBeInViewport({ ratio: 1 });
 
   await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -800);
+  await clickButton(page, 'Go to the latest message');
+  await expect(getLine(71)).toBeInViewport({ ratio: 1 });
+
+  await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, -1500);
     await expect(getLine(1)).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  }).toPass({ timeout: 60_000 });
 
   await sendMessage(page, 'Line 72');
   await expect(getLine(72)).toBeInViewport();

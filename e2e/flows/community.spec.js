@@ -168,3 +168,56 @@ test('a post is shared into a chat, and is unavailable there once deleted', asyn
 
   await expect(getVisibleText(page, 'This is no longer available.')).toBeVisible();
 });
+
+test('a question is shared into a chat as a link that opens it in the app', async ({ page }) => {
+  const { riya, arjun, path } = await createChat();
+  const question = await riya.post('/forum/questions', { title: 'Why do lenses focus?', subject: 'Physics' });
+  await openApp(page, riya, `questions/${question.id}`);
+  await clickButton(page, 'Share');
+  await clickButton(page, 'Send to Arjun K.');
+  await expect.poll(async () => (await arjun.get('/chats/unread-count')).unreadCount).toBe(1);
+
+  await openApp(page, arjun, path);
+  await page.getByRole('link', { name: `/links/questions/${question.id}` }).click();
+  await expect(getVisibleText(page, 'No answers yet')).toBeVisible();
+  await clickButton(page, 'Back');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+});
+
+test('an answer appears on the open question, and leaves with its count after a block', async ({ page }) => {
+  const [asker, answerer] = [await createStudent(), await createStudent({ displayName: 'Arjun K.' })];
+  const question = await asker.post('/forum/questions', {
+    title: 'Why do lenses focus?',
+    subject: 'Physics',
+  });
+  const socketReady = page.waitForEvent('websocket').then((socket) => socket.waitForEvent('framereceived'));
+  await openApp(page, asker, `questions/${question.id}`);
+  await getVisibleText(page, 'No answers yet').waitFor();
+  await socketReady;
+
+  await answerer.post(`/forum/questions/${question.id}/answers`, { text: 'Buy my course' });
+  await expect(getVisibleText(page, '1 answer')).toBeVisible();
+  await clickButton(page, 'Answer options');
+  await getVisibleText(page, 'Block Arjun K.').click();
+  await clickButton(page, 'Block');
+
+  await expect(getVisibleText(page, 'No answers yet')).toBeVisible();
+  await expect(getVisibleText(page, '1 answer')).toHaveCount(0);
+});
+
+test('a comment sent from the end of a long list is scrolled into view', async ({ page }) => {
+  const student = await createStudent();
+  const post = await student.post('/posts', { text: 'Lens formula in one line' });
+  for (let number = 1; number <= 12; number++)
+    await student.post(`/posts/${post.id}/comments`, { text: `Comment ${number}` });
+  await openApp(page, student, `posts/${post.id}`);
+  await getVisibleText(page, 'Comment 12').hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(getVisibleText(page, 'Comment 1', { exact: true })).toBeInViewport();
+
+  await page.getByLabel('Add a comment').fill('Last word');
+  await clickButton(page, 'Send comment');
+
+  await expect(page.getByRole('article').filter({ hasText: 'Last word' })).toBeInViewport();
+});

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from '@playwright/test';
 
 import { createStudent, signIn } from '../support/api.js';
+import { API_URL } from '../support/environment.js';
 import { chooseSampleImage, uploadSampleImage } from '../support/images.js';
 import { getVisibleText, openApp, openConsole } from '../support/pages.js';
 import {
@@ -28,7 +29,8 @@ test('feed and post', async ({ page }) => {
   await clickFirstButton(page, /^Like/);
   await captureAfterText(page, 'Kasauti editors', 'feed');
   await clickFirstButton(page, 'Share');
-  await captureAfterText(page, 'Copy link', 'share', captureScreenshot);
+  await page.getByRole('button', { name: 'Send to Arjun K.' }).waitFor();
+  await captureVariants(page, 'community/share');
   await clickFirstButton(page, 'Copy link');
   await clickFirstButton(page, /^Comments/);
   await captureAfterText(page, 'Does this hold', 'post');
@@ -105,6 +107,35 @@ test('search and empty states', async ({ page }) => {
   await openApp(page, await createStudent(), 'community');
   await page.getByRole('tab', { name: 'Saved' }).click();
   await captureAfterText(page, 'Nothing saved yet', 'feed.empty', captureScreenshot);
+});
+
+test('long content', async ({ page }) => {
+  const author = await createStudent({ displayName: 'Venkatanarasimha Rajuvaripeta' });
+  const step = 'Resolve $mg$ along and across the incline before you write any equation of motion.';
+  const post = await author.post('/posts', {
+    text: Array.from({ length: 8 }, (_, index) => `${index + 1}. ${step}`).join('\n'),
+    kind: 'resource',
+    subject: 'Mathematics',
+    linkUrl: `https://notes.physics.university.example/${'mechanics/'.repeat(8)}`,
+  });
+  await openApp(page, author, 'community');
+  await captureAfterText(page, 'Read more', 'feed.long');
+  await openApp(page, await createStudent(), `posts/${post.id}`);
+  await clickFirstButton(page, 'Post options');
+  await captureAfterText(page, 'Report post', 'post.menu');
+  await openApp(page, author, `posts/${post.id}`);
+  await clickFirstButton(page, 'Post options');
+  await clickFirstButton(page, 'Delete');
+  await captureAfterText(page, 'Delete this post?', 'post.delete', captureScreenshot);
+  await author.delete(`/posts/${post.id}`);
+});
+
+test('shared link page', async ({ page }) => {
+  await page.goto(`${API_URL}/links/questions/${randomUUID()}`);
+  await captureScreenshot(page, 'community/link-page.dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await captureScreenshot(page, 'community/link-page.light');
 });
 
 // An absent id is enough, because no request is answered.

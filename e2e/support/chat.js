@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createStudent } from './api.js';
 import { API_URL } from './environment.js';
+import { clickButton } from './pages.js';
 
 export async function connectStudents(student, other) {
   const connection = await student.post('/connections', { toId: other.userId });
@@ -19,7 +20,7 @@ export async function createChat() {
 
 export async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await clickButton(page, 'Send');
 }
 
 /** Sends `texts` as `user` over a socket of their own, which the browser of `page` provides. */

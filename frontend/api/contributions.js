@@ -31,6 +31,22 @@ export function updateCachedContribution(queryClient, type, id, update) {
   });
 }
 
+/** Queries one contribution. It starts from a list's copy, so it shows at once and offline. */
+export function useContribution(/** @type {ContributionType} */ type, id, queryOptions) {
+  const queryClient = useQueryClient();
+  const { rootKey, collectionPath } = CONTRIBUTION_TYPES[type];
+  return useQuery({
+    queryFn: () => apiClient.get(`${collectionPath}/${id}`),
+    initialData: () =>
+      queryClient
+        .getQueriesData({ queryKey: rootKey })
+        .flatMap(([, data]) => data?.pages?.flatMap((page) => page.items) ?? [])
+        .find((item) => item.id === id),
+    initialDataUpdatedAt: 0,
+    ...queryOptions,
+  });
+}
+
 /**
  * Returns a function that sets a like, an upvote or a bookmark at once, and restores it if the request fails.
  * @param {ContributionType} type

@@ -1,13 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { apiClient } from './client';
-import { useContributionMutation } from './contributions';
+import { useContribution, useContributionMutation } from './contributions';
 import { usePagedQuery } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const forumKeys = {
-  all: ['forum'],
   list: (params) => ['forum', 'list', params],
   detail: (questionId) => ['forum', 'detail', questionId],
   answers: (questionId) => ['forum', 'answers', questionId],
@@ -31,11 +30,7 @@ export function useForumQuestions(params, queryOptions) {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['ForumQuestionResponse']>} */
 export function useForumQuestion(questionId) {
-  return useQuery({
-    queryKey: forumKeys.detail(questionId),
-    queryFn: () => apiClient.get(`/forum/questions/${questionId}`),
-    staleTime: 0,
-  });
+  return useContribution('question', questionId, { queryKey: forumKeys.detail(questionId), staleTime: 0 });
 }
 
 export function useForumAnswers(questionId) {

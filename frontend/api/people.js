@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { chatKeys } from './chats';
 import { apiClient } from './client';
@@ -10,6 +10,7 @@ import { mapPagedItems, usePagedQuery } from './pagination';
 export const peopleKeys = {
   all: ['people'],
   list: (filter) => ['people', 'list', filter],
+  byName: (name) => ['people', 'by-name', name],
   counts: ['people', 'counts'],
   profile: (userId) => ['people', 'profile', userId],
   blocks: ['people', 'blocks'],
@@ -31,6 +32,17 @@ export function usePeople(filter) {
       ? { queryKey: peopleKeys.suggestions, path: '/people/suggestions' }
       : { queryKey: peopleKeys.list(filter), path: '/connections', params: { filter } },
   );
+}
+
+/** The accepted connections whose name contains `name`, which may be empty. */
+export function useConnectionsByName(name) {
+  return usePagedQuery({
+    queryKey: peopleKeys.byName(name),
+    path: '/connections',
+    params: { name: name || undefined },
+    placeholderData: keepPreviousData,
+    meta: { persist: !name },
+  });
 }
 
 /** @returns {Schemas['ConnectionCounts'] | undefined} */

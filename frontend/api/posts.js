@@ -1,13 +1,12 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from './client';
-import { updateCachedContribution, useContributionMutation } from './contributions';
+import { updateCachedContribution, useContribution, useContributionMutation } from './contributions';
 import { usePagedQuery } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const postKeys = {
-  all: ['posts'],
   list: (params) => ['posts', 'list', params],
   detail: (postId) => ['posts', 'detail', postId],
   comments: (postId) => ['posts', 'comments', postId],
@@ -26,11 +25,7 @@ export function usePosts(params, queryOptions) {
 
 /** @returns {import('@tanstack/react-query').UseQueryResult<Schemas['PostResponse']>} */
 export function usePost(postId, queryOptions) {
-  return useQuery({
-    queryKey: postKeys.detail(postId),
-    queryFn: () => apiClient.get(`/posts/${postId}`),
-    ...queryOptions,
-  });
+  return useContribution('post', postId, { queryKey: postKeys.detail(postId), ...queryOptions });
 }
 
 export function useComments(postId) {

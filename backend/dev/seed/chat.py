@@ -90,7 +90,7 @@ CONVERSATIONS = [
             (True, "Option C. I used energy instead of torque."),
             (False, "I took the disc formula by mistake."),
             (True, Attachment.POST),
-            (True, "Read this one. Sitting the next test on Sunday?"),
+            (True, "Read this one. Taking the next test on Sunday?"),
             (False, "Already registered!"),
         ],
     ),

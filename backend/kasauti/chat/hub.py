@@ -164,7 +164,7 @@ class ChatHub:
 
 @contextlib.asynccontextmanager
 async def run_chat_hub(app: FastAPI) -> AsyncIterator[None]:
-    """The lifespan of the chat router. The process starts even while the database is down."""
+    """The lifespan of the chat router."""
     hub = app.state.chat_hub = ChatHub(app.state.runtime)
     steps = (
         hub.listen_for_events,

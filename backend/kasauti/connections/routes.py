@@ -1,7 +1,8 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
-from sqlalchemy import case, delete, func, select
+from fastapi import APIRouter, Query
+from sqlalchemy import Text, case, delete, func, select
 
 from kasauti.accounts.dependencies import CommunityMember, CurrentUser
 from kasauti.accounts.models import User
@@ -22,6 +23,9 @@ from kasauti.core.dependencies import DatabaseSession, Now
 from kasauti.core.errors import NotFoundError
 from kasauti.core.pagination import Page, Pagination, fetch_page
 
+# A user has no display name before onboarding.
+SORT_NAME = func.lower(func.coalesce(User.display_name, ""), type_=Text)
+
 router = APIRouter(tags=["connections"])
 
 
@@ -39,17 +43,21 @@ async def list_connections(
     user: CurrentUser,
     session: DatabaseSession,
     page: Pagination,
-    filter: ConnectionFilter = ConnectionFilter.ACCEPTED,
+    connection_filter: Annotated[ConnectionFilter, Query(alias="filter")] = ConnectionFilter.ACCEPTED,
+    name: Annotated[str | None, Query(max_length=50, description="Any part of a display name.")] = None,
 ) -> Page[ConnectionListItem]:
+    """Accepted connections by name, and requests newest first."""
     other_id = case((UserConnection.from_id == user.id, UserConnection.to_id), else_=UserConnection.from_id)
     statement = (
         select(UserConnection, User)
         .join(User, User.id == other_id)
-        .where(service.build_connection_filter(user.id, filter))
+        .where(service.build_connection_filter(user.id, connection_filter))
     )
-    rows, next_cursor = await fetch_page(
-        session, statement, page, [UserConnection.updated_at, UserConnection.id]
-    )
+    if name:
+        statement = statement.where(User.display_name.icontains(name, autoescape=True))
+    is_request_list = connection_filter != ConnectionFilter.ACCEPTED
+    sort_key = [UserConnection.updated_at if is_request_list else SORT_NAME, UserConnection.id]
+    rows, next_cursor = await fetch_page(session, statement, page, sort_key, descending=is_request_list)
     items = [
         ConnectionListItem(
             **dict(ConnectionResponse.model_validate(connection)),

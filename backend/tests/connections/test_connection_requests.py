@@ -10,6 +10,7 @@ from kasauti.connections.service import (
     delete_user_connections,
 )
 from tests.support.backend import read_error, read_json
+from tests.support.community import list_items, list_paged_ids
 from tests.support.connections import connect_users, insert_block
 from tests.support.notifications import list_notification_kinds
 
@@ -157,3 +158,24 @@ async def test_account_deletion_removes_connections_and_own_blocks(backend, stud
 
     assert await count_connections(other) == NO_CONNECTIONS
     assert await list_user_ids(student, "/blocks") == []
+
+
+async def test_connections_are_paged_by_name(backend, student):
+    connection_ids = {}
+    for name in ("Meera", "arjun", None, "Zoya"):
+        connection = await connect_users(backend, student, await backend.create_student(display_name=name))
+        connection_ids[name] = str(connection.id)
+
+    listed_ids = await list_paged_ids(student, "/connections", limit=1)
+
+    assert listed_ids == [connection_ids[name] for name in (None, "arjun", "Meera", "Zoya")]
+
+
+@pytest.mark.parametrize(("name", "expected_names"), [("EER", ["Meera S."]), ("%", [])])
+async def test_connections_are_filtered_by_part_of_a_name(backend, student, other, name, expected_names):
+    await connect_users(backend, student, other)
+    await connect_users(backend, student, await backend.create_student(display_name="Arjun K."))
+
+    items = await list_items(student, "/connections", name=name)
+
+    assert [item["user"]["displayName"] for item in items] == expected_names

@@ -40,6 +40,8 @@ async def test_unstorable_character_in_a_body(backend, student, path, field_name
         ("/posts", {"filter": "connections", "cursor": encode_cursor([TIME, 2**70])}),
         ("/search/posts", {"q": "projectile", "cursor": encode_cursor([-(2**70)])}),
         ("/search/people", {"q": "a\x00b"}),
+        ("/connections", {"name": "a\x00b"}),
+        ("/connections", {"cursor": encode_cursor(["\x00", "0" * 32])}),
         ("/forum/questions", {"subject": "\x00"}),
         ("/people/suggestions", {"cursor": encode_cursor([2**70, "0" * 32])}),
     ],

@@ -13,7 +13,9 @@ import ListRow from '../../components/ListRow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
-import ChatRow from './ChatRow';
+import { spacing } from '../../theme/metrics';
+import ChatListSkeleton from './ChatListSkeleton';
+import ChatRow, { CHAT_AVATAR_SIZE } from './ChatRow';
 import NewChatSheet from './NewChatSheet';
 
 function RowDivider() {
@@ -51,6 +53,7 @@ export default function ChatListScreen({ navigation }) {
       <PagedList
         query={query}
         header={requestsCard}
+        skeleton={<ChatListSkeleton />}
         bottomPadding={FLOATING_BUTTON_CLEARANCE}
         ItemSeparatorComponent={RowDivider}
         renderItem={({ item }) => (
@@ -75,5 +78,5 @@ export default function ChatListScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  divider: { marginLeft: 64 },
+  divider: { marginLeft: CHAT_AVATAR_SIZE + spacing.md },
 });

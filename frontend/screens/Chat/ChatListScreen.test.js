@@ -60,8 +60,21 @@ it('starts a chat with a connection from the empty state', async () => {
   );
 });
 
+it('searches a long list of connections by name', async () => {
+  mockApi.onGet('/connections/counts').reply(200, { accepted: 40, incoming: 0, outgoing: 0 });
+  renderScreen(ChatListScreen);
+  fireEvent.press(await screen.findByLabelText('New chat'));
+  const searchField = await screen.findByLabelText('Search your connections');
+  mockApi.onGet('/connections').reply(200, buildPage([]));
+
+  fireEvent.changeText(searchField, 'Zoya');
+
+  expect(await screen.findByText('No connection is named “Zoya”.')).toBeTruthy();
+  expect(mockApi.history.get.at(-1).params.name).toBe('Zoya');
+});
+
 it('queues a shared post for the chosen connection', async () => {
-  renderWithProviders(<ShareToChatSheet isOpen postId="post-1" onClose={jest.fn()} />);
+  renderWithProviders(<ShareToChatSheet isOpen content={{ postId: 'post-1' }} onClose={jest.fn()} />);
 
   fireEvent.press(await screen.findByLabelText('Send to Arjun K.'));
 

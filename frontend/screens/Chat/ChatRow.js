@@ -15,6 +15,8 @@ import DeliveryIcon, { getDeliveryStatus } from './DeliveryIcon';
 import { formatActivityTime } from './messageDates';
 import summarizeMessage from './summarizeMessage';
 
+export const CHAT_AVATAR_SIZE = 52;
+
 export default function ChatRow({ chat, onPress }) {
   const { t } = useTranslation('chat');
   const styles = useThemedStyles(createStyles);
@@ -41,7 +43,7 @@ export default function ChatRow({ chat, onPress }) {
   return (
     <Touchable aria-label={label.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
       <View>
-        <Avatar user={chat.user} size={52} />
+        <Avatar user={chat.user} size={CHAT_AVATAR_SIZE} />
         {chat.isOnline && <View style={styles.onlineDot} />}
       </View>
       <View style={styles.text}>

@@ -66,6 +66,14 @@ function useReadReceipt(chatId, messages = []) {
   }, [isFocused, isSocketReady, lastReceivedId, markRead]);
 }
 
+/** Offline with no stored history, the last message is enough to list what the student sends after it. */
+function ThreadMessages({ chat, query }) {
+  const lastMessages = chat.lastMessage ? [chat.lastMessage] : [];
+  const messages = query.data ?? (query.isPaused ? lastMessages : undefined);
+  if (!messages) return <QueryContent query={query} skeleton={<ThreadSkeleton />} />;
+  return <MessageList chat={chat} messages={messages} />;
+}
+
 function ChatThread({ chatId }) {
   const { t } = useTranslation('chat');
   const chatQuery = useChat(chatId);
@@ -81,11 +89,7 @@ function ChatThread({ chatId }) {
       offlineMessage={t('thread.offline')}
     >
       <QueryContent query={chatQuery} skeleton={<ThreadSkeleton />}>
-        {() => (
-          <QueryContent query={messagesQuery} skeleton={<ThreadSkeleton />}>
-            {(messages) => <MessageList chat={chat} messages={messages} />}
-          </QueryContent>
-        )}
+        {() => <ThreadMessages chat={chat} query={messagesQuery} />}
       </QueryContent>
     </Screen>
   );

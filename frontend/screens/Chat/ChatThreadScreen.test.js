@@ -1,5 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useIsOnline } from '../../api/queryClient';
 import { clearDrafts } from '../../stores/draftStore';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { buildErrorBody, buildPage } from '../../tests/builders';
@@ -8,6 +10,7 @@ import { FakeWebSocket } from '../../tests/fakeWebSocket';
 import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
 import ChatConnection from './ChatConnection';
+import ChatListScreen from './ChatListScreen';
 import ChatThreadScreen from './ChatThreadScreen';
 
 jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
@@ -76,6 +79,23 @@ it('shows a message as sending, then sent, then read', async () => {
   socket.emitEvent({ type: 'message.read', chatId: 'chat-1', userId: 'user-2', messageId: 2 });
 
   expect(await screen.findByLabelText(/Option C.*Read$/)).toBeTruthy();
+});
+
+it('lists a message written offline in a thread whose history was never loaded', async () => {
+  function ListThenThread(screenProps) {
+    const isOnline = useIsOnline();
+    return isOnline ? <ChatListScreen {...screenProps} /> : <ChatThreadScreen {...screenProps} />;
+  }
+  mockApi.onGet('/chats').reply(200, buildPage([buildChat()]));
+  renderScreen(ListThenThread, { params: { chatId: 'chat-1' } });
+  await screen.findByText('Line 1');
+  act(() => onlineManager.setOnline(false));
+
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Option C');
+  fireEvent.press(screen.getByLabelText('Send'));
+
+  expect(await screen.findByLabelText(/Option C.*Sending$/)).toBeTruthy();
+  expect(screen.getByText('Line 1')).toBeTruthy();
 });
 
 it('shows why a message was refused and resends it on Retry', async () => {
@@ -153,13 +173,17 @@ it('shows presence and typing', async () => {
   expect(await screen.findByText('Online')).toBeTruthy();
 });
 
-it('links http addresses only', async () => {
-  storedMessages = [buildMessage(1, { text: 'Line javascript:alert(1) https://ncert.nic.in/book.' })];
+it.each([
+  ['javascript:alert(1) https://ncert.nic.in/book.', 'https://ncert.nic.in/book'],
+  ['(see https://ncert.nic.in/book)', 'https://ncert.nic.in/book'],
+  ['https://example.org/Work_(physics), then this', 'https://example.org/Work_(physics)'],
+])('links only the web address in "%s"', async (text, expectedUrl) => {
+  storedMessages = [buildMessage(1, { text: `Line ${text}` })];
   const { services } = await openThread();
 
   fireEvent.press(screen.getByRole('link'));
 
-  expect(services.browser.openLink).toHaveBeenCalledWith('https://ncert.nic.in/book');
+  expect(services.browser.openLink).toHaveBeenCalledWith(expectedUrl);
 });
 
 it('offers Report on a long press of a link', async () => {

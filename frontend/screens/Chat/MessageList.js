@@ -8,9 +8,12 @@ import { useLoadOlderMessages } from '../../api/chatMessages';
 import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import IconButton from '../../components/IconButton';
 import ImageViewer from '../../components/ImageViewer';
 import { useOutboxStore } from '../../stores/outboxStore';
-import { spacing } from '../../theme/metrics';
+import { showErrorToast } from '../../stores/toastStore';
+import { radius, spacing } from '../../theme/metrics';
+import { useThemedStyles } from '../../theme/useColors';
 import { getUserName } from '../../utils/labels';
 import { getDeliveryStatus } from './DeliveryIcon';
 import MessageBubble from './MessageBubble';
@@ -39,8 +42,10 @@ function buildRows(chat, messages, outboxEntries) {
 
 export default function MessageList({ chat, messages }) {
   const { t } = useTranslation('chat');
+  const styles = useThemedStyles(createStyles);
   const listRef = useRef(null);
   const isAtEnd = useRef(true);
+  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
   const outboxEntries = useOutboxStore((state) => state.entries);
   const loadOlder = useLoadOlderMessages(chat.id);
   const [viewedImage, setViewedImage] = useState(null);
@@ -53,12 +58,16 @@ export default function MessageList({ chat, messages }) {
     if (lastOwnKey && !isAtEnd.current) listRef.current?.scrollToEnd();
   }, [lastOwnKey]);
 
-  function loadOlderMessages() {
-    if (hasOlderMessages && !loadOlder.isPending) loadOlder.mutate(messages[0].id);
+  function loadOlderMessages(mutateOptions) {
+    if (hasOlderMessages && !loadOlder.isPending) loadOlder.mutate(messages[0].id, mutateOptions);
   }
 
   function trackScrollPosition({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    isAtEnd.current = contentSize.height - contentOffset.y - layoutMeasurement.height < END_TOLERANCE;
+    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    isAtEnd.current = distanceToEnd < END_TOLERANCE;
+    setIsFarFromEnd(
+      distanceToEnd > layoutMeasurement.height * SCROLL_POSITION_OPTIONS.autoscrollToBottomThreshold,
+    );
   }
 
   function renderRow({ item: { message, status, startsDay } }) {
@@ -100,7 +109,7 @@ export default function MessageList({ chat, messages }) {
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
-        onStartReached={loadOlderMessages}
+        onStartReached={() => loadOlderMessages()}
         onScroll={trackScrollPosition}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -110,11 +119,19 @@ export default function MessageList({ chat, messages }) {
               variant="text"
               label={t('thread.loadOlder')}
               isLoading={loadOlder.isPending}
-              onPress={loadOlderMessages}
+              onPress={() => loadOlderMessages({ onError: showErrorToast })}
             />
           ) : null
         }
       />
+      {isFarFromEnd && (
+        <IconButton
+          icon="chevron-down"
+          label={t('thread.showLatest')}
+          onPress={() => listRef.current.scrollToEnd()}
+          style={styles.latestButton}
+        />
+      )}
       {viewedImage && <ImageViewer source={viewedImage} onClose={() => setViewedImage(null)} />}
       {menuMessage && (
         <MessageMenu
@@ -127,8 +144,18 @@ export default function MessageList({ chat, messages }) {
   );
 }
 
-const styles = StyleSheet.create({
-  list: { flex: 1, marginBottom: spacing.xs },
-  row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  day: { paddingVertical: spacing.md },
-});
+const createStyles = (colors) =>
+  StyleSheet.create({
+    list: { flex: 1, marginBottom: spacing.xs },
+    row: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    latestButton: {
+      position: 'absolute',
+      right: spacing.lg,
+      bottom: spacing.sm,
+      borderRadius: radius.pill,
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: colors.insetBackground,
+    },
+    day: { paddingVertical: spacing.md },
+  });

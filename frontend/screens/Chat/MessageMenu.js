@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import AppText from '../../components/AppText';
-import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { removeOutboxEntry } from '../../stores/outboxStore';
 import { showErrorToast, showToast } from '../../stores/toastStore';
 import { formatDate } from '../../utils/dates';
+import MenuRow from '../Community/MenuRow';
 import ReportSheet from '../Community/ReportSheet';
 import summarizeMessage from './summarizeMessage';
 
@@ -41,12 +41,12 @@ export default function MessageMenu({ message, status, onClose }) {
         </AppText>
       </View>
       <View>
-        {message.text ? <ListRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
+        {message.text ? <MenuRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
         {status === null && (
-          <ListRow icon="flag" tone="warning" title={t('menu.report')} onPress={() => setIsReporting(true)} />
+          <MenuRow icon="flag" tone="warning" title={t('menu.report')} onPress={() => setIsReporting(true)} />
         )}
         {status === 'failed' && (
-          <ListRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />
+          <MenuRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />
         )}
       </View>
     </Sheet>

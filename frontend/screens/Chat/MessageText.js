@@ -3,8 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import AppText from '../../components/AppText';
 import useOpenLink from '../../components/useOpenLink';
 
-// Sentence punctuation after a link is not part of it. The group makes `split` keep the links, at odd indexes.
-const LINK_PATTERN = /(https?:\/\/\S*[^\s.,!?;:)।])/;
+// A link has only paired parentheses, and does not end with sentence punctuation.
+// The outer group makes `split` keep the links, at odd indexes.
+const LINK_PATTERN = /(https?:\/\/(?:[^\s()]|\([^\s()]*\))+(?<![.,!?;:।]))/;
 
 /** Plain text in which only http and https links are tappable. A link takes the touch, so it needs `onLongPress` too. */
 export default function MessageText({ text, color, onLongPress }) {

@@ -8,14 +8,14 @@ import { enqueueMessage } from '../../stores/outboxStore';
 import { getErrorMessage, getUserName } from '../../utils/labels';
 import ConnectionPicker from './ConnectionPicker';
 
-function RecipientRow({ user, postId }) {
+function RecipientRow({ user, content }) {
   const { t } = useTranslation('chat');
   const openChat = useOpenChat();
   const name = getUserName(user);
   // The promise settles even if the sheet closes first. The row shows a failure from `openChat.error`.
-  const sharePost = () =>
+  const sendContent = () =>
     openChat.mutateAsync(user.id).then(
-      (chat) => enqueueMessage(chat.id, { postId }),
+      (chat) => enqueueMessage(chat.id, content),
       () => {},
     );
 
@@ -32,22 +32,24 @@ function RecipientRow({ user, postId }) {
           aria-label={t(openChat.isSuccess ? 'share.sentTo' : 'share.sendTo', { name })}
           isLoading={openChat.isPending}
           disabled={openChat.isSuccess}
-          onPress={sharePost}
+          onPress={sendContent}
         />
       }
     />
   );
 }
 
-/** Sends a post to any number of connections. `children` go above the list, for other ways to share. */
-export default function ShareToChatSheet({ isOpen, postId, onClose, children }) {
-  const { t } = useTranslation('chat');
+/**
+ * Sends `content`, a `text` or a `postId`, to any number of connections.
+ * `children` go above the list, for other ways to share.
+ */
+export default function ShareToChatSheet({ isOpen, title, content, onClose, children }) {
   return (
-    <Sheet isOpen={isOpen} title={t('share.title')} onClose={onClose}>
+    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       {children}
       <ConnectionPicker
         onLeave={onClose}
-        renderUser={(user) => <RecipientRow key={user.id} user={user} postId={postId} />}
+        renderUser={(user) => <RecipientRow key={user.id} user={user} content={content} />}
       />
     </Sheet>
   );

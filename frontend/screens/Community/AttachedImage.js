@@ -9,7 +9,8 @@ import Touchable from '../../components/Touchable';
 import { MOTION_DURATION_MS, radius } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
 
-const MIN_ASPECT_RATIO = 1;
+// An upright camera photo is shown whole.
+const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 3;
 
 /** A cropped preview that opens the whole image. Renders nothing while `image` is null. */

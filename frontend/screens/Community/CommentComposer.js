@@ -6,7 +6,7 @@ import ErrorNotice from '../../components/ErrorNotice';
 import ComposerBar from './ComposerBar';
 import useDraftForm from './useDraftForm';
 
-export default function CommentComposer({ postId, inputRef }) {
+export default function CommentComposer({ postId, inputRef, onSent }) {
   const { t } = useTranslation('community');
   const creation = useCreateComment(postId);
   const { form, createSubmitHandler } = useDraftForm(`comment:${postId}`, { text: '' });
@@ -22,7 +22,7 @@ export default function CommentComposer({ postId, inputRef }) {
         isSending={creation.isPending}
         value={field.value}
         onChangeText={field.onChange}
-        onSend={createSubmitHandler(creation)}
+        onSend={createSubmitHandler(creation, onSent)}
       />
     </>
   );

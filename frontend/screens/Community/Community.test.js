@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { usePosts } from '../../api/posts';
 import { useAuthStore } from '../../stores/authStore';
 import { getDraft, storeDraft, useDraftStore } from '../../stores/draftStore';
 import { useToastStore } from '../../stores/toastStore';
@@ -105,6 +106,32 @@ describe('feed', () => {
     ]);
   });
 
+  it('blocks the author of a post after confirmation', async () => {
+    mockApi.onPost('/blocks', { userId: 'user-2' }).reply(204);
+    renderFeed(buildPost());
+    await pressButton('Post options');
+    await pressButton('Block Arjun K.');
+    mockApi.onGet('/posts').reply(200, buildPage([]));
+
+    await pressButton('Block');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+    expect(useToastStore.getState().toast.message).toBe('Arjun K. is blocked');
+  });
+
+  it('shares a web link with other apps', async () => {
+    mockApi.onGet('/connections').reply(200, buildPage([]));
+    const { services } = renderFeed(buildPost());
+    await pressButton('Share');
+    await screen.findByText('Connect with someone to chat with them');
+
+    await pressButton('Other apps');
+
+    expect(services.sharing.shareText).toHaveBeenCalledWith(
+      'Revise optics\nhttp://api.test/links/posts/post-1',
+    );
+  });
+
   it('tells a suspended student why they cannot post', async () => {
     useAuthStore.setState({ profile: buildProfile({ isSuspended: true }) });
     renderFeed(buildPost());
@@ -162,6 +189,20 @@ describe('composer', () => {
 });
 
 describe('post screen', () => {
+  it("shows the feed's copy of a post while the server is unreachable", async () => {
+    mockApi.onGet(/posts\/post-1/).networkError();
+    function FeedThenPost(screenProps) {
+      const isFeedLoaded = usePosts({ filter: 'for_you' }).isSuccess;
+      return isFeedLoaded ? <PostDetailScreen {...screenProps} /> : null;
+    }
+    mockApi.onGet('/posts').reply(200, buildPage([buildPost()]));
+
+    renderScreen(FeedThenPost, { params: { postId: 'post-1' } });
+
+    await screen.findByText('Could not load this');
+    expect(screen.getByText('Revise optics')).toBeOnTheScreen();
+  });
+
   it('drops a cached post once the server reports it as missing', async () => {
     mockApi.onGet('/posts/post-1').reply(200, buildPost());
     mockApi.onGet('/posts/post-1/comments').reply(200, buildPage([]));

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import SegmentedControl from '../../components/SegmentedControl';
@@ -9,6 +8,7 @@ import { spacing } from '../../theme/metrics';
 import ForumPanel from '../Forum/ForumPanel';
 import PeoplePanel from '../People/PeoplePanel';
 import FeedPanel from './FeedPanel';
+import SearchButton from './SearchButton';
 import SuspensionGuard from './SuspensionGuard';
 
 const SECTIONS = [
@@ -21,17 +21,11 @@ export default function CommunityScreen({ navigation, route }) {
   const { t } = useTranslation('community');
   const { name, Panel, collection } =
     SECTIONS.find((section) => section.name === route.params?.section) ?? SECTIONS[0];
-  const searchButton = (
-    <IconButton
-      icon="search-outline"
-      size={24}
-      label={t('search.title')}
-      onPress={() => navigation.navigate('Search', { collection })}
-    />
-  );
 
   return (
-    <Screen header={<TabHeader title={t('tabs.Community')} actions={searchButton} />}>
+    <Screen
+      header={<TabHeader title={t('tabs.Community')} actions={<SearchButton collection={collection} />} />}
+    >
       <View style={styles.controls}>
         <SegmentedControl
           options={SECTIONS.map((section) => ({ value: section.name, label: t(`sections.${section.name}`) }))}

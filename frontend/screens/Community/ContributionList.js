@@ -8,11 +8,12 @@ import FilterChips from '../../components/FilterChips';
 import PagedList from '../../components/PagedList';
 import QuestionCard from '../Forum/QuestionCard';
 import PostCard from './PostCard';
+import withParentQuery from './withParentQuery';
 
 const COLLECTION_ICONS = { posts: 'newspaper-outline', questions: 'help-circle-outline' };
 
-/** One user's posts and questions. It fills its parent, and `header` scrolls above its filter. */
-export default function ContributionList({ userId, header }) {
+/** One user's posts and questions. `header` scrolls above its filter, and a refresh refetches `headerQuery` too. */
+export default function ContributionList({ userId, header, headerQuery }) {
   const { t } = useTranslation('community');
   const [collection, setCollection] = useState('posts');
   const queries = {
@@ -23,7 +24,7 @@ export default function ContributionList({ userId, header }) {
 
   return (
     <PagedList
-      query={queries[collection]}
+      query={withParentQuery(queries[collection], headerQuery)}
       getItemType={() => collection}
       header={
         <>

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import { useDeleteContribution } from '../../api/contributions';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
 import Sheet from '../../components/Sheet';
 import { useProfile } from '../../stores/authStore';
 import { showToast } from '../../stores/toastStore';
+import { getUserName } from '../../utils/labels';
+import BlockDialog from '../People/BlockDialog';
+import MenuRow from './MenuRow';
 import ReportSheet from './ReportSheet';
 
 function DeleteDialog({ type, id, onDeleted, onClose }) {
@@ -37,8 +39,8 @@ function DeleteDialog({ type, id, onDeleted, onClose }) {
   );
 }
 
-/** Offers Edit (with `onEdit`) and Delete to the author, and Report to everyone else. */
-export default function ContributionMenu({ type, contribution, onEdit, onDeleted }) {
+/** Offers Edit (with `onEdit`) and Delete to the author, and Report and Block to everyone else. */
+export default function ContributionMenu({ type, contribution, onEdit, onRemoved }) {
   const { t } = useTranslation('community');
   const { id, author } = contribution;
   const isOwn = useProfile().id === author?.id;
@@ -64,18 +66,27 @@ export default function ContributionMenu({ type, contribution, onEdit, onDeleted
       />
       <Sheet isOpen={panelName === 'menu'} onClose={closePanel}>
         <View>
-          {isOwn && onEdit && <ListRow icon="create" title={t('actions.edit')} onPress={startEdit} />}
-          <ListRow
+          {isOwn && onEdit && <MenuRow icon="create" title={t('actions.edit')} onPress={startEdit} />}
+          <MenuRow
             icon={isOwn ? 'trash' : 'flag'}
             tone={isOwn ? 'danger' : 'warning'}
             title={t(isOwn ? 'actions.delete' : `report.titles.${type}`)}
             onPress={() => openPanel(isOwn ? 'delete' : 'report')}
           />
+          {author && !isOwn && (
+            <MenuRow
+              icon="ban"
+              tone="danger"
+              title={t('menu.block', { name: getUserName(author) })}
+              onPress={() => openPanel('block')}
+            />
+          )}
         </View>
       </Sheet>
       {panelName === 'delete' && (
-        <DeleteDialog type={type} id={id} onDeleted={onDeleted} onClose={closePanel} />
+        <DeleteDialog type={type} id={id} onDeleted={onRemoved} onClose={closePanel} />
       )}
+      {panelName === 'block' && <BlockDialog user={author} onBlocked={onRemoved} onClose={closePanel} />}
       <ReportSheet target={panelName === 'report' ? { type, id } : null} onClose={closePanel} />
     </>
   );

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
 import { useServices } from '../../services/ServicesContext';
-import { showErrorToast } from '../../stores/toastStore';
+import { showErrorToast, showToast } from '../../stores/toastStore';
 import { withOpacity } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useThemedStyles } from '../../theme/useColors';
@@ -27,16 +28,25 @@ export default function DraftScreen({ title, draft, mutation, submitLabel, onSub
   const styles = useThemedStyles(createStyles);
   const { imagePicker } = useServices();
   const upload = useUploadImage();
+  const scrollRef = useRef(null);
   const { field: imageField } = useController({ control: draft.form.control, name: 'image' });
+
+  function confirmUpload(image) {
+    imageField.onChange(image);
+    // The preview can be outside the viewport.
+    showToast(t('photo.attached'));
+  }
 
   async function attachPhoto() {
     const photo = await imagePicker.pickImage();
-    if (photo) upload.mutate(photo, { onSuccess: (image) => imageField.onChange(image) });
+    if (photo) upload.mutate(photo, { onSuccess: confirmUpload });
   }
 
-  function submitDraft() {
+  async function submitDraft() {
     upload.reset();
-    onSubmit();
+    await onSubmit();
+    // The form scrolls to an invalid input by focusing it, which the subject's chips do not allow.
+    if (draft.form.getFieldState('subject').invalid) scrollRef.current?.scrollTo({ y: 0 });
   }
 
   const discardButton = (
@@ -55,8 +65,8 @@ export default function DraftScreen({ title, draft, mutation, submitLabel, onSub
         <ActionButton
           variant="secondary"
           icon="image-outline"
-          label={t('photo.label')}
-          aria-label={t('photo.attach')}
+          label={t(imageField.value ? 'photo.replace' : 'photo.label')}
+          aria-label={t(imageField.value ? 'photo.replaceLabel' : 'photo.attach')}
           isLoading={upload.isPending}
           onPress={() => attachPhoto().catch(showErrorToast)}
         />
@@ -73,7 +83,7 @@ export default function DraftScreen({ title, draft, mutation, submitLabel, onSub
 
   return (
     <Screen title={title} footer={footer} offlineMessage={t('compose.offline')}>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         {draft.isRestored && (
           <Notice icon="document-text" message={t('compose.restored')} trailing={discardButton} />
         )}

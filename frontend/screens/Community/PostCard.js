@@ -1,49 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import AppText from '../../components/AppText';
 import ContentCard from '../../components/ContentCard';
 import RichText from '../../components/RichText';
-import Touchable from '../../components/Touchable';
 import { useProfile } from '../../stores/authStore';
 import { spacing } from '../../theme/metrics';
 import { getSyllabusLabel } from '../../utils/labels';
 import ActionBar, { CountButton, ToggleButton } from './ActionBar';
 import AttachedImage from './AttachedImage';
 import AuthorLine from './AuthorLine';
+import CollapsibleBody from './CollapsibleBody';
 import ContributionMenu from './ContributionMenu';
 import LinkPreview from './LinkPreview';
-import SharePostButton from './SharePostButton';
+import ShareButton from './ShareButton';
 
 const KIND_TAGS = {
   curated: { tone: 'primary', icon: 'checkmark-circle' },
   resource: { tone: 'success', icon: 'book' },
 };
-const LONG_TEXT_LENGTH = 500;
-const LONG_TEXT_LINE_COUNT = 12;
-const COLLAPSED_HEIGHT = 240;
-
-function CollapsibleBody({ post, onPress }) {
-  const { t } = useTranslation('community');
-  const isLong = post.text.length > LONG_TEXT_LENGTH || post.text.split('\n').length > LONG_TEXT_LINE_COUNT;
-  return (
-    <Touchable onPress={onPress} style={styles.body}>
-      <View style={isLong && styles.collapsedText}>
-        <RichText value={post.body} />
-      </View>
-      {isLong && (
-        <AppText variant="strong" color="primaryForeground">
-          {t('readMore')}
-        </AppText>
-      )}
-    </Touchable>
-  );
-}
 
 /** In a list the card opens the post. On the post's own screen `onComment` replaces that. */
-function PostCard({ post, onComment, onDeleted }) {
+function PostCard({ post, onComment, onRemoved }) {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
   const { targetExam } = useProfile();
@@ -66,7 +45,7 @@ function PostCard({ post, onComment, onDeleted }) {
       <ActionBar
         trailing={
           <>
-            <ContributionMenu type="post" contribution={post} onDeleted={onDeleted} />
+            <ContributionMenu type="post" contribution={post} onRemoved={onRemoved} />
             <ToggleButton {...toggleProps} toggleName="save" icon="bookmark" isActive={post.isSaved} />
           </>
         }
@@ -85,7 +64,12 @@ function PostCard({ post, onComment, onDeleted }) {
           count={post.commentCount}
           onPress={onComment ?? openPost}
         />
-        <SharePostButton post={post} />
+        <ShareButton
+          title={t('share.post')}
+          path={`posts/${post.id}`}
+          summary={post.excerpt}
+          postId={post.id}
+        />
       </ActionBar>
     </ContentCard>
   );
@@ -95,6 +79,4 @@ export default memo(PostCard);
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md + 2 },
-  body: { gap: spacing.xs },
-  collapsedText: { maxHeight: COLLAPSED_HEIGHT, overflow: 'hidden' },
 });

@@ -3,6 +3,7 @@ import PagedList from '../../components/PagedList';
 import QueryContent, { getAvailableData } from '../../components/QueryContent';
 import ScrollBody from '../../components/ScrollBody';
 import Skeleton from '../../components/Skeleton';
+import withParentQuery from './withParentQuery';
 
 /** A post or question above the list of its replies. A refresh refetches both. */
 export default function ThreadList({ parentQuery, replyQuery, renderParent, renderHeading, ...listProps }) {
@@ -15,14 +16,9 @@ export default function ThreadList({ parentQuery, replyQuery, renderParent, rend
     );
   }
 
-  function refetchThread(options) {
-    parentQuery.refetch(options);
-    return replyQuery.refetch(options);
-  }
-
   return (
     <PagedList
-      query={{ ...replyQuery, isStale: parentQuery.isStale, refetch: refetchThread }}
+      query={withParentQuery(replyQuery, parentQuery)}
       skeleton={<Skeleton cardCount={2} lineCount={1} />}
       header={
         <>

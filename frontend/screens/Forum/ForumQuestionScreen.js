@@ -8,15 +8,13 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import { getAvailableData } from '../../components/QueryContent';
 import RichText from '../../components/RichText';
 import Screen from '../../components/Screen';
-import { useServices } from '../../services/ServicesContext';
 import { useProfile } from '../../stores/authStore';
-import { showErrorToast } from '../../stores/toastStore';
 import { getSyllabusLabel } from '../../utils/labels';
-import { buildShareLink } from '../../utils/links';
-import ActionBar, { CountButton, UpvoteButton } from '../Community/ActionBar';
+import ActionBar, { UpvoteButton } from '../Community/ActionBar';
 import AttachedImage from '../Community/AttachedImage';
 import AuthorLine from '../Community/AuthorLine';
 import ContributionMenu from '../Community/ContributionMenu';
+import ShareButton from '../Community/ShareButton';
 import SuspensionGuard from '../Community/SuspensionGuard';
 import ThreadList from '../Community/ThreadList';
 import AnswerCard from './AnswerCard';
@@ -26,16 +24,13 @@ import TestQuestionQuote from './TestQuestionQuote';
 function QuestionDetail({ question }) {
   const { t } = useTranslation('forum');
   const navigation = useNavigation();
-  const { apiUrl, sharing } = useServices();
   const solvedTag = { tone: 'success', icon: 'checkmark-circle', label: t('solved') };
-  const link = buildShareLink(apiUrl, `questions/${question.id}`);
-  const shareLink = () => sharing.shareText(`${question.title}\n${link}`).catch(showErrorToast);
   const menu = (
     <ContributionMenu
       type="question"
       contribution={question}
       onEdit={() => navigation.navigate('EditQuestion', { questionId: question.id })}
-      onDeleted={() => navigation.goBack()}
+      onRemoved={() => navigation.goBack()}
     />
   );
 
@@ -52,7 +47,7 @@ function QuestionDetail({ question }) {
       {question.testId && <TestQuestionQuote reference={question} hasSolutionLink />}
       <ActionBar trailing={menu}>
         <UpvoteButton type="question" contribution={question} />
-        <CountButton icon="paper-plane" label={t('actions.share')} onPress={shareLink} />
+        <ShareButton title={t('share')} path={`questions/${question.id}`} summary={question.title} />
       </ActionBar>
     </ContentCard>
   );

@@ -20,7 +20,7 @@ function AnswerForm({ title, question, answer }) {
   const draft = useDraftForm(draftKey, { text: answer?.text ?? '', image: answer?.image ?? null });
 
   function returnToQuestion() {
-    showToast(t('answer.saved'));
+    showToast(t(answer ? 'answer.edited' : 'answer.posted'));
     navigation.goBack();
   }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { useToastStore } from '../../stores/toastStore';
 import { buildErrorBody, buildPage } from '../../tests/builders';
@@ -92,6 +93,17 @@ describe('UserProfile', () => {
     await screen.findByLabelText('Message');
 
     expect(screen.getByText('3 Jan · Rank 9 of 1,200')).toBeTruthy();
+  });
+
+  it('refetches the profile on a pull to refresh', async () => {
+    mockApi.onGet('/posts').reply(200, buildPage([]));
+    renderProfile();
+    await screen.findByText('No posts yet');
+    mockApi.onGet('/users/user-2').reply(200, buildPublicProfile({ connectionCount: 57 }));
+
+    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await screen.findByText('57')).toBeTruthy();
   });
 
   it('blocks after confirmation and leaves the profile', async () => {

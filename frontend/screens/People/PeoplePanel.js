@@ -10,8 +10,8 @@ import PersonCard from './PersonCard';
 
 const FILTERS = ['suggested', 'incoming', 'accepted', 'outgoing'];
 
-/** Suggestions, requests and connections. It fills its parent, and `header` scrolls above its filters. */
-export default function PeoplePanel({ header, initialFilter }) {
+/** Suggestions, requests and connections. */
+export default function PeoplePanel({ initialFilter }) {
   const { t } = useTranslation('people');
   const navigation = useNavigation();
   const [filter, setFilter] = useState(FILTERS.includes(initialFilter) ? initialFilter : 'suggested');
@@ -27,12 +27,7 @@ export default function PeoplePanel({ header, initialFilter }) {
     <PagedList
       query={query}
       keyExtractor={({ user }) => user.id}
-      header={
-        <>
-          {header}
-          <FilterChips options={options} value={filter} onChange={setFilter} />
-        </>
-      }
+      header={<FilterChips options={options} value={filter} onChange={setFilter} />}
       // The key gives a recycled cell fresh mutation state.
       renderItem={({ item }) => <PersonCard key={item.user.id} person={item} />}
       empty={

@@ -50,7 +50,7 @@ export default function ProfileSummary({ profile, isOwn }) {
         </AppText>
       </View>
       <Row wraps justify="center" gap={6}>
-        {user.isExpert && <StatusTag tone="success" icon="ribbon" label={t('profile.expert')} />}
+        {user.isExpert && <StatusTag tone="primary" icon="ribbon" label={t('community:expert')} />}
         {profile.interests.map((interest) => (
           <StatusTag key={interest} tone="primary" icon="book" label={getSyllabusLabel(interest)} />
         ))}

@@ -36,6 +36,7 @@ export default function UserProfileScreen({ route }) {
     >
       <ContributionList
         userId={userId}
+        headerQuery={query}
         header={
           <>
             <ProfileSummary profile={profile} isOwn={isOwn} />

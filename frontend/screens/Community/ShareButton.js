@@ -11,11 +11,13 @@ import { buildShareLink } from '../../utils/links';
 import ShareToChatSheet from '../Chat/ShareToChatSheet';
 import { CountButton } from './ActionBar';
 
-export default function SharePostButton({ post }) {
+/** Shares the screen at the deep-link `path`. A chat receives the post `postId`, or else `summary` and the link. */
+export default function ShareButton({ title, path, summary, postId }) {
   const { t } = useTranslation('community');
   const { apiUrl, sharing } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const link = buildShareLink(apiUrl, `posts/${post.id}`);
+  const link = buildShareLink(apiUrl, path);
+  const text = `${summary}\n${link}`.trim();
 
   function copyLink() {
     setIsOpen(false);
@@ -24,14 +26,19 @@ export default function SharePostButton({ post }) {
 
   function shareLink() {
     setIsOpen(false);
-    sharing.shareText(`${post.excerpt}\n${link}`.trim()).catch(showErrorToast);
+    sharing.shareText(text).catch(showErrorToast);
   }
 
   const buttonProps = { isCompact: true, variant: 'secondary', style: styles.button };
   return (
     <>
       <CountButton icon="paper-plane" label={t('actions.share')} onPress={() => setIsOpen(true)} />
-      <ShareToChatSheet isOpen={isOpen} postId={post.id} onClose={() => setIsOpen(false)}>
+      <ShareToChatSheet
+        isOpen={isOpen}
+        title={title}
+        content={postId ? { postId } : { text }}
+        onClose={() => setIsOpen(false)}
+      >
         <Row align="stretch">
           <ActionButton {...buttonProps} icon="link" label={t('share.copy')} onPress={copyLink} />
           <ActionButton
@@ -47,5 +54,5 @@ export default function SharePostButton({ post }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });
