@@ -36,7 +36,7 @@ export default function AuthorLine({ contribution, detail, tag, avatarSize = 40 
       <Container onPress={hasProfile ? openProfile : undefined} style={styles.author}>
         {author ? <Avatar user={author} size={avatarSize} /> : <BrandMark size={avatarSize} />}
         <View style={styles.text}>
-          <AppText variant="strong" numberOfLines={1}>
+          <AppText variant="strong" numberOfLines={2}>
             {getAuthorName(author)}
           </AppText>
           <AppText variant="caption" color="foregroundSecondary" numberOfLines={2}>
