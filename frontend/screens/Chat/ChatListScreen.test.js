@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useUnreadMessageCount } from '../../api/chats';
+import CountBadge from '../../components/CountBadge';
 import { useOutboxStore } from '../../stores/outboxStore';
 import { buildPage } from '../../tests/builders';
 import { buildChat, buildConnection, buildMessage } from '../../tests/chatBuilders';
@@ -9,13 +11,12 @@ import { renderScreen, renderWithProviders } from '../../tests/renderWithProvide
 import ChatConnection from './ChatConnection';
 import ChatListScreen from './ChatListScreen';
 import ShareToChatSheet from './ShareToChatSheet';
-import UnreadBadge from './UnreadBadge';
 
 function ConnectedList(screenProps) {
   return (
     <>
       <ChatConnection />
-      <UnreadBadge />
+      <CountBadge count={useUnreadMessageCount()} />
       <ChatListScreen {...screenProps} />
     </>
   );
@@ -29,7 +30,7 @@ beforeEach(() => {
   mockApi.onPost('/chats', { userId: 'user-2' }).reply(200, buildChat());
 });
 
-it('updates the row and the tab badge, and shows an alert, when a message arrives', async () => {
+async function renderListAndReceiveMessage() {
   mockApi.onGet('/chats/chat-1').reply(200, buildChat());
   const { services, queryClient } = renderScreen(ConnectedList);
   await services.pushNotifier.register();
@@ -37,13 +38,24 @@ it('updates the row and the tab badge, and shows an alert, when a message arrive
   const socket = FakeWebSocket.getLatest().completeHandshake();
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   mockApi.onGet('/chats/unread-count').reply(200, { unreadCount: 7 });
-
   socket.emitEvent({ type: 'message.new', message: buildMessage(2) });
+  return services;
+}
 
-  await screen.findByLabelText(/Arjun K., 1 unread, Line 2/);
-  await screen.findByText('7');
-  expect(services.pushNotifier.show).toHaveBeenCalledWith(
-    expect.objectContaining({ title: 'Arjun K.', body: 'Line 2', path: 'chats/chat-1' }),
+it('updates the row and the unread count when a message arrives', async () => {
+  await renderListAndReceiveMessage();
+
+  expect(await screen.findByLabelText(/Arjun K., 1 unread, Line 2/)).toBeTruthy();
+  expect(await screen.findByText('7')).toBeTruthy();
+});
+
+it('shows an alert when a message arrives', async () => {
+  const { pushNotifier } = await renderListAndReceiveMessage();
+
+  await waitFor(() =>
+    expect(pushNotifier.show).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Arjun K.', body: 'Line 2', path: 'chats/chat-1' }),
+    ),
   );
 });
 
