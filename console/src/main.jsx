@@ -7,7 +7,6 @@ import '@mantine/notifications/styles.css';
 import './theme/global.css';
 
 import { MantineProvider } from '@mantine/core';
-import { ModalsProvider } from '@mantine/modals';
 import { Notifications } from '@mantine/notifications';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
@@ -20,10 +19,8 @@ import { resolveCssVariables, theme } from './theme/theme';
 createRoot(document.getElementById('root')).render(
   <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
     <QueryClientProvider client={queryClient}>
-      <ModalsProvider>
-        <Notifications />
-        <RouterProvider router={router} />
-      </ModalsProvider>
+      <Notifications />
+      <RouterProvider router={router} />
     </QueryClientProvider>
   </MantineProvider>,
 );

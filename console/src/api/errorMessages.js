@@ -7,6 +7,10 @@ const MESSAGES = Object.assign(
     internal_error: 'The server failed on this request. Try again, and tell an admin if it repeats.',
     service_unavailable: 'The server is busy. Try again in a moment.',
     unexpected: 'Something went wrong. Please try again.',
+    invalid_request: 'The server did not accept one of these values. Check them and try again.',
+    invalid_image: 'That file is not a picture. Choose a PNG, JPEG, WebP or GIF.',
+    image_too_large: ({ maxMegabytes, maxMegapixels }) =>
+      `A picture may be up to ${maxMegabytes} MB and ${maxMegapixels} megapixels.`,
     not_found: 'This no longer exists.',
     unauthenticated: 'Please sign in again.',
     role_required: 'Your role does not allow this.',

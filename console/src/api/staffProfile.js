@@ -11,3 +11,7 @@ export function useStaffProfile() {
 export function hasRole(profile, role) {
   return profile.roles.includes(role) || (role === 'expert' && profile.roles.includes('editor'));
 }
+
+export function useIsEditor() {
+  return hasRole(useStaffProfile(), 'editor');
+}

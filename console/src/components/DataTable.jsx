@@ -3,9 +3,9 @@ import { Button, Card, Table, VisuallyHidden } from '@mantine/core';
 import QueryContent from './QueryContent';
 
 /** `columns` is a list of `{ title, render(row), align, width, isTitleHidden, header }`. */
-export function RowsTable({ rows, columns, getRowKey = (row) => row.id }) {
+export function RowsTable({ rows, columns, getRowKey = (row) => row.id, minWidth = 560 }) {
   return (
-    <Table.ScrollContainer minWidth={560} type="native" tabIndex={0}>
+    <Table.ScrollContainer minWidth={minWidth} type="native" tabIndex={0}>
       <Table highlightOnHover>
         <Table.Thead>
           <Table.Tr>

@@ -13,6 +13,7 @@ import staff from './staff';
  * @property {{ path: string, Component: Function, role: string }[]} [routes]
  * @property {{ path: string, label: string, icon: Function, role: string, attention?: Attention }[]} [navigationItems]
  * @property {{ path: string, label: string, Component: Function, role: string }[]} [testTabs] Tabs of a test's page.
+ * @property {{ Component: Function, role: string }[]} [overviewSections]
  *
  * @typedef {object} Attention Work that waits, counted in the navigation and on the overview.
  * @property {string} countPath A route that returns `{ count }`.
@@ -33,3 +34,4 @@ export const FEATURES = [
 ];
 
 export const NAVIGATION_ITEMS = FEATURES.flatMap((feature) => feature.navigationItems ?? []);
+export const OVERVIEW_SECTIONS = FEATURES.flatMap((feature) => feature.overviewSections ?? []);

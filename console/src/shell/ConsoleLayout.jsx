@@ -1,7 +1,7 @@
 import { ActionIcon, AppShell, Box, Burger, Group, NavLink, Text, Tooltip } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { IoLogOutOutline, IoSpeedometerOutline } from 'react-icons/io5';
-import { Outlet, NavLink as RouterLink } from 'react-router';
+import { Outlet, NavLink as RouterLink, ScrollRestoration } from 'react-router';
 
 import { formatCount } from '../../../frontend/utils/numbers';
 import { hasRole, useStaffProfile } from '../api/staffProfile';
@@ -72,6 +72,7 @@ export default function ConsoleLayout() {
       </AppShell.Navbar>
       <AppShell.Main>
         <Outlet />
+        <ScrollRestoration />
       </AppShell.Main>
     </AppShell>
   );

@@ -1,4 +1,4 @@
-import { Card, Group, SimpleGrid, Text, Title } from '@mantine/core';
+import { Card, Group, SimpleGrid, Stack, Text, Title } from '@mantine/core';
 import { IoChevronForward } from 'react-icons/io5';
 import { Link } from 'react-router';
 
@@ -7,7 +7,7 @@ import { hasRole, useStaffProfile } from '../api/staffProfile';
 import IconTile from '../components/IconTile';
 import PageHeader from '../components/PageHeader';
 import StatCard from '../components/StatCard';
-import { NAVIGATION_ITEMS } from '../features';
+import { NAVIGATION_ITEMS, OVERVIEW_SECTIONS } from '../features';
 import useAttentionCount from './useAttentionCount';
 
 const COLUMN_COUNTS = { base: 1, sm: 2, lg: 3 };
@@ -27,42 +27,59 @@ function AttentionCard({ item: { path, icon, attention } }) {
   );
 }
 
+function PageCard({ item: { path, icon, label } }) {
+  return (
+    <Card component={Link} to={path}>
+      <Group wrap="nowrap">
+        <IconTile icon={icon} />
+        <Text fw={600} flex={1}>
+          {label}
+        </Text>
+        <IoChevronForward aria-hidden />
+      </Group>
+    </Card>
+  );
+}
+
+function CardSection({ title, items, ItemCard }) {
+  if (items.length === 0) return null;
+  return (
+    <section>
+      <Title order={2} mb="sm">
+        {title}
+      </Title>
+      <SimpleGrid cols={COLUMN_COUNTS}>
+        {items.map((item) => (
+          <ItemCard key={item.path} item={item} />
+        ))}
+      </SimpleGrid>
+    </section>
+  );
+}
+
 export default function OverviewPage() {
   const profile = useStaffProfile();
-  const items = NAVIGATION_ITEMS.filter((item) => hasRole(profile, item.role));
-  const attentionItems = items.filter((item) => item.attention);
+  const isAllowed = ({ role }) => hasRole(profile, role);
+  const items = NAVIGATION_ITEMS.filter(isAllowed);
 
   return (
     <>
       <PageHeader title="Overview" description={`Signed in as ${profile.displayName ?? profile.email}`} />
-      {attentionItems.length > 0 && (
-        <>
-          <Title order={2} mb="sm">
-            Needs attention
-          </Title>
-          <SimpleGrid cols={COLUMN_COUNTS} mb="xl">
-            {attentionItems.map((item) => (
-              <AttentionCard key={item.path} item={item} />
-            ))}
-          </SimpleGrid>
-        </>
-      )}
-      <Title order={2} mb="sm">
-        Your pages
-      </Title>
-      <SimpleGrid cols={COLUMN_COUNTS}>
-        {items.map(({ path, icon, label }) => (
-          <Card key={path} component={Link} to={path}>
-            <Group wrap="nowrap">
-              <IconTile icon={icon} />
-              <Text fw={600} flex={1}>
-                {label}
-              </Text>
-              <IoChevronForward aria-hidden />
-            </Group>
-          </Card>
+      <Stack gap="xl">
+        <CardSection
+          title="Needs attention"
+          items={items.filter((item) => item.attention)}
+          ItemCard={AttentionCard}
+        />
+        {OVERVIEW_SECTIONS.filter(isAllowed).map(({ Component }, index) => (
+          <Component key={index} />
         ))}
-      </SimpleGrid>
+        <CardSection
+          title="Other pages"
+          items={items.filter((item) => !item.attention)}
+          ItemCard={PageCard}
+        />
+      </Stack>
     </>
   );
 }

@@ -4,7 +4,7 @@ import QueryContent from '../../components/QueryContent';
 import RichText from '../../components/RichText';
 import StatusTag from '../../components/StatusTag';
 import { formatDate, formatDateTime } from '../../utils/dates';
-import { formatNounCount } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
 import { useCaseDecision, useModerationCase } from './api';
 import { ApiImage } from './BlobImage';
 import { getUserLabel, REASON_LABELS, TARGET_LABELS } from './labels';

@@ -11,21 +11,20 @@ import {
   TextInput,
 } from '@mantine/core';
 import { useForm } from '@mantine/form';
-import { useDebouncedValue } from '@mantine/hooks';
 
 import Notice, { ErrorNotice } from '../../components/Notice';
 import RichText from '../../components/RichText';
 import StatusTag from '../../components/StatusTag';
+import { buildSelectOptions, EXAMS, LANGUAGE_LABELS } from '../../utils/labels';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import { useSyllabus, useUploadFigure } from '../questions/api';
-import { buildSelectOptions, EXAMS, LANGUAGE_LABELS } from '../questions/labels';
 import { useSaveCuratedPost, useTextPreview } from './api';
 import { ApiImage, BlobImage } from './BlobImage';
 
 const MAX_TEXT_LENGTH = 2000;
-const PREVIEW_DELAY_MS = 400;
 
 function PostPreview({ values: { text, subject, linkUrl, image } }) {
-  const [source] = useDebouncedValue(text.slice(0, MAX_TEXT_LENGTH), PREVIEW_DELAY_MS);
+  const source = useDebouncedInput(text.slice(0, MAX_TEXT_LENGTH));
   const { data: preview, error } = useTextPreview(source);
   return (
     <Stack component="section" aria-label="Preview" gap="xs">

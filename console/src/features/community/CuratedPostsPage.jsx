@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { IoAdd, IoNewspaperOutline } from 'react-icons/io5';
 
 import { formatCount } from '../../../../frontend/utils/numbers';
+import ActionModal from '../../components/ActionModal';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import StatusTag from '../../components/StatusTag';
 import { formatDateTime } from '../../utils/dates';
-import ActionModal from '../examPapers/ActionModal';
+import { buildSelectOptions, EXAMS, LANGUAGE_LABELS } from '../../utils/labels';
 import { useSyllabus } from '../questions/api';
-import { buildSelectOptions, EXAMS, LANGUAGE_LABELS } from '../questions/labels';
 import { useCuratedPosts, useDeleteCuratedPost } from './api';
 import CuratedPostForm from './CuratedPostForm';
 import { getUserLabel } from './labels';

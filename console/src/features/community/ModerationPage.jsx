@@ -8,7 +8,7 @@ import PageHeader from '../../components/PageHeader';
 import QueryContent from '../../components/QueryContent';
 import StatusTag from '../../components/StatusTag';
 import { formatDateTime } from '../../utils/dates';
-import { buildSelectOptions, formatNounCount } from '../questions/labels';
+import { buildSelectOptions, formatNounCount } from '../../utils/labels';
 import { useModerationCases } from './api';
 import CasePanel from './CasePanel';
 import { getUserLabel, TARGET_LABELS } from './labels';

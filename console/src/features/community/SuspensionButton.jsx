@@ -1,7 +1,7 @@
 import { Button } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 
-import ActionModal from '../examPapers/ActionModal';
+import ActionModal from '../../components/ActionModal';
 import { useLiftSuspension, useSuspendUser } from './api';
 import { getUserLabel } from './labels';
 

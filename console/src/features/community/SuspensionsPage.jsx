@@ -34,7 +34,7 @@ export default function SuspensionsPage() {
     <>
       <PageHeader
         title="Suspended students"
-        description="They can read the community, sit tests and use their wallet."
+        description="They can read the community, take tests and use their wallet."
         breadcrumbs={[{ label: 'Moderation', to: '/moderation' }]}
       />
       <DataTable

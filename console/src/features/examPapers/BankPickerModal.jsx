@@ -1,5 +1,5 @@
 import { Button, Checkbox, Group, Modal, ScrollArea, Stack, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue, useSet } from '@mantine/hooks';
+import { useSet } from '@mantine/hooks';
 import { useState } from 'react';
 import { IoSearch } from 'react-icons/io5';
 
@@ -7,18 +7,19 @@ import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import { ErrorNotice } from '../../components/Notice';
 import StatusTag from '../../components/StatusTag';
-import { useBankQuestions } from '../questions/api';
+import { formatNounCount } from '../../utils/labels';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import BankFilters from '../questions/BankFilters';
-import { formatNounCount } from '../questions/labels';
 import ReviewStatusTag from '../questions/ReviewStatusTag';
-import { SEARCH_DELAY_MS, useTestAction } from './api';
+import { useCandidateQuestions, useTestAction } from './api';
 import QuestionDescription from './QuestionDescription';
 
 export default function BankPickerModal({ test, paperQuestions, onClose }) {
   const [filters, setFilters] = useState({ exam: test.exam });
+  const [includesUsed, setIncludesUsed] = useState(false);
   const [search, setSearch] = useState('');
-  const [debouncedSearch] = useDebouncedValue(search, SEARCH_DELAY_MS);
-  const bankQuery = useBankQuestions({ ...filters, search: debouncedSearch });
+  const debouncedSearch = useDebouncedInput(search);
+  const bankQuery = useCandidateQuestions(test.id, { ...filters, includesUsed, search: debouncedSearch });
   const selectedIds = useSet();
   const add = useTestAction(test.id, 'questions', { successMessage: 'Questions added.', onSuccess: onClose });
   const paperIds = new Set(paperQuestions.map(({ id }) => id));
@@ -48,7 +49,7 @@ export default function BankPickerModal({ test, paperQuestions, onClose }) {
           <Text size="sm" lineClamp={2}>
             <b>Q{question.number}</b> {question.excerpt}
           </Text>
-          <QuestionDescription question={question} />
+          <QuestionDescription question={question} showsReuse />
         </>
       ),
     },
@@ -95,13 +96,19 @@ export default function BankPickerModal({ test, paperQuestions, onClose }) {
               <EmptyPlaceholder
                 icon={IoSearch}
                 title="No question matches"
-                message="Clear a filter, or import new questions."
+                message="Clear a filter, include questions from other tests, or import new ones."
               />
             }
           />
         </ScrollArea>
         <ErrorNotice error={add.error} />
-        <Group justify="flex-end" gap="xs">
+        <Group gap="xs">
+          <Checkbox
+            label="Include questions from other tests"
+            flex={1}
+            checked={includesUsed}
+            onChange={(event) => setIncludesUsed(event.currentTarget.checked)}
+          />
           <Button variant="default" onClick={onClose}>
             Back
           </Button>

@@ -1,33 +1,33 @@
-import { Button, Group, SimpleGrid, Stack, Text } from '@mantine/core';
-import { useState } from 'react';
+import { Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useOutletContext } from 'react-router';
 
+import { useIsEditor } from '../../api/staffProfile';
+import ProgressMeter from '../../components/ProgressMeter';
 import QueryContent from '../../components/QueryContent';
+import SectionCard from '../../components/SectionCard';
 import StatusTag from '../../components/StatusTag';
-import { ProgressMeter } from '../questions/editor/PaperProgress';
-import { formatNounCount } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
 import { useReadiness } from './api';
-import FillModal from './FillModal';
-import SectionCard from './SectionCard';
-import useIsEditor from './useIsEditor';
+import FillButton from './FillButton';
 
-function SubjectCoverage({ coverage: { subject, units, coveredUnitCount, questionCount }, onFill }) {
+function SubjectCoverage({ testId, coverage: { subject, units, coveredUnitCount, questionCount }, canFill }) {
   const missingUnits = units.filter((unit) => unit.questionCount === 0).map((unit) => unit.name);
   const unassignedCount = questionCount - units.reduce((sum, unit) => sum + unit.questionCount, 0);
   return (
     <SectionCard
       title={subject}
       aside={
-        onFill &&
+        canFill &&
         missingUnits.length > 0 && (
-          <Button
+          <FillButton
+            testId={testId}
             variant="light"
             size="xs"
             aria-label={`Fill missing units of ${subject}`}
-            onClick={() => onFill({ subject, topics: missingUnits, count: missingUnits.length })}
+            criteria={{ subject, topics: missingUnits, count: missingUnits.length }}
           >
             Fill missing units
-          </Button>
+          </FillButton>
         )
       }
     >
@@ -62,26 +62,21 @@ export default function CoverageTab() {
   const test = useOutletContext();
   const readinessQuery = useReadiness(test.id);
   const canFill = useIsEditor() && test.state === 'draft';
-  const [fillCriteria, setFillCriteria] = useState(null);
   return (
     <QueryContent query={readinessQuery}>
       {({ coverage }) => (
-        <SimpleGrid cols={{ base: 1, sm: 2, lg: 3 }} style={{ alignItems: 'start' }}>
+        <SimpleGrid
+          cols={{ base: 1, sm: 2, lg: Math.max(coverage.length, 2) }}
+          style={{ alignItems: 'start' }}
+        >
           {coverage.map((subjectCoverage) => (
             <SubjectCoverage
               key={subjectCoverage.subject}
               coverage={subjectCoverage}
-              onFill={canFill && setFillCriteria}
+              testId={test.id}
+              canFill={canFill}
             />
           ))}
-          {fillCriteria && (
-            <FillModal
-              testId={test.id}
-              coverage={coverage}
-              criteria={fillCriteria}
-              onClose={() => setFillCriteria(null)}
-            />
-          )}
         </SimpleGrid>
       )}
     </QueryContent>

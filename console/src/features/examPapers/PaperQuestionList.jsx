@@ -1,13 +1,13 @@
 import { ActionIcon, Anchor, Box, Button, Card, Group, Text, Title } from '@mantine/core';
 import { useState } from 'react';
-import { IoArrowDown, IoArrowUp, IoClose, IoReorderTwo } from 'react-icons/io5';
+import { IoArrowDown, IoArrowUp, IoClose, IoReorderTwo, IoSwapHorizontal } from 'react-icons/io5';
 import { Link } from 'react-router';
 
+import DownloadMenu from '../../components/DownloadMenu';
 import StatusTag from '../../components/StatusTag';
-import DownloadMenu from '../questions/DownloadMenu';
+import { formatNounCount } from '../../utils/labels';
 import ReviewStatusTag from '../questions/ReviewStatusTag';
-import { formatNounCount } from '../questions/labels';
-import { useRemoveQuestion, useReorderQuestions } from './api';
+import { useRemoveQuestion, useReorderQuestions, useReplaceQuestions } from './api';
 import classes from './PaperQuestionList.module.css';
 import QuestionDescription from './QuestionDescription';
 
@@ -36,6 +36,7 @@ function RowAction({ icon: RowIcon, label, ...buttonProps }) {
 export default function PaperQuestionList({ test, questions, canArrange }) {
   const reorder = useReorderQuestions(test.id);
   const remove = useRemoveQuestion(test.id);
+  const replace = useReplaceQuestions(test.id);
   const [drag, setDrag] = useState(null);
   const groupedQuestions = groupBySubject(questions);
 
@@ -90,7 +91,7 @@ export default function PaperQuestionList({ test, questions, canArrange }) {
               >
                 {question.excerpt}
               </Anchor>
-              <QuestionDescription question={question} />
+              <QuestionDescription question={question} showsReuse={test.state === 'draft'} />
             </Box>
             {question.hasOptionWarning && <StatusTag tone="warning">Check the options</StatusTag>}
             {question.isDisputedInBank && <StatusTag tone="warning">Disputed in the bank</StatusTag>}
@@ -108,6 +109,12 @@ export default function PaperQuestionList({ test, questions, canArrange }) {
                   label={`Move question ${index + 1} down`}
                   disabled={index === questions.length - 1}
                   onClick={() => moveQuestion(index, index + 1)}
+                />
+                <RowAction
+                  icon={IoSwapHorizontal}
+                  label={`Replace question ${index + 1} from the bank`}
+                  loading={replace.isPending && replace.variables.includes(question.id)}
+                  onClick={() => replace.mutate([question.id])}
                 />
                 <RowAction
                   icon={IoClose}

@@ -9,22 +9,25 @@ import {
 } from 'react-icons/io5';
 import { Link, useOutletContext } from 'react-router';
 
+import { useIsEditor } from '../../api/staffProfile';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
+import ProgressMeter from '../../components/ProgressMeter';
 import QueryContent from '../../components/QueryContent';
+import SectionCard from '../../components/SectionCard';
 import StatusTag from '../../components/StatusTag';
-import PaperProgress, { ProgressMeter } from '../questions/editor/PaperProgress';
-import { formatNounCount, TYPE_LABELS } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
+import { TYPE_LABELS } from '../questions/labels';
 import { useReadiness, useTestQuestions } from './api';
 import BankPickerModal from './BankPickerModal';
-import FillModal from './FillModal';
+import FillButton from './FillButton';
+import PaperProgress from './PaperProgress';
 import PaperQuestionList from './PaperQuestionList';
 import ReadinessChecklist from './ReadinessChecklist';
+import { listReusedQuestions, ReuseNotice } from './ReusedQuestions';
 import ReviewCard from './ReviewCard';
-import SectionCard from './SectionCard';
-import useIsEditor from './useIsEditor';
 
-function PatternCard({ sections, onFill }) {
+function PatternCard({ testId, sections, canFill }) {
   return (
     <SectionCard title="Exam pattern">
       {sections.map(({ subject, type, questionCount, expectedCount }) => {
@@ -34,16 +37,17 @@ function PatternCard({ sections, onFill }) {
             <Stack flex={1}>
               <ProgressMeter label={label} count={questionCount} total={expectedCount} />
             </Stack>
-            {onFill && (
-              <Button
+            {canFill && (
+              <FillButton
+                testId={testId}
                 variant="subtle"
                 size="compact-sm"
                 aria-label={`Fill ${label}`}
                 disabled={questionCount >= expectedCount}
-                onClick={() => onFill({ subject, type, count: expectedCount - questionCount })}
+                criteria={{ subject, type, count: expectedCount - questionCount }}
               >
                 Fill
-              </Button>
+              </FillButton>
             )}
           </Group>
         );
@@ -52,7 +56,7 @@ function PatternCard({ sections, onFill }) {
   );
 }
 
-function AddQuestionButtons({ test, questions, onFill }) {
+function AddQuestionButtons({ test, questions, canFill }) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <Group gap="xs">
@@ -71,14 +75,14 @@ function AddQuestionButtons({ test, questions, onFill }) {
       >
         Pick from bank
       </Button>
-      {onFill && (
-        <Button
+      {canFill && (
+        <FillButton
+          testId={test.id}
           variant="default"
           leftSection={<IoColorWandOutline size={18} aria-hidden />}
-          onClick={() => onFill({})}
         >
           Fill automatically
-        </Button>
+        </FillButton>
       )}
       <Button
         variant="default"
@@ -107,18 +111,20 @@ function DisputeNotice({ test, questions }) {
   );
 }
 
-function PaperBuilder({ test, questions, readiness: { isReady, checks, sections, coverage } }) {
-  const [fillCriteria, setFillCriteria] = useState(null);
+function PaperBuilder({ test, questions, readiness: { isReady, checks, sections } }) {
   const isDraft = test.state === 'draft';
   const canArrange = useIsEditor() && isDraft;
-  const onFill = canArrange ? setFillCriteria : null;
+  const reusedQuestions = isDraft ? listReusedQuestions(questions) : [];
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, md: isDraft ? 8 : 12, lg: isDraft ? 8.5 : 12 }}>
+      <Grid.Col span={{ base: 12, lg: isDraft ? 8.5 : 12 }}>
         <Stack>
           <DisputeNotice test={test} questions={questions} />
-          {questions.length > 0 && <PaperProgress exam={test.exam} questions={questions} />}
-          {isDraft && <AddQuestionButtons test={test} questions={questions} onFill={onFill} />}
+          {questions.length > 0 && <PaperProgress testId={test.id} questions={questions} />}
+          {isDraft && <AddQuestionButtons test={test} questions={questions} canFill={canArrange} />}
+          {reusedQuestions.length > 0 && (
+            <ReuseNotice testId={test.id} reusedQuestions={reusedQuestions} canReplace={canArrange} />
+          )}
           {questions.length > 0 ? (
             <PaperQuestionList test={test} questions={questions} canArrange={canArrange} />
           ) : (
@@ -133,7 +139,7 @@ function PaperBuilder({ test, questions, readiness: { isReady, checks, sections,
         </Stack>
       </Grid.Col>
       {isDraft && (
-        <Grid.Col span={{ base: 12, md: 4, lg: 3.5 }}>
+        <Grid.Col span={{ base: 12, lg: 3.5 }}>
           <Stack>
             <ReviewCard testId={test.id} questions={questions} />
             <SectionCard
@@ -147,17 +153,9 @@ function PaperBuilder({ test, questions, readiness: { isReady, checks, sections,
                 A cross blocks scheduling. A warning does not.
               </Text>
             </SectionCard>
-            {sections.length > 0 && <PatternCard sections={sections} onFill={onFill} />}
+            {sections.length > 0 && <PatternCard testId={test.id} sections={sections} canFill={canArrange} />}
           </Stack>
         </Grid.Col>
-      )}
-      {fillCriteria && (
-        <FillModal
-          testId={test.id}
-          coverage={coverage}
-          criteria={fillCriteria}
-          onClose={() => setFillCriteria(null)}
-        />
       )}
     </Grid>
   );

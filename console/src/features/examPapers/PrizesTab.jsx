@@ -1,14 +1,14 @@
-import { Stack, Text } from '@mantine/core';
+import { SimpleGrid, Text } from '@mantine/core';
 import { useOutletContext } from 'react-router';
 
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import { RowsTable } from '../../components/DataTable';
 import QueryContent from '../../components/QueryContent';
+import SectionCard from '../../components/SectionCard';
 import StatusTag from '../../components/StatusTag';
 import { usePayoutProjections } from './api';
 import { formatFee } from './labels';
 import PayoutTable from './PayoutTable';
-import SectionCard from './SectionCard';
 
 const EXAMPLE_PARTICIPANT_COUNT = 1000;
 
@@ -32,7 +32,9 @@ function BandTable({ test: { feeInr, prizeBands, registeredCount } }) {
   ];
   return (
     <QueryContent query={query}>
-      {([{ bands }]) => <RowsTable rows={bands} columns={columns} getRowKey={(band) => band.minPercentile} />}
+      {([{ bands }]) => (
+        <RowsTable minWidth={0} rows={bands} columns={columns} getRowKey={(band) => band.minPercentile} />
+      )}
     </QueryContent>
   );
 }
@@ -41,7 +43,7 @@ export default function PrizesTab() {
   const test = useOutletContext();
   const termsText = test.areTermsFrozen ? 'were fixed by' : 'can change until';
   return (
-    <Stack maw={860}>
+    <SimpleGrid cols={{ base: 1, xl: 2 }} style={{ alignItems: 'start' }}>
       <SectionCard
         title="Prize bands"
         description={`The fee, marking and prizes ${termsText} the first registration.`}
@@ -60,6 +62,6 @@ export default function PrizesTab() {
           registeredCount={test.registeredCount}
         />
       </SectionCard>
-    </Stack>
+    </SimpleGrid>
   );
 }

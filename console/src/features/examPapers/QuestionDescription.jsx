@@ -2,7 +2,7 @@ import { Text } from '@mantine/core';
 
 import { DIFFICULTY_LABELS, TYPE_LABELS } from '../questions/labels';
 
-export default function QuestionDescription({ question }) {
+export default function QuestionDescription({ question, showsReuse }) {
   const { subject, topic, type, difficulty, languages, isUsedElsewhere } = question;
   const parts = [
     subject,
@@ -11,11 +11,18 @@ export default function QuestionDescription({ question }) {
     type === 'numeric' && TYPE_LABELS[type],
     !languages.includes('hi') && 'English only',
     !languages.includes('en') && 'Hindi only',
-    isUsedElsewhere && 'In another test',
   ];
   return (
     <Text size="xs" c="dimmed">
       {parts.filter(Boolean).join(' · ')}
+      {showsReuse && isUsedElsewhere && (
+        <>
+          {' · '}
+          <Text span inherit fw={600} c="var(--warning)">
+            In another test
+          </Text>
+        </>
+      )}
     </Text>
   );
 }

@@ -1,20 +1,20 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { IoCheckmarkCircle, IoCloseCircle, IoWarning } from 'react-icons/io5';
 
-import { formatNounCount } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
 import { CHECK_LABELS } from './labels';
 
 const FAILURE_DESCRIPTIONS = {
-  has_questions: () => 'Import questions or add them from the bank',
+  has_questions: () => 'The paper has no questions',
   questions_approved: (count) => `${formatNounCount(count, 'question')} not approved`,
-  starts_in_future: () => 'Edit the test to choose a new start',
-  units_assigned: (count) => `${formatNounCount(count, 'question')} without a unit`,
-  syllabus_covered: (count) => `${formatNounCount(count, 'unit')} missing`,
-  pattern_matched: (count) => `${formatNounCount(count, 'section')} with a different count`,
-  options_consistent: (count) => `${formatNounCount(count, 'question')} with options to check`,
+  starts_in_future: () => 'The start has passed. Choose Edit to move it',
+  units_assigned: (count) => `${formatNounCount(count, 'question')} without a syllabus unit`,
+  syllabus_covered: (count) => `${formatNounCount(count, 'syllabus unit')} not covered`,
+  pattern_matched: (count) => `${formatNounCount(count, 'section')} not matching the exam pattern`,
+  options_consistent: (count) => `${formatNounCount(count, 'question')} with repeated or reordered options`,
   questions_translated: (count) => `${formatNounCount(count, 'question')} in one language only`,
   solutions_written: (count) => `${formatNounCount(count, 'question')} without a solution`,
-  questions_unused: (count) => `${formatNounCount(count, 'question')} used elsewhere`,
+  questions_unused: (count) => `${formatNounCount(count, 'question')} also in another test`,
 };
 
 function getOutcome({ failureCount, isRequired }) {
@@ -34,14 +34,15 @@ function CheckRow({ check }) {
         aria-label={label}
         style={{ flex: 'none', marginTop: 1 }}
       />
-      <div>
-        <Text size="sm">{CHECK_LABELS[check.name]}</Text>
-        {check.failureCount > 0 && (
-          <Text size="xs" c={color}>
-            {FAILURE_DESCRIPTIONS[check.name](check.failureCount)}
-          </Text>
-        )}
-      </div>
+      {check.failureCount > 0 ? (
+        <Text size="sm" fw={600}>
+          {FAILURE_DESCRIPTIONS[check.name](check.failureCount)}
+        </Text>
+      ) : (
+        <Text size="sm" c="dimmed">
+          {CHECK_LABELS[check.name]}
+        </Text>
+      )}
     </Group>
   );
 }

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { Link } from 'react-router';
 
 import { useStaffProfile } from '../../api/staffProfile';
-import { formatNounCount } from '../questions/labels';
-import ActionModal from './ActionModal';
+import ActionModal from '../../components/ActionModal';
+import SectionCard from '../../components/SectionCard';
+import { formatNounCount } from '../../utils/labels';
 import { useTestAction } from './api';
-import SectionCard from './SectionCard';
 
 function ApproveAllModal({ testId, count, onClose }) {
   const approve = useTestAction(testId, 'approve', {

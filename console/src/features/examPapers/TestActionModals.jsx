@@ -3,52 +3,13 @@ import { isNotEmpty, useForm } from '@mantine/form';
 import { useNavigate } from 'react-router';
 
 import { formatRupees } from '../../../../frontend/utils/numbers';
-import Notice from '../../components/Notice';
-import QueryContent from '../../components/QueryContent';
+import ActionModal from '../../components/ActionModal';
 import { convertIstInputToIso, formatDateTime } from '../../utils/dates';
-import { formatNounCount } from '../questions/labels';
-import ActionModal from './ActionModal';
-import { useReadiness, useTestAction } from './api';
+import { formatNounCount } from '../../utils/labels';
+import { useTestAction } from './api';
 import IstTimeInput, { DAY_MS, formatTimeInput, parseTimeInput, validateTimeInput } from './IstTimeInput';
-import PayoutTable from './PayoutTable';
-import ReadinessChecklist from './ReadinessChecklist';
 
 const WEEK_MS = 7 * DAY_MS;
-
-export function ScheduleModal({ test, onClose }) {
-  const readinessQuery = useReadiness(test.id);
-  const schedule = useTestAction(test.id, 'schedule', {
-    successMessage: 'Test scheduled. Students can register now.',
-    onSuccess: onClose,
-  });
-  return (
-    <ActionModal
-      title="Schedule this test?"
-      size="lg"
-      confirmLabel="Schedule test"
-      isConfirmDisabled={!readinessQuery.data?.isReady}
-      mutation={schedule}
-      onConfirm={() => schedule.mutate()}
-      onClose={onClose}
-    >
-      <Text size="sm">
-        It starts on <b>{formatDateTime(test.startAt)} IST</b>, with results on{' '}
-        {formatDateTime(test.resultsAt)}. Registration opens at once, and its questions can no longer change.
-      </Text>
-      <QueryContent query={readinessQuery}>
-        {({ isReady, checks }) => (
-          <>
-            {!isReady && (
-              <Notice tone="danger">This test cannot be scheduled until every cross is resolved.</Notice>
-            )}
-            <ReadinessChecklist checks={checks.filter((check) => check.failureCount > 0)} />
-          </>
-        )}
-      </QueryContent>
-      <PayoutTable feeInr={test.feeInr} prizeBands={test.prizeBands} />
-    </ActionModal>
-  );
-}
 
 export function RescheduleModal({ test, onClose }) {
   const form = useForm({
@@ -93,7 +54,8 @@ export function DuplicateModal({ test, onClose }) {
     initialValues: {
       title: `${test.title} (copy)`,
       startAt: formatTimeInput(findNextWeeklyStartMs(test.startAt)),
-      includesQuestions: true,
+      // Students have seen, or will see, the questions of a test in any other state.
+      includesQuestions: ['draft', 'cancelled'].includes(test.state),
     },
     validate: { title: isNotEmpty('Enter a title.'), startAt: validateTimeInput },
   });

@@ -4,14 +4,14 @@ import { Link, Navigate } from 'react-router';
 
 import Notice, { ErrorNotice } from '../../components/Notice';
 import PageHeader from '../../components/PageHeader';
+import SectionCard from '../../components/SectionCard';
+import UnsavedChangesGuard from '../../components/UnsavedChangesGuard';
 import { formatDateTime } from '../../utils/dates';
-import UnsavedChangesGuard from '../questions/editor/UnsavedChangesGuard';
-import { EXAMS } from '../questions/labels';
+import { EXAMS } from '../../utils/labels';
 import { useSaveTest } from './api';
 import IstTimeInput, { formatTimeInput, parseTimeInput } from './IstTimeInput';
 import PayoutTable from './PayoutTable';
 import PrizeFields from './PrizeFields';
-import SectionCard from './SectionCard';
 import {
   buildExistingTestValues,
   buildNewTestValues,

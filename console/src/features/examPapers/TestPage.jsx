@@ -11,7 +11,8 @@ import QueryContent from '../../components/QueryContent';
 import { formatDateTime } from '../../utils/dates';
 import { useTest } from './api';
 import { formatFee, formatMarking } from './labels';
-import { CancelModal, DuplicateModal, RescheduleModal, ScheduleModal } from './TestActionModals';
+import ScheduleModal from './ScheduleModal';
+import { CancelModal, DuplicateModal, RescheduleModal } from './TestActionModals';
 import TestStateTag from './TestStateTag';
 
 // Mantine refuses an empty tab value.

@@ -1,53 +1,25 @@
-import { Anchor, Button, Group, Select, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
+import { Button, Group, Select, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import { IoAdd, IoSearch, IoTimerOutline } from 'react-icons/io5';
 import { Link, useSearchParams } from 'react-router';
 
-import { formatCount } from '../../../../frontend/utils/numbers';
+import { useIsEditor } from '../../api/staffProfile';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
-import { formatDateTime } from '../../utils/dates';
-import { EXAMS } from '../questions/labels';
-import { SEARCH_DELAY_MS, useTests } from './api';
-import { formatFee, formatMarking, TEST_STATES } from './labels';
-import TestStateTag from './TestStateTag';
-import useIsEditor from './useIsEditor';
+import { buildSelectOptions, EXAMS } from '../../utils/labels';
+import useDebouncedInput from '../../utils/useDebouncedInput';
+import { useTests } from './api';
+import { TEST_STATES } from './labels';
+import { TEST_COLUMNS } from './testColumns';
 
-const STATE_OPTIONS = Object.entries(TEST_STATES).map(([value, { label }]) => ({ value, label }));
-
-const COLUMNS = [
-  {
-    title: 'Test',
-    render: (test) => (
-      <>
-        <Anchor component={Link} to={`/tests/${test.id}`} size="sm" fw={600}>
-          {test.title}
-        </Anchor>
-        <Text size="xs" c="dimmed">
-          {test.exam} · {test.durationMin} min · {formatMarking(test.marking)}
-        </Text>
-      </>
-    ),
-  },
-  { title: 'State', render: (test) => <TestStateTag state={test.state} /> },
-  { title: 'Starts (IST)', render: (test) => formatDateTime(test.startAt) },
-  {
-    title: 'Questions',
-    align: 'right',
-    render: ({ approvedCount, questionCount }) =>
-      approvedCount < questionCount ? `${approvedCount} of ${questionCount} approved` : questionCount,
-  },
-  { title: 'Fee', align: 'right', render: (test) => formatFee(test.feeInr) },
-  { title: 'Registered', align: 'right', render: (test) => formatCount(test.registeredCount) },
-];
+const STATE_OPTIONS = buildSelectOptions(TEST_STATES);
 
 export default function TestsPage() {
   const isEditor = useIsEditor();
   const [searchParams, setSearchParams] = useSearchParams();
   const [search, setSearch] = useState('');
-  const [debouncedSearch] = useDebouncedValue(search, SEARCH_DELAY_MS);
+  const debouncedSearch = useDebouncedInput(search);
   const filters = { exam: searchParams.get('exam'), state: searchParams.get('state') };
   const testsQuery = useTests({ ...filters, search: debouncedSearch });
 
@@ -115,7 +87,7 @@ export default function TestsPage() {
           {...getFilterProps('state')}
         />
       </Group>
-      <DataTable query={testsQuery} columns={COLUMNS} empty={empty} />
+      <DataTable query={testsQuery} columns={TEST_COLUMNS} empty={empty} />
     </>
   );
 }

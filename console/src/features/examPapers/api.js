@@ -1,14 +1,16 @@
+import { notifications } from '@mantine/notifications';
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { apiClient } from '../../api/client';
 import { useApiQuery, usePagedQuery } from '../../api/queries';
+import { formatNounCount } from '../../utils/labels';
 
 /** @typedef {import('../../../../frontend/api/schema').components['schemas']} Schemas */
 /** @template T @typedef {import('@tanstack/react-query').UseQueryResult<T>} Query */
 
 // A test's state follows the clock.
 const STATE_REFRESH_INTERVAL_MS = 15_000;
-export const SEARCH_DELAY_MS = 250;
+const MAX_PAGE_SIZE = 100;
 
 function buildTestPath(testId, suffix = '') {
   return `/staff/tests/${testId}${suffix}`;
@@ -16,6 +18,14 @@ function buildTestPath(testId, suffix = '') {
 
 export function useTests(params) {
   return usePagedQuery('/staff/tests', { params });
+}
+
+/** The page lists the latest start first. */
+export function useTestsInState(state) {
+  return useApiQuery('/staff/tests', {
+    params: { state, limit: MAX_PAGE_SIZE },
+    refetchInterval: STATE_REFRESH_INTERVAL_MS,
+  });
 }
 
 /** @returns {Query<Schemas['StaffExamPaperWithCounts']>} */
@@ -26,6 +36,10 @@ export function useTest(testId) {
 /** @returns {Query<Schemas['PaperQuestionItem'][]>} */
 export function useTestQuestions(testId) {
   return useApiQuery(buildTestPath(testId, '/questions'), { select: (page) => page.items });
+}
+
+export function useCandidateQuestions(testId, params) {
+  return usePagedQuery(buildTestPath(testId, '/candidate-questions'), { params });
 }
 
 /** @returns {Query<Schemas['PaperReadiness']>} */
@@ -73,6 +87,31 @@ export function useRemoveQuestion(testId) {
   return useMutation({
     mutationFn: (questionId) => apiClient.delete(buildTestPath(testId, `/questions/${questionId}`)),
     meta: { successMessage: 'Question removed from this test. It stays in the bank.' },
+  });
+}
+
+function showReplacementOutcome({ replacedCount }, questionIds) {
+  const keptCount = questionIds.length - replacedCount;
+  if (replacedCount > 0) {
+    notifications.show({
+      color: 'var(--success)',
+      message: `Replaced ${formatNounCount(replacedCount, 'question')} from the bank.`,
+    });
+  }
+  if (keptCount > 0) {
+    notifications.show({
+      color: 'var(--warning)',
+      title: `No replacement for ${formatNounCount(keptCount, 'question')}`,
+      message: 'The bank has no unused, approved question of that subject and type. Write or import more.',
+      autoClose: 10_000,
+    });
+  }
+}
+
+export function useReplaceQuestions(testId) {
+  return useMutation({
+    mutationFn: (questionIds) => apiClient.post(buildTestPath(testId, '/replacements'), { questionIds }),
+    onSuccess: showReplacementOutcome,
   });
 }
 

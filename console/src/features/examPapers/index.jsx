@@ -6,6 +6,7 @@ import PrizesTab from './PrizesTab';
 import { EditTestPage, NewTestPage } from './TestFormPages';
 import TestPage from './TestPage';
 import TestsPage from './TestsPage';
+import UpcomingTests from './UpcomingTests';
 
 export default {
   navigationItems: [
@@ -23,6 +24,7 @@ export default {
     { path: '/tests/:testId/edit', Component: EditTestPage, role: 'editor' },
     { path: '/tests/:testId', Component: TestPage, role: 'expert', hasTestTabs: true },
   ],
+  overviewSections: [{ Component: UpcomingTests, role: 'expert' }],
   testTabs: [
     { path: '', label: 'Paper', Component: PaperTab, role: 'expert' },
     { path: 'coverage', label: 'Syllabus coverage', Component: CoverageTab, role: 'expert' },

@@ -1,7 +1,7 @@
 import { isInRange, isNotEmpty } from '@mantine/form';
 
-import { convertIstInputToIso } from '../../utils/dates';
 import { GRACE_PERIOD_MIN } from '../../../../frontend/utils/testSchedule';
+import { convertIstInputToIso } from '../../utils/dates';
 import { DAY_MS, formatTimeInput, MINUTE_MS, parseTimeInput, validateTimeInput } from './IstTimeInput';
 
 const MARKS_PATTERN = /^[+\-−]?[0-9]{1,3}(\.[0-9]{1,2}|\/[1-9][0-9]?)?$/;

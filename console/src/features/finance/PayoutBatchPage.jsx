@@ -8,13 +8,14 @@ import DataTable from '../../components/DataTable';
 import Notice from '../../components/Notice';
 import PageHeader from '../../components/PageHeader';
 import QueryContent from '../../components/QueryContent';
+import TwoLineCell from '../../components/TwoLineCell';
 import { formatDateTime } from '../../utils/dates';
 import { usePayoutBatch, useWithdrawals } from './api';
 import ExportButtons from './ExportButtons';
 import PayoutResultModal from './PayoutResultModal';
 import ResultImportModal from './ResultImportModal';
 import TotalCards from './TotalCards';
-import { formatRequestCount, TwoLineCell, WITHDRAWAL_COLUMNS } from './withdrawalColumns';
+import { formatRequestCount, WITHDRAWAL_COLUMNS } from './withdrawalColumns';
 
 const BREADCRUMBS = [{ label: 'Payout batches', to: '/payout-batches' }];
 const TOTAL_CARDS = [
@@ -29,6 +30,9 @@ function BatchDetails({ batch }) {
   const [isImporting, setIsImporting] = useState(false);
   const [editedWithdrawal, setEditedWithdrawal] = useState(null);
   const isOpen = batch.awaitingBank.count > 0;
+  const exportWarning =
+    lastExportedAt &&
+    `Exported ${formatDateTime(lastExportedAt)}. Sending it to the bank again would pay these students twice.`;
 
   const columns = [
     {
@@ -57,7 +61,11 @@ function BatchDetails({ batch }) {
         description={`${formatRupees(total.amountInr)} in ${formatRequestCount(total.count)} · created ${formatDateTime(createdAt)}`}
       >
         {isOpen && (
-          <ExportButtons path={`/staff/payout-batches/${id}/export`} fileStem={`payout-batch-${id}`} />
+          <ExportButtons
+            path={`/staff/payout-batches/${id}/export`}
+            fileStem={`payout-batch-${id}`}
+            warning={exportWarning}
+          />
         )}
         <Button
           leftSection={<IoCloudUploadOutline size={18} aria-hidden />}
@@ -68,9 +76,8 @@ function BatchDetails({ batch }) {
       </PageHeader>
       {isOpen && (
         <Notice tone={lastExportedAt ? 'warning' : 'primary'} mb="md">
-          {lastExportedAt
-            ? `Exported ${formatDateTime(lastExportedAt)}. Sending it to the bank again would pay these students twice.`
-            : 'Export this batch, pay it through your bank, then import the results. Open only the XLSX in a spreadsheet: a CSV loses leading zeros there.'}
+          {exportWarning ??
+            'Export this batch, pay it through your bank, then import the results. Open only the XLSX in a spreadsheet: a CSV loses leading zeros there.'}
         </Notice>
       )}
       <TotalCards cards={TOTAL_CARDS} totals={batch} />

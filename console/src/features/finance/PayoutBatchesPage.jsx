@@ -9,9 +9,10 @@ import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import StatusTag from '../../components/StatusTag';
+import TwoLineCell from '../../components/TwoLineCell';
 import { formatDateTime } from '../../utils/dates';
 import { useCreatePayoutBatch, usePayoutBatches, useQueueSummary } from './api';
-import { formatRequestCount, TwoLineCell } from './withdrawalColumns';
+import { formatRequestCount } from './withdrawalColumns';
 
 const ALL_DESTINATIONS = 'all';
 const TOTAL_TITLES = { total: 'Total', awaitingBank: 'No result yet', paid: 'Paid', returned: 'Returned' };

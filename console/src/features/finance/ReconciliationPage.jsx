@@ -8,9 +8,9 @@ import PageHeader from '../../components/PageHeader';
 import QueryContent from '../../components/QueryContent';
 import StatCard from '../../components/StatCard';
 import StatusTag from '../../components/StatusTag';
+import TwoLineCell from '../../components/TwoLineCell';
 import { formatDateTime } from '../../utils/dates';
 import { useReconciliation } from './api';
-import { TwoLineCell } from './withdrawalColumns';
 
 const CHECK_LABELS = {
   balances: { title: 'Wallet balances', caption: 'Each balance equals the sum of its entries' },

@@ -6,10 +6,11 @@ import { isAccountNumber, isHolderName, isIfsc } from '../../../../frontend/util
 import { formatRupees } from '../../../../frontend/utils/numbers';
 import ConfirmModal from '../../components/ConfirmModal';
 import { ErrorNotice } from '../../components/Notice';
+import { buildSelectOptions } from '../../utils/labels';
 import { useReissueWithdrawal } from './api';
 import { DESTINATION_LABELS } from './withdrawalColumns';
 
-const TYPE_OPTIONS = Object.entries(DESTINATION_LABELS).map(([value, label]) => ({ value, label }));
+const TYPE_OPTIONS = buildSelectOptions(DESTINATION_LABELS);
 const FIELDS_BY_TYPE = {
   bank: [
     {
@@ -69,7 +70,7 @@ export default function ReissueModal({ withdrawal, onReissued, onClose }) {
       onClose={onClose}
     >
       <Text size="sm">
-        <b>{formatRupees(withdrawal.amountInr)}</b> becomes a new pending request, which another reviewer
+        <b>{formatRupees(withdrawal.balanceInr)}</b> becomes a new pending request, which another reviewer
         approves. First confirm that the person who gave you this account is the former student.
       </Text>
       <SegmentedControl

@@ -5,6 +5,7 @@ import { IoDocumentOutline } from 'react-icons/io5';
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import { RowsTable } from '../../components/DataTable';
 import Notice, { ErrorNotice } from '../../components/Notice';
+import { formatNounCount } from '../../utils/labels';
 import { useImportResults, useResultPreview } from './api';
 
 const ERROR_COLUMNS = [
@@ -47,6 +48,13 @@ function ResultPreview({ batchId, file, onClose }) {
   return (
     <>
       <RowsTable rows={rows} columns={OUTCOME_COLUMNS} />
+      {outcome.returnedAfterPayment.count > 0 && (
+        <Notice tone="danger">
+          Already recorded as paid: {formatNounCount(outcome.returnedAfterPayment.count, 'returned request')},{' '}
+          {formatRupees(outcome.returnedAfterPayment.amountInr)}. Record this only if the bank has sent that
+          money back.
+        </Notice>
+      )}
       {!hasChanges && <Notice>This file has no new result.</Notice>}
       <Group justify="flex-end">
         <Button

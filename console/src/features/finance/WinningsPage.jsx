@@ -1,5 +1,4 @@
 import { Group, NativeSelect, NumberInput, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState } from 'react';
 import { IoSearch, IoTrophyOutline } from 'react-icons/io5';
 
@@ -8,14 +7,14 @@ import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
+import { StudentCell } from '../../components/TwoLineCell';
 import { convertIsoToIstInput } from '../../utils/dates';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import { useWinnings } from './api';
 import ExportButtons from './ExportButtons';
-import { StudentCell } from './withdrawalColumns';
 
 const FIRST_MONTH = 4;
 const YEAR_OPTION_COUNT = 8;
-const FILTER_DELAY_MS = 300;
 const MAX_AMOUNT_INR = 1_000_000_000;
 const COLUMNS = [
   { title: 'Student', render: (row) => <StudentCell student={row} /> },
@@ -40,7 +39,7 @@ export default function WinningsPage() {
     search: '',
     minPrizesInr: '',
   });
-  const [debouncedFilters] = useDebouncedValue(filters, FILTER_DELAY_MS);
+  const debouncedFilters = useDebouncedInput(filters);
   const params = { ...debouncedFilters, minPrizesInr: debouncedFilters.minPrizesInr || 0 };
   const winningsQuery = useWinnings(params);
   const updateFilters = (changes) => setFilters({ ...filters, ...changes });

@@ -6,9 +6,10 @@ import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
+import { StudentCell } from '../../components/TwoLineCell';
 import { formatDate, formatDateTime } from '../../utils/dates';
 import { useStudentPrizes, useWithdrawalDetail } from './api';
-import { DestinationCell, STATUSES, StudentCell, WithdrawalTags } from './withdrawalColumns';
+import { DestinationCell, STATUSES, WithdrawalTags } from './withdrawalColumns';
 
 const PRIZE_COLUMNS = [
   { title: 'Test', render: (prize) => prize.description },
@@ -87,8 +88,8 @@ function WithdrawalDetails({ withdrawal, onReview, onReissue }) {
       {withdrawal.isReissuable && (
         <>
           <Notice tone="warning">
-            The student has deleted the account, and is still owed this amount. Pay it again once they give
-            you an account that works.
+            The student has deleted the account, and is still owed {formatRupees(withdrawal.balanceInr)}. Pay
+            it again once they give you an account that works.
           </Notice>
           <Button onClick={() => onReissue(withdrawal)}>Pay again</Button>
         </>

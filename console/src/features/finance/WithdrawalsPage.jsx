@@ -6,23 +6,19 @@ import { formatRupees } from '../../../../frontend/utils/numbers';
 import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
+import TwoLineCell from '../../components/TwoLineCell';
 import { formatDateTime } from '../../utils/dates';
+import { buildSelectOptions } from '../../utils/labels';
 import { useQueueSummary, useWithdrawals } from './api';
 import ReissueModal from './ReissueModal';
 import ReviewModal from './ReviewModal';
 import TotalCards from './TotalCards';
-import {
-  formatRequestCount,
-  STATUSES,
-  sumAmounts,
-  TwoLineCell,
-  WITHDRAWAL_COLUMNS,
-} from './withdrawalColumns';
+import { formatRequestCount, STATUSES, sumAmounts, WITHDRAWAL_COLUMNS } from './withdrawalColumns';
 import WithdrawalDrawer from './WithdrawalDrawer';
 
 const MAX_SELECTION_COUNT = 100;
 const REFERENCE_PATTERN = /^KW[0-9]{1,9}$/i;
-const STATUS_OPTIONS = Object.entries(STATUSES).map(([value, { label }]) => ({ value, label }));
+const STATUS_OPTIONS = buildSelectOptions(STATUSES);
 const SUMMARY_CARDS = [
   { key: 'pending', label: 'To review', icon: IoTime, tone: 'warning' },
   { key: 'unbatched', label: 'Ready for a batch', icon: IoCheckmarkCircle, tone: 'success' },

@@ -1,7 +1,9 @@
-import { Stack, Text } from '@mantine/core';
+import { Stack } from '@mantine/core';
 
-import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
+import { formatRupees } from '../../../../frontend/utils/numbers';
 import StatusTag from '../../components/StatusTag';
+import TwoLineCell, { StudentCell } from '../../components/TwoLineCell';
+import { formatNounCount } from '../../utils/labels';
 
 export const STATUSES = {
   pending: { label: 'Pending', tone: 'warning' },
@@ -14,30 +16,11 @@ export const STATUSES = {
 export const DESTINATION_LABELS = { bank: 'Bank account', mobile_wallet: 'Mobile wallet' };
 
 export function formatRequestCount(count) {
-  return `${formatCount(count)} ${count === 1 ? 'request' : 'requests'}`;
+  return formatNounCount(count, 'request');
 }
 
 export function sumAmounts(withdrawals) {
   return withdrawals.reduce((total, withdrawal) => total + withdrawal.amountInr, 0);
-}
-
-export function TwoLineCell({ title, caption }) {
-  return (
-    <>
-      <Text size="sm" fw={600} style={{ fontVariantNumeric: 'tabular-nums' }}>
-        {title}
-      </Text>
-      <Text size="xs" c="dimmed">
-        {caption}
-      </Text>
-    </>
-  );
-}
-
-export function StudentCell({ student }) {
-  return (
-    <TwoLineCell title={student.displayName ?? 'Deleted user'} caption={student.email ?? student.phone} />
-  );
 }
 
 export function WithdrawalTags({ withdrawal }) {

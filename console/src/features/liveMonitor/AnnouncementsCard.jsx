@@ -5,8 +5,8 @@ import { IoMegaphoneOutline } from 'react-icons/io5';
 
 import ConfirmModal from '../../components/ConfirmModal';
 import IconTile from '../../components/IconTile';
+import SectionCard from '../../components/SectionCard';
 import { formatDateTime } from '../../utils/dates';
-import SectionCard from '../examPapers/SectionCard';
 import { useCreateAnnouncement } from './api';
 
 const TEXTAREA_PROPS = { autosize: true, minRows: 2, maxLength: 500 };

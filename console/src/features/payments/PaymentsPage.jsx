@@ -1,5 +1,5 @@
 import { Button, Group, SegmentedControl, Select, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { useDebouncedValue, useSetState } from '@mantine/hooks';
+import { useSetState } from '@mantine/hooks';
 import {
   IoAlertCircleOutline,
   IoCardOutline,
@@ -14,20 +14,17 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
 import PageHeader from '../../components/PageHeader';
 import StatCard from '../../components/StatCard';
+import { buildSelectOptions } from '../../utils/labels';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import { usePaymentBacklog, usePayments } from './api';
 import { METHOD_LABELS, PAYMENT_COLUMNS, PAYMENT_STATUSES, REFUND_COLUMNS, REFUND_STATUSES } from './columns';
 
-const SEARCH_DEBOUNCE_MS = 300;
 const MAX_SEARCH_LENGTH = 254;
 const NO_FILTERS = { status: null, method: null, search: '' };
 const VIEWS = {
   payments: { label: 'Payments', columns: PAYMENT_COLUMNS, statuses: PAYMENT_STATUSES },
   refunds: { label: 'Refunds', columns: REFUND_COLUMNS, statuses: REFUND_STATUSES },
 };
-
-function buildOptions(definitions) {
-  return Object.entries(definitions).map(([value, { label }]) => ({ value, label }));
-}
 
 function Backlog({ onShowFailedRefunds }) {
   const { data: backlog } = usePaymentBacklog();
@@ -77,7 +74,7 @@ function Backlog({ onShowFailedRefunds }) {
 
 export default function PaymentsPage() {
   const [{ view, status, method, search }, setFilters] = useSetState({ view: 'payments', ...NO_FILTERS });
-  const [debouncedSearch] = useDebouncedValue(search, SEARCH_DEBOUNCE_MS);
+  const debouncedSearch = useDebouncedInput(search);
   const paymentsQuery = usePayments(view, { status, method, search: debouncedSearch });
   const { columns, statuses } = VIEWS[view];
 
@@ -109,7 +106,7 @@ export default function PaymentsPage() {
         <Group gap="xs">
           <SegmentedControl
             aria-label="View"
-            data={buildOptions(VIEWS)}
+            data={buildSelectOptions(VIEWS)}
             value={view}
             onChange={(value) => setFilters({ view: value, status: null, method: null })}
           />
@@ -127,7 +124,7 @@ export default function PaymentsPage() {
             aria-label="Status"
             placeholder="Any status"
             clearable
-            data={buildOptions(statuses)}
+            data={buildSelectOptions(statuses)}
             value={status}
             onChange={(value) => setFilters({ status: value })}
           />
@@ -136,7 +133,7 @@ export default function PaymentsPage() {
               aria-label="Method"
               placeholder="Any method"
               clearable
-              data={Object.entries(METHOD_LABELS).map(([value, label]) => ({ value, label }))}
+              data={buildSelectOptions(METHOD_LABELS)}
               value={method}
               onChange={(value) => setFilters({ method: value })}
             />

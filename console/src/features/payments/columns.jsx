@@ -2,6 +2,7 @@ import { Button, Text } from '@mantine/core';
 
 import { formatRupees } from '../../../../frontend/utils/numbers';
 import StatusTag from '../../components/StatusTag';
+import TwoLineCell, { StudentCell } from '../../components/TwoLineCell';
 import { formatDateTime } from '../../utils/dates';
 import { useRetryRefund } from './api';
 
@@ -25,19 +26,6 @@ const REFUND_REASONS = {
   late_payment: 'Paid too late',
   duplicate_payment: 'Paid twice',
 };
-
-function TwoLines({ title, caption }) {
-  return (
-    <>
-      <Text size="sm" fw={600}>
-        {title}
-      </Text>
-      <Text size="xs" c="dimmed">
-        {caption}
-      </Text>
-    </>
-  );
-}
 
 function PaymentStatus({ payment: { status, refund } }) {
   const { label, tone } = refund ? REFUND_STATUSES[refund.status] : PAYMENT_STATUSES[status];
@@ -68,27 +56,22 @@ function buildColumns(getRecord) {
     { title: 'Time (IST)', width: 200, render: (payment) => formatDateTime(getRecord(payment).createdAt) },
     {
       title: 'Student',
-      render: ({ user }) => (
-        <TwoLines
-          title={user.isDeleted ? 'Deleted user' : user.displayName}
-          caption={user.email ?? user.phone}
-        />
-      ),
+      render: ({ user }) => <StudentCell student={user} />,
     },
     {
       title: 'Test',
-      render: ({ title, refund }) => <TwoLines title={title} caption={REFUND_REASONS[refund?.reason]} />,
+      render: ({ title, refund }) => <TwoLineCell title={title} caption={REFUND_REASONS[refund?.reason]} />,
     },
     {
       title: 'Method',
       render: (payment) => (
-        <TwoLines title={METHOD_LABELS[payment.method]} caption={getRecord(payment).gatewayReference} />
+        <TwoLineCell title={METHOD_LABELS[payment.method]} caption={getRecord(payment).gatewayReference} />
       ),
     },
     {
       title: 'Amount',
       align: 'right',
-      render: (payment) => <TwoLines title={formatRupees(payment.amountInr)} />,
+      render: (payment) => <TwoLineCell title={formatRupees(payment.amountInr)} />,
     },
     { title: 'Status', render: (payment) => <PaymentStatus payment={payment} /> },
     {

@@ -1,14 +1,8 @@
 import { Select, SimpleGrid } from '@mantine/core';
 
+import { buildSelectOptions, EXAMS, LANGUAGE_LABELS } from '../../utils/labels';
 import { useSyllabus } from './api';
-import {
-  buildSelectOptions,
-  DIFFICULTY_LABELS,
-  EXAMS,
-  getStaffName,
-  LANGUAGE_LABELS,
-  STATUS_LABELS,
-} from './labels';
+import { DIFFICULTY_LABELS, getStaffName, STATUS_LABELS } from './labels';
 
 export default function BankFilters({ filters, authors = [], hiddenNames = [], onChange }) {
   const { data: syllabus = {} } = useSyllabus();

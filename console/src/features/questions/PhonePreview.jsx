@@ -2,11 +2,12 @@ import { Button, Group, Text } from '@mantine/core';
 import { IoCheckmarkCircle, IoLanguage } from 'react-icons/io5';
 
 import { darkColors } from '../../../../frontend/theme/colors';
+import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
 import { formatSignedMarks } from '../../../../frontend/utils/numbers';
 import RichText from '../../components/RichText';
 import StatusTag from '../../components/StatusTag';
-import { formatKey, LANGUAGE_LABELS } from './labels';
-import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
+import { LANGUAGE_LABELS } from '../../utils/labels';
+import { formatKey } from './labels';
 import classes from './PhonePreview.module.css';
 
 const QUESTION_FONT_SIZE = 17;
@@ -102,7 +103,7 @@ export default function PhonePreview({
           <RenderedQuestion
             draft={draft}
             content={rendered.content[shownLanguage]}
-            solution={rendered.solution[shownLanguage]}
+            solution={rendered.solution[shownLanguage] ?? rendered.solution[otherLanguage]}
           />
         ) : (
           <Text c="var(--foregroundSecondary)" size="sm" ta="center" mt={120}>

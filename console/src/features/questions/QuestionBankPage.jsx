@@ -1,5 +1,4 @@
-import { Anchor, Button, Card, Group, SegmentedControl, Stack, Text, TextInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
+import { Anchor, Button, Card, Group, SegmentedControl, Stack, TextInput } from '@mantine/core';
 import { useState } from 'react';
 import {
   IoAdd,
@@ -13,55 +12,46 @@ import { Link, useSearchParams } from 'react-router';
 import { formatCount } from '../../../../frontend/utils/numbers';
 import { useStaffProfile } from '../../api/staffProfile';
 import DataTable from '../../components/DataTable';
+import DownloadMenu from '../../components/DownloadMenu';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
+import TwoLineCell from '../../components/TwoLineCell';
 import { formatDate } from '../../utils/dates';
+import { formatNounCount, LANGUAGE_LABELS } from '../../utils/labels';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import { useBankOverview, useBankQuestions } from './api';
 import BankFilters from './BankFilters';
-import DownloadMenu from './DownloadMenu';
-import { DIFFICULTY_LABELS, formatNounCount, getStaffName, LANGUAGE_LABELS, TYPE_LABELS } from './labels';
+import { DIFFICULTY_LABELS, getStaffName, TYPE_LABELS } from './labels';
 import ReviewStatusTag from './ReviewStatusTag';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const MAX_SEARCH_LENGTH = 200;
-
-function TwoLineCell({ children, caption }) {
-  return (
-    <>
-      <Text component="div" size="sm">
-        {children}
-      </Text>
-      <Text size="xs" c="dimmed" lineClamp={1}>
-        {caption}
-      </Text>
-    </>
-  );
-}
 
 const COLUMNS = [
   {
     title: 'Question',
     render: ({ id, number, excerpt, exam, subject, topic }) => (
-      <TwoLineCell caption={[`Q${number}`, exam, subject, topic].filter(Boolean).join(' · ')}>
-        <Anchor
-          component={Link}
-          to={`/questions/${id}`}
-          size="sm"
-          fw={600}
-          c="inherit"
-          lineClamp={2}
-          style={{ overflowWrap: 'anywhere' }}
-        >
-          {excerpt}
-        </Anchor>
-      </TwoLineCell>
+      <TwoLineCell
+        title={
+          <Anchor
+            component={Link}
+            to={`/questions/${id}`}
+            inherit
+            c="inherit"
+            lineClamp={2}
+            style={{ overflowWrap: 'anywhere' }}
+          >
+            {excerpt}
+          </Anchor>
+        }
+        caption={[`Q${number}`, exam, subject, topic].filter(Boolean).join(' · ')}
+      />
     ),
   },
   {
     title: 'Type',
     width: 130,
     render: ({ type, difficulty }) => (
-      <TwoLineCell caption={DIFFICULTY_LABELS[difficulty]}>{TYPE_LABELS[type]}</TwoLineCell>
+      <TwoLineCell title={TYPE_LABELS[type]} caption={DIFFICULTY_LABELS[difficulty]} fontWeight={400} />
     ),
   },
   {
@@ -73,7 +63,11 @@ const COLUMNS = [
     title: 'Author',
     width: 170,
     render: ({ author, updatedAt }) => (
-      <TwoLineCell caption={`Edited ${formatDate(updatedAt)}`}>{getStaffName(author)}</TwoLineCell>
+      <TwoLineCell
+        title={getStaffName(author)}
+        caption={`Edited ${formatDate(updatedAt)}`}
+        fontWeight={400}
+      />
     ),
   },
   { title: 'Status', width: 170, render: ({ status }) => <ReviewStatusTag status={status} /> },
@@ -139,7 +133,7 @@ export default function QuestionBankPage() {
   const [searchParams, setSearchParams] = useSearchParams();
   const { view = 'all', search: initialSearch = '', ...filters } = Object.fromEntries(searchParams);
   const [searchInput, setSearchInput] = useState(initialSearch);
-  const [search] = useDebouncedValue(searchInput, SEARCH_DEBOUNCE_MS);
+  const search = useDebouncedInput(searchInput);
   const viewFilters = {
     review: { awaitsMyReview: true },
     changes: { status: 'changes_requested', authorId: profile.id },

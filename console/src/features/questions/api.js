@@ -1,6 +1,6 @@
 import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { apiClient, downloadFile } from '../../api/client';
+import { apiClient } from '../../api/client';
 import { useApiQuery, usePagedQuery } from '../../api/queries';
 
 /** @typedef {import('../../../../frontend/api/schema').components['schemas']} Schemas */
@@ -84,12 +84,6 @@ export function useDeleteQuestion(questionId) {
 
 export function useUploadFigure() {
   return useMutation({ mutationFn: (file) => apiClient.postForm('/staff/uploads', { file }) });
-}
-
-export function useDownloadSpreadsheet(path, fileStem, params) {
-  return useMutation({
-    mutationFn: (format) => downloadFile(path, `${fileStem}.${format}`, { ...params, format }),
-  });
 }
 
 export function useStartImport(testId) {

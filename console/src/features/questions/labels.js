@@ -1,8 +1,5 @@
 import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
-import { formatCount } from '../../../../frontend/utils/numbers';
 
-export const EXAMS = ['JEE', 'NEET', 'UPSC'];
-export const LANGUAGE_LABELS = { en: 'English', hi: 'हिन्दी' };
 export const TYPE_LABELS = { single: 'Single choice', numeric: 'Numeric' };
 export const DIFFICULTY_LABELS = { easy: 'Easy', medium: 'Medium', hard: 'Hard' };
 export const STATUS_LABELS = {
@@ -32,17 +29,8 @@ export const FIELD_LABELS = {
   ...Object.fromEntries(['en', 'hi'].flatMap(listTextFields).map(({ name, label }) => [name, label])),
 };
 
-export function buildSelectOptions(labels) {
-  return Object.entries(labels).map(([value, label]) => ({ value, label }));
-}
-
 export function getStaffName(user) {
   return user.displayName ?? 'Unnamed expert';
-}
-
-/** (1, 'row') -> "1 row", (2, 'row') -> "2 rows" */
-export function formatNounCount(count, noun) {
-  return `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function formatKey({ type, correctIndex, numericMin, numericMax }) {

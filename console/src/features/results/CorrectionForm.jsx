@@ -12,14 +12,13 @@ import {
   Title,
 } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
-import { useDebouncedValue } from '@mantine/hooks';
 
 import { OPTION_LETTERS } from '../../../../frontend/utils/answerKeys';
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import { ErrorNotice } from '../../components/Notice';
+import useDebouncedInput from '../../utils/useDebouncedInput';
 import { useCorrectionPreview, useCorrectKey } from './api';
 
-const PREVIEW_DELAY_MS = 300;
 const MAX_REASON_LENGTH = 1000;
 const DECIMAL_PATTERN = /^-?[0-9]*\.?[0-9]+$/;
 
@@ -108,7 +107,7 @@ export default function CorrectionForm({ testId, item, onCorrected }) {
   });
   const change = buildKeyChange(item, form.values);
   const changeJson = JSON.stringify(change);
-  const [settledChangeJson] = useDebouncedValue(changeJson, PREVIEW_DELAY_MS);
+  const settledChangeJson = useDebouncedInput(changeJson);
   const previewQuery = useCorrectionPreview(testId, changeJson === settledChangeJson ? change : null);
   const correctKey = useCorrectKey(testId);
   const { isVoided } = form.values;

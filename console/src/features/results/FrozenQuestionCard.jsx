@@ -6,7 +6,7 @@ import { formatCount } from '../../../../frontend/utils/numbers';
 import QueryContent from '../../components/QueryContent';
 import RichText from '../../components/RichText';
 import StatusTag from '../../components/StatusTag';
-import { LANGUAGE_LABELS } from '../questions/labels';
+import { LANGUAGE_LABELS } from '../../utils/labels';
 import { useFrozenQuestion } from './api';
 import { calculatePercent, getKeyLabel } from './labels';
 

@@ -9,7 +9,8 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import StatusTag from '../../components/StatusTag';
-import { formatNounCount } from '../questions/labels';
+import TwoLineCell from '../../components/TwoLineCell';
+import { formatNounCount } from '../../utils/labels';
 import { useItemAnalysis } from './api';
 import { calculatePercent, getKeyLabel } from './labels';
 import QuestionDrawer from './QuestionDrawer';
@@ -70,16 +71,7 @@ function buildColumns({ hasStatistics, participantCount }, onOpen) {
   return [
     {
       title: 'Question',
-      render: (item) => (
-        <>
-          <Text size="sm" fw={600}>
-            {item.number}. {item.subject}
-          </Text>
-          <Text size="xs" c="dimmed" lineClamp={1}>
-            {item.topic}
-          </Text>
-        </>
-      ),
+      render: (item) => <TwoLineCell title={`${item.number}. ${item.subject}`} caption={item.topic} />,
     },
     { title: 'Key', render: (item) => getKeyLabel(item.key) },
     ...(hasStatistics ? statisticsColumns : []),

@@ -67,7 +67,7 @@ export function DistributionCard({ distribution }) {
         <Histogram distribution={distribution} />
       ) : (
         <Text size="sm" c="dimmed">
-          Nobody sat this test.
+          Nobody took this test.
         </Text>
       )}
     </Card>

@@ -13,12 +13,12 @@ import {
 
 import { formatCount, formatRupees } from '../../../../frontend/utils/numbers';
 import ConfirmModal from '../../components/ConfirmModal';
+import DownloadMenu from '../../components/DownloadMenu';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
 import StatCard from '../../components/StatCard';
 import { formatDateTime } from '../../utils/dates';
-import DownloadMenu from '../questions/DownloadMenu';
-import { formatNounCount } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
 import { usePublishResults } from './api';
 import HoldSwitch from './HoldSwitch';
 import { DistributionCard, PrizeBandsCard } from './OutcomeCards';
@@ -44,6 +44,10 @@ function describeStatus({ state, isHeld, openChallengeCount, resultsAt, publishe
   }
   const message = `Results publish by themselves on ${formatDateTime(resultsAt)} IST.`;
   return { icon: IoTimeOutline, tone: 'primary', title: 'Ready to publish', message };
+}
+
+function areChallengesOpen({ challengeDeadline }) {
+  return Date.parse(challengeDeadline) > Date.now();
 }
 
 function countWinners(preview) {
@@ -76,6 +80,12 @@ function PublishButton({ preview }) {
           {formatNounCount(countWinners(preview), 'prize')}. Publishing is final: no key, rank or prize can
           change afterwards.
         </Text>
+        {areChallengesOpen(preview) && (
+          <Notice tone="warning">
+            Students can still challenge the key until {formatDateTime(preview.challengeDeadline)} IST.
+            Publishing now ends that.
+          </Notice>
+        )}
         {shortfallInr > 0 && (
           <Notice tone="warning">Prizes exceed fees by {formatRupees(shortfallInr)}.</Notice>
         )}
@@ -103,6 +113,8 @@ export default function PublicationPanel({ preview }) {
             <Title order={2}>{title}</Title>
             <Text size="sm" c="dimmed">
               {message}
+              {preview.challengeDeadline &&
+                ` Challenges ${areChallengesOpen(preview) ? 'close' : 'closed'} on ${formatDateTime(preview.challengeDeadline)} IST.`}
             </Text>
           </Stack>
           {!isPublished && <HoldSwitch preview={preview} />}
@@ -127,7 +139,7 @@ export default function PublicationPanel({ preview }) {
         <StatCard
           icon={IoPeopleOutline}
           value={formatCount(preview.participantCount)}
-          label={`Sat, of ${formatCount(preview.registeredCount)} registered`}
+          label={`Took part, of ${formatCount(preview.registeredCount)} registered`}
         />
         <StatCard icon={IoCardOutline} value={formatRupees(preview.feesInr)} label="Fees" />
         <StatCard

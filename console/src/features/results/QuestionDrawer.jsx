@@ -1,6 +1,6 @@
 import { Drawer, Grid, Stack } from '@mantine/core';
 
-import { hasRole, useStaffProfile } from '../../api/staffProfile';
+import { useIsEditor } from '../../api/staffProfile';
 import Notice from '../../components/Notice';
 import QueryContent from '../../components/QueryContent';
 import { formatDateTime } from '../../utils/dates';
@@ -32,7 +32,7 @@ function EditorActions({ testId, item, onCorrected }) {
 
 /** One question of an evaluated test. An editor also gets its challenges and can correct its key. */
 export default function QuestionDrawer({ testId, questionId, onClose }) {
-  const isEditor = hasRole(useStaffProfile(), 'editor');
+  const isEditor = useIsEditor();
   const query = useItemAnalysis(testId);
   const item = query.data?.items.find((candidate) => candidate.questionId === questionId);
 

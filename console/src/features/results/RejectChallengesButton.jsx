@@ -2,7 +2,7 @@ import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 
 import ConfirmModal from '../../components/ConfirmModal';
-import { formatNounCount } from '../questions/labels';
+import { formatNounCount } from '../../utils/labels';
 import { useRejectChallenges } from './api';
 
 /** A null `questionId` rejects the open challenges to every question of the test. */

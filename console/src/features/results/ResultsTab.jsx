@@ -2,7 +2,7 @@ import { Card, Stack } from '@mantine/core';
 import { IoHourglassOutline } from 'react-icons/io5';
 import { useOutletContext } from 'react-router';
 
-import { hasRole, useStaffProfile } from '../../api/staffProfile';
+import { useIsEditor } from '../../api/staffProfile';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import QueryContent from '../../components/QueryContent';
 import { formatDateTime } from '../../utils/dates';
@@ -49,7 +49,7 @@ function EditorResults({ test }) {
 /** An expert sees only the item analysis. */
 export default function ResultsTab() {
   const test = useOutletContext();
-  if (hasRole(useStaffProfile(), 'editor')) return <EditorResults test={test} />;
+  if (useIsEditor()) return <EditorResults test={test} />;
   if (EVALUATED_STATES.includes(test.state)) return <ItemAnalysisCard testId={test.id} />;
   return <NoResultsCard test={test} state={test.state} />;
 }

@@ -12,8 +12,8 @@ import PageHeader from '../../components/PageHeader';
 import QueryContent from '../../components/QueryContent';
 import StatCard from '../../components/StatCard';
 import StatusTag from '../../components/StatusTag';
+import { StudentCell } from '../../components/TwoLineCell';
 import { formatDate } from '../../utils/dates';
-import { StudentCell } from '../finance/withdrawalColumns';
 import { useApplicants, useDecideApplication, useDeclineRemainingApplications, useOffer } from './api';
 import OfferModal from './OfferModal';
 

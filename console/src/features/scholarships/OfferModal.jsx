@@ -4,6 +4,7 @@ import { hasLength, isInRange, isNotEmpty, useForm } from '@mantine/form';
 
 import FormActions from '../../components/FormActions';
 import { convertIsoToIstInput, convertIstInputToIso } from '../../utils/dates';
+import { EXAMS } from '../../utils/labels';
 import { useSaveOffer } from './api';
 
 const NEW_OFFER = {
@@ -61,12 +62,7 @@ export default function OfferModal({ offer, onClose }) {
         />
         <TextInput label="The same in Hindi (optional)" lang="hi" {...form.getInputProps('benefitHi')} />
         <SimpleGrid cols={{ base: 2, sm: 4 }}>
-          <Select
-            label="Exam"
-            data={['JEE', 'NEET', 'UPSC']}
-            allowDeselect={false}
-            {...form.getInputProps('exam')}
-          />
+          <Select label="Exam" data={EXAMS} allowDeselect={false} {...form.getInputProps('exam')} />
           <NumberInput
             label="Min. percentile"
             decimalScale={2}

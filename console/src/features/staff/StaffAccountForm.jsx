@@ -13,7 +13,7 @@ const ROLE_DESCRIPTIONS = {
   admin: 'Manages staff accounts and reads the audit log',
 };
 
-export default function StaffAccountForm({ account, onClose }) {
+export default function StaffAccountForm({ account, staffEmails, onClose }) {
   const isNew = account.id === undefined;
   const form = useForm({
     initialValues: {
@@ -24,7 +24,10 @@ export default function StaffAccountForm({ account, onClose }) {
       biography: account.biography ?? '',
     },
     validate: {
-      email: isEmail('Enter an e-mail address.'),
+      email: (email) =>
+        isNew && staffEmails.includes(email.trim().toLowerCase())
+          ? 'This person is already on the staff. Edit their account instead.'
+          : isEmail('Enter an e-mail address.')(email),
       displayName: hasLength({ min: 3, max: 30 }, 'Use 3 to 30 characters.'),
       roles: (roles) => (isNew && roles.length === 0 ? 'Choose at least one role.' : null),
     },

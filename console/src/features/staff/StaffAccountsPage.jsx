@@ -66,7 +66,13 @@ export default function StaffAccountsPage() {
         onClose={closeForm}
         title={editedAccount?.id ? 'Edit staff member' : 'Add staff member'}
       >
-        {editedAccount && <StaffAccountForm account={editedAccount} onClose={closeForm} />}
+        {editedAccount && (
+          <StaffAccountForm
+            account={editedAccount}
+            staffEmails={accountsQuery.data?.map(({ email }) => email) ?? []}
+            onClose={closeForm}
+          />
+        )}
       </Modal>
     </>
   );

@@ -1,7 +1,8 @@
 import { Select, SimpleGrid } from '@mantine/core';
 
+import { buildSelectOptions, EXAMS } from '../../../utils/labels';
 import { useSyllabus } from '../api';
-import { buildSelectOptions, DIFFICULTY_LABELS, EXAMS, TYPE_LABELS } from '../labels';
+import { DIFFICULTY_LABELS, TYPE_LABELS } from '../labels';
 
 /** An imported name may be outside the syllabus, and must stay selectable. */
 function includeName(names, name) {

@@ -8,8 +8,6 @@ import {
   IoListOutline,
 } from 'react-icons/io5';
 
-import { useUploadFigure } from '../api';
-
 const IMAGE_TYPES = 'image/png,image/jpeg,image/webp,image/gif';
 // `before` and `after` surround the selected text.
 const SNIPPETS = [
@@ -37,16 +35,12 @@ function ToolbarButton({ label, children, ...buttonProps }) {
   );
 }
 
-export default function InsertToolbar({ onInsert }) {
-  const upload = useUploadFigure();
+export default function InsertToolbar({ isUploading, onInsert, onFigureFile }) {
   const resetFileRef = useRef(null);
 
-  function insertFigure(file) {
-    if (!file) return;
-    upload.mutate(file, {
-      onSuccess: ({ id }) => onInsert({ before: '![', after: `](upload:${id})` }),
-      onSettled: () => resetFileRef.current?.(),
-    });
+  function chooseFigure(file) {
+    if (file) onFigureFile(file);
+    resetFileRef.current?.();
   }
 
   return (
@@ -60,10 +54,10 @@ export default function InsertToolbar({ onInsert }) {
         accept={IMAGE_TYPES}
         resetRef={resetFileRef}
         inputProps={{ 'aria-label': 'Figure file' }}
-        onChange={insertFigure}
+        onChange={chooseFigure}
       >
         {(buttonProps) => (
-          <ToolbarButton label="Figure" loading={upload.isPending} {...buttonProps}>
+          <ToolbarButton label="Figure (or paste one)" loading={isUploading} {...buttonProps}>
             <IoImageOutline />
           </ToolbarButton>
         )}

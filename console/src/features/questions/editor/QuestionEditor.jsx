@@ -1,11 +1,13 @@
 import { Button, Card, Stack } from '@mantine/core';
-import { useDebouncedValue, useHotkeys } from '@mantine/hooks';
+import { useHotkeys } from '@mantine/hooks';
 import { useState } from 'react';
 import { useLocation } from 'react-router';
 
 import Notice, { ErrorNotice } from '../../../components/Notice';
 import PageHeader from '../../../components/PageHeader';
 import StatusTag from '../../../components/StatusTag';
+import UnsavedChangesGuard from '../../../components/UnsavedChangesGuard';
+import useDebouncedInput from '../../../utils/useDebouncedInput';
 import { useQuestionPreview, useSaveQuestion } from '../api';
 import { buildBreadcrumbs } from '../breadcrumbs';
 import { FIELD_LABELS } from '../labels';
@@ -17,10 +19,7 @@ import { ConflictCard, DuplicateNotice, ReviewNotice } from './EditorNotices';
 import QuestionMenu from './QuestionMenu';
 import ReviewActions from './ReviewActions';
 import SourceFields from './SourceFields';
-import UnsavedChangesGuard from './UnsavedChangesGuard';
 import useUnsavedEdit from './useUnsavedEdit';
-
-const PREVIEW_DEBOUNCE_MS = 300;
 
 /**
  * Edits and reviews `question`, or writes a new one when it is undefined.
@@ -46,7 +45,7 @@ export default function QuestionEditor({
   );
   const { values, isDirty, hasConflict } = edit;
   const draft = convertValuesToDraft(values);
-  const [draftJson] = useDebouncedValue(JSON.stringify(draft), PREVIEW_DEBOUNCE_MS);
+  const draftJson = useDebouncedInput(JSON.stringify(draft));
   const previewQuery = useQuestionPreview({ draft: JSON.parse(draftJson), questionId: question?.id });
   const preview = previewQuery.data;
   const save = useSaveQuestion(question?.id);

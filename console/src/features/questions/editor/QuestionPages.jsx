@@ -6,8 +6,8 @@ import { useStaffProfile } from '../../../api/staffProfile';
 import Notice from '../../../components/Notice';
 import QueryContent from '../../../components/QueryContent';
 import { useTest, useTestQuestions } from '../../examPapers/api';
+import PaperProgress from '../../examPapers/PaperProgress';
 import { useAddQuestionToTest, useBankQuestions, useQuestion } from '../api';
-import PaperProgress from './PaperProgress';
 import QuestionEditor from './QuestionEditor';
 
 const NEW_QUESTION_ID = 'new';
@@ -95,7 +95,7 @@ function TestQuestionEditor({ test, questions, questionId }) {
         </ActionIcon.Group>
       }
     >
-      <PaperProgress exam={test.exam} questions={questions} />
+      <PaperProgress testId={test.id} questions={questions} />
       {test.state !== 'draft' && (
         <Notice>
           This test keeps the copy that was frozen when it was scheduled. Edits change only the bank.

@@ -2,8 +2,10 @@ import { Group, Input, Radio, SegmentedControl, SimpleGrid, Stack, Textarea, Tex
 import { useRef, useState } from 'react';
 import { flushSync } from 'react-dom';
 
-import { buildSelectOptions, LANGUAGE_LABELS, listTextFields } from '../labels';
 import { OPTION_LETTERS } from '../../../../../frontend/utils/answerKeys';
+import { buildSelectOptions, LANGUAGE_LABELS } from '../../../utils/labels';
+import { useUploadFigure } from '../api';
+import { listTextFields } from '../labels';
 import InsertToolbar from './InsertToolbar';
 
 const MAX_TEXT_LENGTH = 10_000;
@@ -44,6 +46,7 @@ export default function SourceFields({ values, errors, onChange, onLanguageChang
   const [layout, setLayout] = useState(() => getInitialLayout(values));
   const containerRef = useRef(null);
   const focusedInputRef = useRef(null);
+  const upload = useUploadFigure();
   const languages = layout === 'both' ? Object.keys(LANGUAGE_LABELS) : [layout];
 
   function changeLayout(value) {
@@ -63,6 +66,22 @@ export default function SourceFields({ values, errors, onChange, onLanguageChang
     );
     input.focus();
     input.setSelectionRange(start + before.length, end + before.length);
+  }
+
+  function insertFigure(file) {
+    upload.mutate(file, { onSuccess: ({ id }) => insertSnippet({ before: '![', after: `](upload:${id})` }) });
+  }
+
+  function pasteFigure(event) {
+    const {
+      files: [file],
+      types,
+    } = event.clipboardData;
+    // Word and Excel copy a picture of the selection along with its text.
+    if (file?.type.startsWith('image/') && !types.includes('text/plain')) {
+      event.preventDefault();
+      insertFigure(file);
+    }
   }
 
   function renderInputs(fieldIndex, minRows) {
@@ -86,6 +105,7 @@ export default function SourceFields({ values, errors, onChange, onLanguageChang
               value={values[name]}
               error={errors[name]}
               onChange={(event) => onChange({ [name]: event.currentTarget.value })}
+              onPaste={pasteFigure}
               onFocus={(event) => {
                 focusedInputRef.current = event.currentTarget;
                 onLanguageChange(language);
@@ -106,7 +126,7 @@ export default function SourceFields({ values, errors, onChange, onLanguageChang
           value={layout}
           onChange={changeLayout}
         />
-        <InsertToolbar onInsert={insertSnippet} />
+        <InsertToolbar isUploading={upload.isPending} onInsert={insertSnippet} onFigureFile={insertFigure} />
       </Group>
       {renderInputs(0, 4)}
       {values.type === 'single' ? (

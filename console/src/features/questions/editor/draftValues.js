@@ -1,11 +1,5 @@
-import {
-  DIFFICULTY_LABELS,
-  FIELD_LABELS,
-  formatKey,
-  LANGUAGE_LABELS,
-  listTextFields,
-  TYPE_LABELS,
-} from '../labels';
+import { LANGUAGE_LABELS } from '../../../utils/labels';
+import { DIFFICULTY_LABELS, FIELD_LABELS, formatKey, listTextFields, TYPE_LABELS } from '../labels';
 
 const LANGUAGES = Object.keys(LANGUAGE_LABELS);
 const DIGIT_PATTERN = /[0-9]/;

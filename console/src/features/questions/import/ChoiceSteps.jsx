@@ -1,8 +1,8 @@
 import { Group, Radio, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useState } from 'react';
 
-import { useSyllabus } from '../api';
 import { OPTION_LETTERS } from '../../../../../frontend/utils/answerKeys';
+import { useSyllabus } from '../api';
 import StepCard from './StepCard';
 
 export const KEY_FORMAT_LABELS = {

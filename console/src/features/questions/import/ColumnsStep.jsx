@@ -2,7 +2,8 @@ import { NativeSelect, Table, Text } from '@mantine/core';
 import { useState } from 'react';
 
 import Notice from '../../../components/Notice';
-import { buildSelectOptions, FIELD_LABELS } from '../labels';
+import { buildSelectOptions } from '../../../utils/labels';
+import { FIELD_LABELS } from '../labels';
 import StepCard from './StepCard';
 
 const FIELD_OPTIONS = buildSelectOptions({ '': 'Ignore', ...FIELD_LABELS });

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { IoAlertCircle, IoCheckmarkCircle } from 'react-icons/io5';
 
 import IconTile from '../../../components/IconTile';
+import { formatNounCount } from '../../../utils/labels';
 import { useCommitImport } from '../api';
-import { formatNounCount } from '../labels';
 import { KEY_FORMAT_LABELS } from './ChoiceSteps';
 import ImportRows from './ImportRows';
 

@@ -3,11 +3,11 @@ import { Dropzone } from '@mantine/dropzone';
 import { useState } from 'react';
 import { IoCloudUploadOutline } from 'react-icons/io5';
 
+import DownloadMenu from '../../../components/DownloadMenu';
 import EmptyPlaceholder from '../../../components/EmptyPlaceholder';
 import { ErrorNotice } from '../../../components/Notice';
+import { EXAMS } from '../../../utils/labels';
 import { useStartImport, useSyllabus } from '../api';
-import DownloadMenu from '../DownloadMenu';
-import { EXAMS } from '../labels';
 
 const MAX_FILE_SIZE_BYTES = 5 * 2 ** 20;
 const FILE_TOO_LARGE_ERROR = {
@@ -32,6 +32,7 @@ function FormatGuide() {
           <List.Item>
             Formulas are LaTeX: <Code>$x^2$</Code>, <Code>{'$\\ce{H2O}$'}</Code>.
           </List.Item>
+          <List.Item>In Excel, paste a figure over the cell of its question, option or solution.</List.Item>
           <List.Item>Other headings are fine. We ask about anything that is unclear.</List.Item>
         </List>
         <DownloadMenu

@@ -1,5 +1,5 @@
-import ConfirmModal from '../../components/ConfirmModal';
-import { ErrorNotice } from '../../components/Notice';
+import ConfirmModal from './ConfirmModal';
+import { ErrorNotice } from './Notice';
 
 /** An open `ConfirmModal` that shows the progress and the error of `mutation`. */
 export default function ActionModal({ mutation, children, ...modalProps }) {

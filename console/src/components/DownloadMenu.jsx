@@ -1,10 +1,13 @@
 import { Button, Menu } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
 import { IoDownloadOutline } from 'react-icons/io5';
 
-import { useDownloadSpreadsheet } from './api';
+import { downloadFile } from '../api/client';
 
 export default function DownloadMenu({ label, path, fileStem, params }) {
-  const download = useDownloadSpreadsheet(path, fileStem, params);
+  const download = useMutation({
+    mutationFn: (format) => downloadFile(path, `${fileStem}.${format}`, { ...params, format }),
+  });
   return (
     <Menu position="bottom-end">
       <Menu.Target>

@@ -1,14 +1,15 @@
-import { Checkbox, MultiSelect, NumberInput, Select, SimpleGrid, Text } from '@mantine/core';
+import { Button, Checkbox, MultiSelect, NumberInput, Select, SimpleGrid, Text } from '@mantine/core';
 import { isInRange, useForm } from '@mantine/form';
+import { useDisclosure } from '@mantine/hooks';
 import { notifications } from '@mantine/notifications';
 
+import ActionModal from '../../components/ActionModal';
 import Notice from '../../components/Notice';
-import { buildSelectOptions, DIFFICULTY_LABELS, TYPE_LABELS, formatNounCount } from '../questions/labels';
-import ActionModal from './ActionModal';
-import { useTestAction } from './api';
+import { buildSelectOptions, formatNounCount } from '../../utils/labels';
+import { DIFFICULTY_LABELS, TYPE_LABELS } from '../questions/labels';
+import { useReadiness, useTestAction } from './api';
 
-/** `criteria` overrides the initial values of the form. */
-export default function FillModal({ testId, coverage, criteria, onClose }) {
+function FillModal({ testId, coverage, criteria, onClose }) {
   const form = useForm({
     initialValues: {
       subject: coverage[0].subject,
@@ -94,5 +95,19 @@ export default function FillModal({ testId, coverage, criteria, onClose }) {
         </Notice>
       )}
     </ActionModal>
+  );
+}
+
+/** Opens the form that draws questions from the bank. `criteria` override its initial values. */
+export default function FillButton({ testId, criteria, ...buttonProps }) {
+  const coverage = useReadiness(testId).data?.coverage;
+  const [isOpen, modal] = useDisclosure();
+  return (
+    <>
+      <Button onClick={modal.open} {...buttonProps} />
+      {isOpen && coverage && (
+        <FillModal testId={testId} coverage={coverage} criteria={criteria} onClose={modal.close} />
+      )}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import { useBeforeUnload, useBlocker } from 'react-router';
 
-import ConfirmModal from '../../../components/ConfirmModal';
+import ConfirmModal from './ConfirmModal';
 
 /** Asks before leaving with unsaved changes. A navigation with `state.isSaved` passes. */
 export default function UnsavedChangesGuard({ isDirty, onDiscard }) {
