@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { expectNoSeriousAxeIssue } from '../support/accessibility.js';
 import { createStaff, createStudent } from '../support/api.js';
 import { signInToConsole, visitNavigationPages, visitTabs, waitForContent } from '../support/console.js';
-import { createScheduledTest } from '../support/examPapers.js';
+import { createDraftTest, createScheduledTest } from '../support/examPapers.js';
 import { clickButton, openConsole } from '../support/pages.js';
 
 test('an expert signs in by code, sees only their pages, and signs out', async ({ page }) => {
@@ -45,4 +45,35 @@ test("a test's tabs, the editors and the import pass axe", async ({ page }) => {
     await waitForContent(page);
     await expectNoSeriousAxeIssue(page);
   }
+});
+
+test("adding a colleague's address again does not replace their roles", async ({ page }) => {
+  const editor = await createStaff('editor');
+  await openConsole(page, await createStaff('admin'), 'staff-accounts');
+  await page.getByRole('row', { name: editor.email }).waitFor();
+
+  await clickButton(page, 'Add staff member');
+  await page.getByLabel('E-mail address').fill(editor.email);
+  await page.getByLabel('Name').fill('Asha Rao');
+  await page.getByRole('checkbox', { name: 'finance' }).check();
+  await clickButton(page, 'Save');
+
+  await expect(page.getByText('already on the staff')).toBeVisible();
+  expect((await editor.get('/staff/me')).roles).toEqual(['editor']);
+});
+
+test('the audit log words amounts and prize bands, and links to the test', async ({ page }) => {
+  const admin = await createStaff('admin', 'editor');
+  const { id } = await createDraftTest(admin);
+  await admin.patch(`/staff/tests/${id}`, {
+    feeInr: 1500,
+    prizeBands: [{ minPercentile: 99, prizeInr: 2000 }],
+  });
+
+  await openConsole(page, admin, 'audit-log');
+
+  const row = page.getByRole('row', { name: 'Update test' }).filter({ hasText: id });
+  await expect(row).toContainText('Fee: ₹1,500');
+  await expect(row).toContainText('Prize: ₹2,000');
+  await expect(row.getByRole('link')).toHaveAttribute('href', `/tests/${id}`);
 });

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test } from '@playwright/test';
 
+import { expectNoSeriousAxeIssue } from '../support/accessibility.js';
 import { createStaff, createStudent } from '../support/api.js';
 import {
   buildQuestionCsv,
@@ -9,10 +12,30 @@ import {
   SAMPLE_QUESTION_ROWS,
 } from '../support/examPapers.js';
 import { clickButton, openConsole } from '../support/pages.js';
-import { selectMenuItem, selectOption } from '../support/questions.js';
+import { buildQuestionDraft, selectMenuItem, selectOption } from '../support/questions.js';
 
 function getQuestionRows(page) {
   return page.getByRole('list', { name: 'Questions' }).getByRole('listitem');
+}
+
+/** The specs share one bank, in which other tests use the sample questions. */
+function buildUnusedRows(cells) {
+  return SAMPLE_QUESTION_ROWS.map((row) => ({
+    ...row,
+    question: `${row.question} ${randomUUID()}`,
+    ...cells,
+  }));
+}
+
+/** Returns a draft with prizes whose two questions, one of each type, are in a scheduled test too. */
+async function createDraftWithReuse() {
+  const [singleRow, , , numericRow] = buildUnusedRows({ subject: randomUUID() });
+  const { id, editor, expert } = await createScheduledTest({ rows: [singleRow, numericRow] });
+  const copy = await editor.post(`/staff/tests/${id}/duplicate`, {
+    title: 'Copy',
+    startAt: '2090-01-15T09:00:00Z',
+  });
+  return { id: copy.id, editor, expert, subject: singleRow.subject };
 }
 
 function confirmDialog(page, name) {
@@ -48,7 +71,7 @@ test('a test created from a pattern keeps exact marks and IST times in any time 
 test('an editor reorders, approves and schedules an imported paper', async ({ page }) => {
   const editor = await createStaff('editor');
   const { id } = await createDraftTest(editor);
-  await importQuestions(await createStaff('expert'), id, buildQuestionCsv(SAMPLE_QUESTION_ROWS));
+  await importQuestions(await createStaff('expert'), id, buildQuestionCsv(buildUnusedRows()));
   await openConsole(page, editor, `tests/${id}`);
   const rows = getQuestionRows(page);
 
@@ -71,8 +94,36 @@ test('an editor reorders, approves and schedules an imported paper', async ({ pa
   expect((await student.get(`/tests/${id}`)).subjects).toEqual(['Mathematics', 'Chemistry', 'Physics']);
 });
 
+test('a test with prizes and reused questions is scheduled only after an acknowledgement', async ({
+  page,
+}) => {
+  const { id, editor } = await createDraftWithReuse();
+  await openConsole(page, editor, `tests/${id}`);
+
+  await clickButton(page, 'Schedule');
+  await expect(page.getByRole('region', { name: 'Reused questions' }).getByRole('listitem')).toHaveCount(2);
+  await expect(page.getByRole('button', { name: 'Schedule test' })).toBeDisabled();
+  await expectNoSeriousAxeIssue(page);
+  await page.getByLabel('Keep 2 reused questions').check();
+  await confirmDialog(page, 'Schedule test');
+
+  await expect(page.getByText('Scheduled', { exact: true })).toBeVisible();
+});
+
+test('reused questions are replaced as far as the bank allows', async ({ page }) => {
+  const { id, editor, expert, subject } = await createDraftWithReuse();
+  const spare = await expert.post('/staff/questions', buildQuestionDraft({ subject }));
+  await editor.post(`/staff/questions/${spare.id}/reviews`, { revision: 1, decision: 'approved' });
+  await openConsole(page, editor, `tests/${id}`);
+
+  await clickButton(page, 'Replace them');
+
+  await expect(getQuestionRows(page)).toContainText([spare.excerpt, 'In another test']);
+  await expect(page.getByText('No replacement for 1 question')).toBeVisible();
+});
+
 test('an editor takes questions from the bank by hand and by missing unit', async ({ page }) => {
-  const [mechanicsRow, , calculusRow] = SAMPLE_QUESTION_ROWS;
+  const [mechanicsRow, , calculusRow] = buildUnusedRows();
   const { editor } = await createScheduledTest({
     rows: [
       { ...mechanicsRow, question: 'A zeppelin accelerates under a net force.' },
@@ -84,6 +135,9 @@ test('an editor takes questions from the bank by hand and by missing unit', asyn
 
   await clickButton(page, 'Pick from bank');
   await page.getByLabel('Search the bank').fill('zeppelin');
+  await expect(page.getByText('No question matches')).toBeVisible();
+  await page.getByLabel('Include questions from other tests').check();
+  await expect(page.getByRole('row', { name: 'zeppelin' })).toContainText('In another test');
   await page.getByRole('row', { name: 'zeppelin' }).getByRole('checkbox').check();
   await confirmDialog(page, 'Add 1 question');
   await expect(getQuestionRows(page)).toContainText(['zeppelin']);

@@ -20,6 +20,7 @@ import {
 } from '../support/questions.js';
 
 const TWO_SHEET_WORKBOOK_URL = new URL('../fixtures/twoSheets.xlsx', import.meta.url);
+const FIGURE_WORKBOOK_URL = new URL('../fixtures/figure.xlsx', import.meta.url);
 
 async function openOwnQuestion(page, fields) {
   const author = await createStaff('expert');
@@ -51,6 +52,30 @@ test('an expert writes a question with a formula and a figure into a test', asyn
   await expect(page.getByText('another expert must review it')).toBeVisible();
   const { items } = await author.get(`/staff/tests/${draftTest.id}/questions`);
   expect(items).toMatchObject([{ correctIndex: 2, status: 'in_review' }]);
+});
+
+test('a pasted picture becomes a figure', async ({ page }) => {
+  await openOwnQuestion(page);
+  const bytes = [...(await page.screenshot({ clip: { x: 0, y: 0, width: 200, height: 80 } }))];
+
+  await getTextbox(page, 'Solution').focus();
+  await getTextbox(page, 'Solution').evaluate((input, content) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File([new Uint8Array(content)], 'image.png', { type: 'image/png' }));
+    input.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  }, bytes);
+
+  await expect(getTextbox(page, 'Solution')).toHaveValue(/^!\[\]\(upload:/);
+});
+
+test('a picture in a workbook shows as the figure of its question', async ({ page }) => {
+  await openConsole(page, await createStaff('expert'), 'questions/import');
+
+  await chooseQuestionFile(page, await readFile(FIGURE_WORKBOOK_URL), 'figure.xlsx');
+
+  await expect(
+    page.getByRole('region', { name: 'Phone preview' }).getByRole('img', { name: 'Figure' }),
+  ).toBeVisible();
 });
 
 test('a second expert approves and returns questions in paper order', async ({ page }) => {

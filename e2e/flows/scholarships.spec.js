@@ -44,6 +44,8 @@ test('an offer is created, applied for and awarded, and the other applicant is d
   await openApp(page, student, 'notifications');
 
   await consolePage.getByRole('link', { name: INSTITUTION }).click();
+  await consolePage.getByRole('row', { name: student.email }).waitFor();
+  await expectNoSeriousAxeIssue(consolePage);
   await clickButton(consolePage.getByRole('row', { name: student.email }), 'Award');
   await clickButton(consolePage.getByRole('dialog'), 'Award');
   const otherRow = consolePage.getByRole('row', { name: otherStudent.email });

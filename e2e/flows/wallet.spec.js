@@ -81,6 +81,10 @@ test('a withdrawal is approved, exported, paid and listed in the statement', asy
   expect(await readDownload(page, 'Export CSV')).toContain(
     `${reference},200,Bank,HDFC Bank,Riya Sharma,0012`,
   );
+  await page.getByText('would pay these students twice').waitFor();
+  await expectNoSeriousAxeIssue(page);
+  await clickButton(page, 'Export XLSX');
+  expect(await readDownload(page, 'Export again')).toMatch(/^PK/);
   await clickButton(page, 'Import results');
   await uploadResultFile(page, `${reference},Paid,HDFCN0001,`);
   await clickButton(page, 'Record results');

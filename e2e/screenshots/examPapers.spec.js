@@ -56,6 +56,20 @@ test('draft', async ({ page }) => {
   await captureLoadedPage(page, 'coverage');
 });
 
+test('reused questions', async ({ page }) => {
+  const editor = await signIn('editor@kasauti.example');
+  const { items } = await editor.get('/staff/tests?exam=JEE&search=Full');
+  const copy = await editor.post(`/staff/tests/${items[0].id}/duplicate`, {
+    title: 'Sunday Mock',
+    startAt: items[0].startAt,
+  });
+  await openConsole(page, editor, `tests/${copy.id}`);
+  await clickButton(page, 'Replace them');
+  await page.getByText('No replacement').waitFor();
+  await captureLoadedPage(page, 'reuse');
+  await captureDialog(page, page.getByRole('button', { name: 'Schedule' }), 'schedule.reuse');
+});
+
 test('empty draft', async ({ page }) => {
   const editor = await signIn('editor@kasauti.example');
   const { id } = await createDraftTest(editor, { exam: 'NEET', preset: 'neet' });

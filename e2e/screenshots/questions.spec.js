@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { test } from '@playwright/test';
 
 import { signIn } from '../support/api.js';
@@ -109,4 +111,8 @@ test('import', async ({ page }) => {
   await capturePage(page, 'import.preview', 'A solid sphere');
   await clickButton(page, 'Import 5 questions');
   await capturePage(page, 'import.done', '5 questions imported');
+
+  await page.getByRole('link', { name: 'Import another file' }).click();
+  await chooseQuestionFile(page, await readFile(new URL('../fixtures/figure.xlsx', import.meta.url)));
+  await capturePage(page, 'import.figure', 'The graph shows');
 });

@@ -52,7 +52,13 @@ function ConfirmForm({
 /** Confirms an action. With `reasonLabel` it requires a reason, which `onConfirm` receives. */
 export default function ConfirmModal({ opened, title, size, ...formProps }) {
   return (
-    <Modal opened={opened} title={title} size={size} onClose={formProps.onClose}>
+    <Modal
+      opened={opened}
+      title={title}
+      size={size}
+      closeOnClickOutside={!formProps.reasonLabel}
+      onClose={formProps.onClose}
+    >
       <ConfirmForm {...formProps} />
     </Modal>
   );

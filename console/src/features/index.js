@@ -16,7 +16,8 @@ import staff from './staff';
  * @property {{ Component: Function, role: string }[]} [overviewSections]
  *
  * @typedef {object} Attention Work that waits, counted in the navigation and on the overview.
- * @property {string} countPath A route that returns `{ count }`.
+ * @property {string} countPath A route that returns `{ count }`, or a body that `getCount` reads.
+ * @property {(body: object) => number} [getCount]
  * @property {string} label
  */
 

@@ -17,7 +17,7 @@ import { formatRequestCount, STATUSES, sumAmounts, WITHDRAWAL_COLUMNS } from './
 import WithdrawalDrawer from './WithdrawalDrawer';
 
 const MAX_SELECTION_COUNT = 100;
-const REFERENCE_PATTERN = /^KW[0-9]{1,9}$/i;
+const REFERENCE_PATTERN = /^(?:KW)?([0-9]{1,9})$/i;
 const STATUS_OPTIONS = buildSelectOptions(STATUSES);
 const SUMMARY_CARDS = [
   { key: 'pending', label: 'To review', icon: IoTime, tone: 'warning' },
@@ -63,7 +63,8 @@ export default function WithdrawalsPage() {
   const [openWithdrawalId, setOpenWithdrawalId] = useState(null);
   const [review, setReview] = useState(null);
   const [withdrawalToReissue, setWithdrawalToReissue] = useState(null);
-  const reference = REFERENCE_PATTERN.test(search.trim()) ? search.trim() : null;
+  const referenceMatch = REFERENCE_PATTERN.exec(search.trim());
+  const reference = referenceMatch && `KW${referenceMatch[1]}`;
   const withdrawalsQuery = useWithdrawals(reference ? { reference } : { status });
   const summaryQuery = useQueueSummary();
   const pendingWithdrawals =
@@ -147,6 +148,7 @@ export default function WithdrawalsPage() {
           w={320}
           leftSection={<IoSearch aria-hidden />}
           value={search}
+          error={!reference && !/^K?W?$/i.test(search.trim()) && 'Enter a request number.'}
           onChange={(event) => setSearch(event.currentTarget.value)}
         />
       </Group>

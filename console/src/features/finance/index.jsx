@@ -17,7 +17,17 @@ export default {
       role,
       attention: { countPath: '/staff/withdrawals/pending-count', label: 'Withdrawals to review' },
     },
-    { path: '/payout-batches', label: 'Payout batches', icon: IoFileTrayFullOutline, role },
+    {
+      path: '/payout-batches',
+      label: 'Payout batches',
+      icon: IoFileTrayFullOutline,
+      role,
+      attention: {
+        countPath: '/staff/withdrawals/summary',
+        getCount: (summary) => summary.unbatched.count,
+        label: 'Approved withdrawals to pay',
+      },
+    },
     { path: '/reconciliation', label: 'Reconciliation', icon: IoScaleOutline, role },
     { path: '/winnings', label: 'Winnings', icon: IoTrophyOutline, role },
   ],

@@ -14,6 +14,7 @@ import StatCard from '../../components/StatCard';
 import StatusTag from '../../components/StatusTag';
 import { StudentCell } from '../../components/TwoLineCell';
 import { formatDate } from '../../utils/dates';
+import { formatNounCount } from '../../utils/labels';
 import { useApplicants, useDecideApplication, useDeclineRemainingApplications, useOffer } from './api';
 import OfferModal from './OfferModal';
 
@@ -114,8 +115,8 @@ function OfferApplicants({ offer }) {
         />
         <StatCard
           icon={IoStatsChartOutline}
-          value={`${offer.minPercentile} +`}
-          label={`${offer.exam} percentile, minimum tests: ${offer.minTests}`}
+          value={`${offer.minPercentile}+`}
+          label={`${offer.exam} percentile, after at least ${formatNounCount(offer.minTests, 'test')}`}
         />
         <StatCard icon={IoCalendarOutline} value={formatDate(offer.closesAt)} label="Applications close" />
       </SimpleGrid>

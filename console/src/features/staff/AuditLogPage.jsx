@@ -1,5 +1,4 @@
 import { Select, Text } from '@mantine/core';
-import { upperFirst } from '@mantine/hooks';
 import { useState } from 'react';
 import { IoListOutline } from 'react-icons/io5';
 
@@ -8,24 +7,7 @@ import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import { formatDateTime } from '../../utils/dates';
-
-/** "reject_withdrawal" -> "Reject withdrawal", "amountInr" -> "Amount inr" */
-function formatIdentifier(identifier) {
-  return upperFirst(identifier.replace(/_|(?=[A-Z])/g, ' ').toLowerCase());
-}
-
-function formatDetailValue(value) {
-  if (Array.isArray(value)) return value.map(formatDetailValue).join(', ');
-  return typeof value === 'string' ? value : JSON.stringify(value);
-}
-
-function renderDetails({ details }) {
-  return Object.entries(details).map(([name, value]) => (
-    <Text key={name} size="xs" c="dimmed" lineClamp={3} style={{ overflowWrap: 'anywhere' }}>
-      {formatIdentifier(name)}: {formatDetailValue(value)}
-    </Text>
-  ));
-}
+import AuditDetails, { formatIdentifier } from './AuditDetails';
 
 const COLUMNS = [
   { title: 'Time (IST)', width: 200, render: (entry) => formatDateTime(entry.createdAt) },
@@ -38,7 +20,7 @@ const COLUMNS = [
       </Text>
     ),
   },
-  { title: 'Details', width: '45%', render: renderDetails },
+  { title: 'Details', width: '45%', render: ({ details }) => <AuditDetails details={details} /> },
 ];
 
 export default function AuditLogPage() {

@@ -63,6 +63,7 @@ export default function StaffAccountsPage() {
       <DataTable query={accountsQuery} columns={columns} />
       <Modal
         opened={editedAccount !== null}
+        closeOnClickOutside={false}
         onClose={closeForm}
         title={editedAccount?.id ? 'Edit staff member' : 'Add staff member'}
       >
