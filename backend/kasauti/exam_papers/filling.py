@@ -1,49 +1,55 @@
 """Draws approved bank questions at random. The caller holds `lock_draft_paper`."""
 
+import random
+from collections import defaultdict
 from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from kasauti.exam_papers.membership import append_questions
+from kasauti.exam_papers.membership import append_questions, swap_question
 from kasauti.exam_papers.models import ExamPaper, PaperQuestion
 from kasauti.exam_papers.question_items import build_used_elsewhere_condition, list_question_items
 from kasauti.exam_papers.staff_schemas import FillRequest, PaperQuestionItem
-from kasauti.questions.models import Question, ReviewStatus
+from kasauti.questions.models import Difficulty, Question, QuestionType, ReviewStatus
 
 
-def select_candidate_ids(paper: ExamPaper, subject: str) -> Select[UUID]:
-    """Select the approved questions that are neither in `paper` nor duplicates of one that is."""
+def select_candidates(paper: ExamPaper, subject: str) -> Select[UUID, str | None, Difficulty]:
+    """Select the approved questions that are not in `paper`, and only one of each set of duplicates."""
     member = aliased(Question)
     member_fingerprints = (
         select(member.fingerprint)
         .join(PaperQuestion, PaperQuestion.question_id == member.id)
         .where(PaperQuestion.exam_paper_id == paper.id)
     )
-    return select(Question.id).where(
-        Question.exam == paper.exam,
-        Question.subject == subject,
-        Question.status == ReviewStatus.APPROVED,
-        Question.fingerprint.not_in(member_fingerprints),
+    return (
+        select(Question.id, Question.topic, Question.difficulty)
+        .ext(distinct_on(Question.fingerprint))
+        .where(
+            Question.exam == paper.exam,
+            Question.subject == subject,
+            Question.status == ReviewStatus.APPROVED,
+            Question.fingerprint.not_in(member_fingerprints),
+        )
     )
 
 
 async def fill_paper(session: AsyncSession, paper: ExamPaper, request: FillRequest) -> int:
     """Start with the least covered units. Return the number added, which the bank's matches may limit."""
-    candidate_ids = select_candidate_ids(paper, request.subject)
+    matches = select_candidates(paper, request.subject)
     if request.topics:
-        candidate_ids = candidate_ids.where(Question.topic.in_(request.topics))
+        matches = matches.where(Question.topic.in_(request.topics))
     if request.difficulty:
-        candidate_ids = candidate_ids.where(Question.difficulty == request.difficulty)
+        matches = matches.where(Question.difficulty == request.difficulty)
     if request.type:
-        candidate_ids = candidate_ids.where(Question.type == request.type)
+        matches = matches.where(Question.type == request.type)
     if not request.includes_used:
-        candidate_ids = candidate_ids.where(~build_used_elsewhere_condition(paper.id))
-    # One candidate of each set of duplicates.
-    candidates = candidate_ids.add_columns(Question.topic).ext(distinct_on(Question.fingerprint)).subquery()
+        matches = matches.where(~build_used_elsewhere_condition(paper.id))
+    candidates = matches.subquery()
 
     unit_counts = (
         select(Question.topic, func.count().label("question_count"))
@@ -66,32 +72,49 @@ async def fill_paper(session: AsyncSession, paper: ExamPaper, request: FillReque
     return await append_questions(session, paper, (await session.scalars(statement)).all())
 
 
-async def draw_replacement(session: AsyncSession, paper: ExamPaper, item: PaperQuestionItem) -> UUID | None:
-    """Keep the subject and type, and where the bank allows, the unit and then the difficulty."""
-    statement = (
-        select_candidate_ids(paper, item.subject)
-        .where(Question.type == item.type, ~build_used_elsewhere_condition(paper.id))
-        .order_by(
-            Question.topic.is_distinct_from(item.topic),
-            Question.topic.is_(None),
-            Question.difficulty != item.difficulty,
-            func.random(),
-        )
-        .limit(1)
-        .with_for_update(read=True, key_share=True)
+class Candidate(NamedTuple):
+    id: UUID
+    topic: str | None
+    difficulty: Difficulty
+
+
+async def fetch_unused_candidates(
+    session: AsyncSession, paper: ExamPaper, subject: str, question_type: QuestionType
+) -> list[Candidate]:
+    """Return them in random order."""
+    statement = select_candidates(paper, subject).where(
+        Question.type == question_type, ~build_used_elsewhere_condition(paper.id)
     )
-    return await session.scalar(statement)
+    candidates = [Candidate(*row) for row in await session.execute(statement)]
+    random.shuffle(candidates)
+    return candidates
+
+
+def choose_replacement(item: PaperQuestionItem, candidates: list[Candidate]) -> Candidate:
+    """Prefer the same unit, then any unit to none, then the same difficulty."""
+    return min(
+        candidates,
+        key=lambda other: (
+            other.topic != item.topic,
+            other.topic is None,
+            other.difficulty != item.difficulty,
+        ),
+    )
 
 
 async def replace_questions(session: AsyncSession, paper: ExamPaper, question_ids: Sequence[UUID]) -> int:
-    """Put an unused question at the position of each, and return how many had a replacement."""
-    replaced_count = 0
+    """Swap each for an unused question of its subject and type, and return how many had one."""
+    items_by_section = defaultdict(list)
     for item in await list_question_items(session, paper.id):
-        if item.id in question_ids and (replacement_id := await draw_replacement(session, paper, item)):
-            await session.execute(
-                update(PaperQuestion)
-                .where(PaperQuestion.exam_paper_id == paper.id, PaperQuestion.question_id == item.id)
-                .values(question_id=replacement_id)
-            )
+        if item.id in question_ids:
+            items_by_section[item.subject, item.type].append(item)
+
+    replaced_count = 0
+    for (subject, question_type), items in items_by_section.items():
+        candidates = await fetch_unused_candidates(session, paper, subject, question_type)
+        for item in items[: len(candidates)]:
+            replacement = choose_replacement(item, candidates)
+            candidates.remove(replacement)
+            await swap_question(session, paper, item.id, replacement.id)
             replaced_count += 1
     return replaced_count

@@ -67,6 +67,18 @@ async def remove_question(session: AsyncSession, paper: ExamPaper, question_id: 
     )
 
 
+async def swap_question(session: AsyncSession, paper: ExamPaper, old_id: UUID, new_id: UUID) -> None:
+    """Put `new_id`, which is not in the paper, at the position of `old_id`."""
+    is_new = Question.id == new_id
+    if not await session.scalar(select(Question.id).where(is_new).with_for_update(read=True, key_share=True)):
+        raise NotFoundError("question", new_id)
+    await session.execute(
+        update(PaperQuestion)
+        .where(PaperQuestion.exam_paper_id == paper.id, PaperQuestion.question_id == old_id)
+        .values(question_id=new_id)
+    )
+
+
 async def reorder_questions(session: AsyncSession, paper: ExamPaper, question_ids: Sequence[UUID]) -> None:
     if sorted(question_ids) != sorted(await list_question_ids(session, paper.id)):
         raise StaleQuestionOrderError(f"questionIds must list each question of test id={paper.id} once")

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased, defer
 
 from kasauti.exam_papers.models import ExamPaper, ExamPaperState, FrozenQuestion, PaperQuestion
+from kasauti.exam_papers.service import IS_VISIBLE_TO_STUDENTS
 from kasauti.exam_papers.staff_schemas import PaperQuestionItem
 from kasauti.questions.drafts import QuestionDraft, find_option_warnings
 from kasauti.questions.models import Question, ReviewStatus
@@ -22,14 +23,17 @@ BANK_FIELDS = PaperQuestionItem.model_fields.keys() - {
 
 def build_used_elsewhere_condition(paper_id: UUID) -> ColumnElement[bool]:
     """Compare fingerprints, since a file that is imported twice gives one question two ids."""
-    other_copy, duplicate = aliased(FrozenQuestion), aliased(Question)
-    return exists().where(
+    membership, duplicate = aliased(PaperQuestion), aliased(Question)
+    is_used = exists().where(
         duplicate.fingerprint == Question.fingerprint,
-        other_copy.question_id == duplicate.id,
-        other_copy.exam_paper_id != paper_id,
-        ExamPaper.id == other_copy.exam_paper_id,
+        membership.question_id == duplicate.id,
+        membership.exam_paper_id != paper_id,
+        ExamPaper.id == membership.exam_paper_id,
+        IS_VISIBLE_TO_STUDENTS,
         (ExamPaper.stored_state != ExamPaperState.CANCELLED) | ExamPaper.was_cancelled_after_start,
     )
+    # IS TRUE keeps this an indexed lookup per question. As an anti join it can get a quadratic plan.
+    return is_used.is_(True)
 
 
 def is_disputed_in_bank(question: Question, frozen: FrozenQuestion) -> bool:

@@ -50,6 +50,16 @@ async def test_cancelled_test_counts_only_if_it_had_started(
     assert (await list_field(editor, paper, "isUsedElsewhere"))[1] is is_reused
 
 
+async def test_question_of_a_cancelled_draft_is_not_reused(backend, editor):
+    draft = await create_draft_paper(backend, questions=[REUSED])
+    paper = await create_draft_paper(backend, questions=[REUSED])
+    await backend.advance_to(draft.start_at)
+
+    read_json(await editor.post(f"/staff/tests/{draft.id}/cancel", json={"reason": "Not needed"}))
+
+    assert await list_field(editor, paper, "isUsedElsewhere") == [False]
+
+
 @pytest.mark.parametrize("body", [None, {}])
 async def test_scheduling_without_the_acknowledgement_field_accepts_reuse(editor, paper, body):
     assert (
@@ -110,6 +120,15 @@ async def test_candidates_include_used_questions_only_on_request(
     )
 
     assert [item["isUsedElsewhere"] for item in read_json(response)["items"]] == expected_flags
+
+
+async def test_one_candidate_replaces_one_question(backend, editor, expert, paper):
+    await create_question(backend, expert)
+    body = {"questionIds": await list_field(editor, paper, "id")}
+
+    assert read_json(await editor.post(f"/staff/tests/{paper.id}/replacements", json=body)) == {
+        "replacedCount": 1
+    }
 
 
 async def test_fill_adds_no_duplicates(backend, editor, expert):
