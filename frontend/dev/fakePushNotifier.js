@@ -10,8 +10,8 @@ export function createFakePushNotifier() {
     showToast(title);
   }
 
-  async function cancel(id) {
-    clearTimeout(timersById.get(id));
+  async function cancelScheduled() {
+    timersById.forEach(clearTimeout);
   }
 
   return {
@@ -26,11 +26,11 @@ export function createFakePushNotifier() {
     },
     show,
     async schedule(message, delayMs) {
-      await cancel(message.id);
+      clearTimeout(timersById.get(message.id));
       timersById.set(message.id, setTimeout(show, delayMs, message));
     },
-    cancel,
-    cancelAll: async () => timersById.forEach(clearTimeout),
+    cancelScheduled,
+    cancelAll: cancelScheduled,
     tapMessage: (message) => listeners.forEach((listener) => listener(message)),
   };
 }

@@ -1,4 +1,7 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import i18n from '../locales/i18n';
 
 /**
  * @typedef {{ id: string, title: string, body: string, path?: string }} PushMessage `path` is a deep-link path.
@@ -9,11 +12,18 @@ import * as Notifications from 'expo-notifications';
  * @property {(listener: (message: { path?: string }) => void) => () => void} onMessage Reports a tapped message.
  * @property {(message: PushMessage) => Promise<void>} show
  * @property {(message: PushMessage, delayMs: number) => Promise<void>} schedule Replaces one with the same id.
- * @property {(id: string) => Promise<void>} cancel
- * @property {() => Promise<void>} cancelAll
+ * @property {() => Promise<void>} cancelScheduled
+ * @property {() => Promise<void>} cancelAll Also removes the delivered messages.
  */
 
 async function postNotification({ id, title, body, path }, trigger) {
+  // Android's settings list channels by name. Setting an existing one only translates its name.
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(trigger.channelId, {
+      name: i18n.t(`liveTest:notificationChannels.${trigger.channelId}`),
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, sound: true, data: { path } },
@@ -50,13 +60,17 @@ export function createPushNotifier() {
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
       return () => subscription.remove();
     },
-    show: (message) => postNotification(message, null),
+    show: (message) => postNotification(message, { channelId: 'updates' }),
     schedule: (message, delayMs) =>
       postNotification(message, {
+        channelId: 'reminders',
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         seconds: Math.max(1, Math.round(delayMs / 1000)),
       }),
-    cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-    cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
+    async cancelAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
   };
 }

@@ -42,7 +42,7 @@ export function useAreRemindersMuted() {
 
 /** Stops once `signal` is aborted, so that it cannot add to the reminders of a later call. */
 async function replaceReminders(pushNotifier, tests, t, signal) {
-  await pushNotifier.cancelAll();
+  await pushNotifier.cancelScheduled();
   const registeredTests = tests.filter(
     ({ state, registration }) => state === 'scheduled' && registration?.status === 'registered',
   );

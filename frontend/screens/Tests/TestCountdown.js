@@ -22,7 +22,9 @@ export default function TestCountdown({ test, variant = 'headline', labelColor =
         {t(hasStarted ? 'countdown.endsIn' : 'countdown.startsIn')}
       </AppText>
       <AppText variant={variant} weight={800} isTabular>
-        {days > 0 ? t('countdown.days', { days, hours }) : formatCountdown(remainingMs)}
+        {days > 0
+          ? t(hours > 0 ? 'countdown.daysAndHours' : 'countdown.days', { count: days, hours })
+          : formatCountdown(remainingMs)}
       </AppText>
     </View>
   );

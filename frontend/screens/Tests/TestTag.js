@@ -7,6 +7,8 @@ import { isRegistered } from './testState';
 export default function TestTag({ test, phase }) {
   const { t } = useTranslation('tests');
   if (phase === 'ended') return <StatusTag icon="flag" label={t('tags.ended')} />;
+  if (phase === 'live' && !isRegistered(test))
+    return <StatusTag icon="lock-closed" label={t('tags.registrationClosed')} />;
   if (phase === 'live') return <StatusTag tone="danger" icon="radio" label={t('tags.live')} />;
   if (isRegistered(test))
     return <StatusTag tone="success" icon="checkmark-circle" label={t('tags.registered')} />;

@@ -8,13 +8,15 @@ import { mockApi } from '../../tests/mockApi';
 import { renderScreen } from '../../tests/renderWithProviders';
 import TestsScreen from './TestsScreen';
 
+jest.useFakeTimers();
+
 function renderList(testsByFilter) {
   mockApi.onGet('/wallet').reply(200, { balanceInr: 1251 });
   mockApi.onGet('/tests').reply(({ params }) => [200, buildPage(testsByFilter[params.filter] ?? [])]);
   return renderScreen(TestsScreen);
 }
 
-afterEach(() => act(() => anchorServerClock(new Date().toISOString(), 0)));
+beforeEach(() => anchorServerClock(new Date().toISOString(), 0));
 
 it('acceptance 1: shows the empty message when the exam has no test', async () => {
   renderList({});
@@ -72,7 +74,7 @@ it('sends no request at the start while another screen covers it', async () => {
 it('shows no fee for a test whose registration has closed', async () => {
   renderList({ all: [buildCatalogTest({ startsInMin: -5 })] });
 
-  await screen.findByText('Live now');
+  await screen.findByText('Live, registration closed');
 
   expect(screen.queryByText('₹49')).toBeNull();
 });
