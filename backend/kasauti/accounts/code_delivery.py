@@ -14,13 +14,13 @@ SUBJECTS = {Language.ENGLISH: "Your Kasauti code", Language.HINDI: "आपका
 MESSAGES = {
     CodePurpose.SIGN_IN: {
         Language.ENGLISH: "{code} is your Kasauti sign-in code. It expires in 10 minutes. Do not share it.",
-        Language.HINDI: "{code} आपका कसौटी साइन-इन कोड है। 10 मिनट तक मान्य। इसे किसी को न बताएँ।",
+        Language.HINDI: "{code} कसौटी साइन-इन कोड है। 10 मिनट तक मान्य। किसी को न बताएँ।",
     },
     CodePurpose.WITHDRAWAL: {
         Language.ENGLISH: (
             "{code} confirms a withdrawal from your Kasauti wallet to a new account. Do not share it."
         ),
-        Language.HINDI: "{code} से कसौटी वॉलेट से नए खाते में निकासी होगी। इसे किसी को न बताएँ।",
+        Language.HINDI: "{code} से कसौटी वॉलेट से नए खाते में निकासी होगी। किसी को न बताएँ।",
     },
 }
 

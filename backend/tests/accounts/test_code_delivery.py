@@ -36,7 +36,7 @@ async def test_code_arrives_by_smtp_in_the_requested_language(backend):
 
         await request_code(backend, email=EMAIL, language="hi")
 
-    assert "आपका कसौटी साइन-इन कोड" in message_log.latest_text_by_address[EMAIL]
+    assert "कसौटी साइन-इन कोड" in message_log.latest_text_by_address[EMAIL]
 
 
 async def test_stopped_mail_server_gives_a_clear_error(backend):
@@ -56,3 +56,12 @@ async def test_unresponsive_sms_gateway_times_out(backend, unresponsive_port):
     backend.replace_services(sms_sender=sender)
 
     assert read_error(await request_code(backend, phone="9876543210")) == (503, "code_delivery_failed")
+
+
+@pytest.mark.parametrize(
+    "template", [template for texts in code_delivery.MESSAGES.values() for template in texts.values()]
+)
+def test_code_message_fits_one_sms(template):
+    text = template.format(code="123456")
+
+    assert len(text) <= (160 if text.isascii() else 70)
