@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme/metrics';
 
@@ -8,7 +8,9 @@ export default function Row({ gap = spacing.sm, align = 'center', justify, wraps
     flexWrap: wraps ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap,
+    columnGap: gap,
+    rowGap: gap,
   };
-  return <View style={[layout, style]} {...viewProps} />;
+  // Flattened so that `style` overrides the layout on every platform.
+  return <View style={StyleSheet.flatten([layout, style])} {...viewProps} />;
 }

@@ -38,7 +38,7 @@ it('formats an age in its largest whole unit', () => {
 it('uses Latin digits in Hindi dates', async () => {
   await i18n.changeLanguage('hi');
 
-  expect(formatDate(new Date(2027, 0, 17, 9, 0), 'dateTime')).toMatch(/^17 \S+ 2027, सुबह 9:00$/);
+  expect(formatDate(new Date(2027, 0, 17, 9, 0), 'dateTime')).toMatch(/^17 \S+ 2027, सुबह\u00a09:00$/);
 });
 
 it('never shows the technical message of an unknown error', () => {

@@ -14,7 +14,7 @@ export default function LegalLinks({ onOpenRules }) {
   const { browser } = useServices();
   const privacyPolicyUrl = useClientConfig().data?.privacyPolicyUrl;
   return (
-    <Row wraps justify="center" gap={0} style={styles.links}>
+    <Row wraps justify="center" gap={spacing.lg} style={styles.links}>
       <Touchable role="link" onPress={onOpenRules} style={styles.link}>
         <AppText variant="caption" color="foregroundSecondary" align="center">
           {t('signIn.consentPrefix')}
@@ -40,6 +40,6 @@ export default function LegalLinks({ onOpenRules }) {
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: spacing.xs, columnGap: spacing.sm },
+  links: { marginTop: spacing.xs, rowGap: 0 },
   link: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center' },
 });
