@@ -1,5 +1,7 @@
 """Every background job, and the timer that runs them."""
 
+import asyncio
+import contextlib
 from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -36,11 +38,17 @@ async def run_due_jobs(runtime: Runtime, services: Services) -> None:
         await run_job_to_completion(job, runtime)
 
 
+async def run_scheduled_job(job: Job, runtime: Runtime) -> None:
+    # A shutdown cancels the running jobs, which APScheduler would log as failures.
+    with contextlib.suppress(asyncio.CancelledError):
+        await run_job_to_completion(job, runtime)
+
+
 def create_scheduler(runtime: Runtime, services: Services) -> AsyncIOScheduler:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
     for job in build_jobs(services):
         scheduler.add_job(
-            run_job_to_completion,
+            run_scheduled_job,
             "interval",
             args=[job, runtime],
             name=job.name,

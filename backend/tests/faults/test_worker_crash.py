@@ -1,5 +1,7 @@
 """A table lock stops the worker inside a job's transaction, so each SIGKILL hits a known statement."""
 
+import asyncio
+import contextlib
 from datetime import timedelta
 
 import pytest
@@ -12,7 +14,7 @@ from kasauti.payments.polling import BATCH_SIZE
 from kasauti.results.evaluation import evaluate_paper
 from kasauti.results.models import AttemptResult
 from kasauti.wallet.models import WalletTransaction
-from tests.faults.deployment import fetch_balanced_totals, wait_until
+from tests.faults.deployment import CONDITION_TIMEOUT_SEC, fetch_balanced_totals, wait_until
 from tests.support.backend import read_json
 from tests.support.exam_papers import create_scheduled_paper
 from tests.support.registrations import cancel_paper, register_students
@@ -30,8 +32,9 @@ SELECT_WRITTEN_TABLES = text("""
 """)
 
 
-async def kill_worker_before_write(backend, deployment, blocked_model, written_model):
-    """Kill a worker that has uncommitted rows of `written_model` and is about to write `blocked_model`."""
+@contextlib.asynccontextmanager
+async def block_worker_before_write(backend, deployment, blocked_model, written_model):
+    """Yield a worker that has uncommitted rows of `written_model` and is about to write `blocked_model`."""
 
     async def is_blocked():
         return written_model.__tablename__ in await backend.fetch_all(SELECT_WRITTEN_TABLES)
@@ -40,6 +43,11 @@ async def kill_worker_before_write(backend, deployment, blocked_model, written_m
         await session.execute(text(f"LOCK TABLE {blocked_model.__tablename__} IN SHARE MODE"))
         worker = deployment.start_worker()
         await wait_until(is_blocked)
+        yield worker
+
+
+async def kill_worker_before_write(backend, deployment, blocked_model, written_model):
+    async with block_worker_before_write(backend, deployment, blocked_model, written_model) as worker:
         worker.kill()
 
 
@@ -119,3 +127,14 @@ async def test_worker_killed_during_refunds_refunds_each_payment_once(backend, d
     assert await list_notified_user_ids(backend, "payment_refunded") == sorted(
         student.id for student in students
     )
+
+
+@pytest.mark.usefixtures("attempted")
+async def test_worker_stopped_during_a_job_rolls_back_and_logs_no_error(backend, deployment):
+    async with block_worker_before_write(backend, deployment, ExamPaper, AttemptResult) as worker:
+        worker.process.terminate()
+        exit_status = await asyncio.to_thread(worker.process.wait, CONDITION_TIMEOUT_SEC)
+
+    assert exit_status == 0
+    assert [record for record in worker.read_log_records() if record["level"] == "error"] == []
+    assert await backend.fetch_all(select(AttemptResult)) == []
