@@ -64,10 +64,10 @@ test('reused questions', async ({ page }) => {
     startAt: items[0].startAt,
   });
   await openConsole(page, editor, `tests/${copy.id}`);
+  await captureDialog(page, page.getByRole('button', { name: 'Schedule' }), 'schedule.reuse');
   await clickButton(page, 'Replace them');
   await page.getByText('No replacement').waitFor();
   await captureLoadedPage(page, 'reuse');
-  await captureDialog(page, page.getByRole('button', { name: 'Schedule' }), 'schedule.reuse');
 });
 
 test('empty draft', async ({ page }) => {
@@ -91,6 +91,9 @@ test('scheduled test', async ({ page }) => {
     await clickButton(page, 'More');
     await captureDialog(page, page.getByRole('menuitem', { name: action }), name);
   }
+  await page.getByRole('link', { name: 'Edit' }).click();
+  await page.getByText('A student has registered').waitFor();
+  await captureLoadedPage(page, 'form.frozen');
 });
 
 test('sample question with a figure', async ({ page }) => {

@@ -15,7 +15,9 @@ export async function signInToConsole(page, email) {
 export async function waitForContent(page) {
   await page.getByRole('heading', { level: 1 }).waitFor();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await expect(page.getByText(/Could not load this|Something went wrong/)).toHaveCount(0);
+  await expect(page.getByText(/Could not load this|This no longer exists|Something went wrong/)).toHaveCount(
+    0,
+  );
 }
 
 /** Opens each page of the navigation, and calls `onPage` with its path once it has loaded. */

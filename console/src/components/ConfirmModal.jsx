@@ -31,7 +31,16 @@ function ConfirmForm({
             {...form.getInputProps('reason')}
           />
         )}
-        <Group justify="flex-end" gap="xs">
+        <Group
+          justify="flex-end"
+          gap="xs"
+          pos="sticky"
+          bottom={0}
+          py="md"
+          my="-md"
+          bg="var(--cardBackground)"
+          style={{ zIndex: 1 }}
+        >
           <Button variant="default" onClick={onClose}>
             Back
           </Button>

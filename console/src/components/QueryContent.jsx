@@ -1,5 +1,5 @@
 import { Button, Skeleton, Stack } from '@mantine/core';
-import { IoAlertCircleOutline } from 'react-icons/io5';
+import { IoAlertCircleOutline, IoCompassOutline } from 'react-icons/io5';
 
 import { getErrorMessage } from '../api/errorMessages';
 import EmptyPlaceholder from './EmptyPlaceholder';
@@ -9,6 +9,15 @@ const SKELETON_ROW_COUNT = 4;
 /** Calls `children` with the query's data, and shows the loading or error state until it has some. */
 export default function QueryContent({ query, children }) {
   if (query.data !== undefined) return children(query.data);
+  if (query.error?.code === 'not_found') {
+    return (
+      <EmptyPlaceholder
+        icon={IoCompassOutline}
+        title="This no longer exists"
+        message="It was deleted, or the link is wrong."
+      />
+    );
+  }
   if (query.isError) {
     return (
       <EmptyPlaceholder

@@ -19,6 +19,7 @@ import staff from './staff';
  * @property {string} countPath A route that returns `{ count }`, or a body that `getCount` reads.
  * @property {(body: object) => number} [getCount]
  * @property {string} label
+ * @property {string} [search] The query string that filters the page to this work.
  */
 
 /** @type {ConsoleFeature[]} In the order of the navigation. */

@@ -17,7 +17,7 @@ function AttentionCard({ item: { path, icon, attention } }) {
   return (
     <StatCard
       component={Link}
-      to={path}
+      to={{ pathname: path, search: attention.search }}
       icon={icon}
       tone={count === 0 ? 'success' : 'warning'}
       value={count === undefined ? '–' : formatCount(count)}
@@ -75,7 +75,7 @@ export default function OverviewPage() {
           <Component key={index} />
         ))}
         <CardSection
-          title="Other pages"
+          title="Quick links"
           items={items.filter((item) => !item.attention)}
           ItemCard={PageCard}
         />

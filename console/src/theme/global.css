@@ -15,6 +15,12 @@ body {
 :root .mantine-Input-input {
   background: var(--insetBackground);
 }
+/* A fixed value must stay readable. */
+:root .mantine-Input-input:disabled {
+  background: var(--background);
+  color: var(--foregroundSecondary);
+  opacity: 1;
+}
 :root .mantine-Radio-radio:not(:checked, :disabled),
 :root .mantine-RadioIndicator-indicator:not([data-checked]),
 :root .mantine-Checkbox-input:not(:checked, :disabled, [data-indeterminate]) {
@@ -76,4 +82,7 @@ body {
 }
 :root .mantine-Tabs-tab {
   font-weight: 600;
+}
+:root .mantine-Notification-description[data-with-title] {
+  color: var(--foregroundSecondary);
 }

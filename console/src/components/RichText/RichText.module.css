@@ -51,14 +51,6 @@
   max-height: 320px;
   border-radius: 6px;
 }
-.figureButton {
-  align-self: center;
-  max-width: 100%;
-  padding: 0;
-  border: 0;
-  background: none;
-  cursor: zoom-in;
-}
 .missingFigure {
   color: var(--mantine-color-dimmed);
 }

@@ -50,29 +50,21 @@ function Formula({ node }) {
   );
 }
 
-function Figure({ node, onFigurePress }) {
+function Figure({ node }) {
   const label = node.alt || 'Figure';
   if (!node.uri) return <p className={classes.missingFigure}>{label}: image not available</p>;
-  const image = <img className={classes.figure} src={node.uri} alt={label} />;
-  if (!onFigurePress) return image;
-  return (
-    <button type="button" className={classes.figureButton} onClick={() => onFigurePress(node)}>
-      {image}
-    </button>
-  );
+  return <img className={classes.figure} src={node.uri} alt={label} />;
 }
 
-function RichTextNode({ node, onFigurePress }) {
-  const children = node.children?.map((child, index) => (
-    <RichTextNode key={index} node={child} onFigurePress={onFigurePress} />
-  ));
+function RichTextNode({ node }) {
+  const children = node.children?.map((child, index) => <RichTextNode key={index} node={child} />);
   switch (node.type) {
     case 'text':
       return <TextRun node={node} />;
     case 'formula':
       return <Formula node={node} />;
     case 'figure':
-      return <Figure node={node} onFigurePress={onFigurePress} />;
+      return <Figure node={node} />;
     case 'item':
       return (
         <div className={classes.item}>
@@ -97,12 +89,12 @@ function RichTextNode({ node, onFigurePress }) {
   }
 }
 
-/** Draws a node tree from the server (docs/rich-text.md). `color` is a CSS colour, inherited by default. */
-export default function RichText({ value, fontSize = 15, color, onFigurePress }) {
+/** Draws a node tree from the server (docs/rich-text.md). */
+export default function RichText({ value, fontSize = 15 }) {
   return (
-    <div className={classes.root} style={{ fontSize, color, lineHeight: LINE_HEIGHT_EM }}>
+    <div className={classes.root} style={{ fontSize, lineHeight: LINE_HEIGHT_EM }}>
       {value?.map((node, index) => (
-        <RichTextNode key={index} node={node} onFigurePress={onFigurePress} />
+        <RichTextNode key={index} node={node} />
       ))}
     </div>
   );

@@ -50,7 +50,7 @@ export function ReuseAcknowledgement({ testId, reusedQuestions, ...checkboxProps
     <Paper component="section" aria-label="Reused questions" withBorder p="sm" bd="1px solid var(--outline)">
       <Stack gap="sm">
         <ReuseNotice testId={testId} reusedQuestions={reusedQuestions} canReplace />
-        <ScrollArea.Autosize mah={190} type="auto" offsetScrollbars="present">
+        <ScrollArea.Autosize mah={165} type="auto" offsetScrollbars="present">
           <Stack component="ul" gap={6} m={0} p={0}>
             {reusedQuestions.map((question) => (
               <Group key={question.id} component="li" gap="xs" wrap="nowrap">
@@ -74,7 +74,7 @@ export function ReuseAcknowledgement({ testId, reusedQuestions, ...checkboxProps
         </ScrollArea.Autosize>
         <Checkbox
           label={`Keep ${formatNounCount(reusedQuestions.length, 'reused question')} in this test with prizes`}
-          description="A student who remembers an answer could win a prize with it. The audit log records your choice."
+          description="A remembered answer could win a prize. The audit log records your choice."
           {...checkboxProps}
         />
       </Stack>

@@ -15,7 +15,11 @@ export default {
       label: 'Tests',
       icon: IoTimerOutline,
       role: 'expert',
-      attention: { countPath: '/staff/draft-test-count', label: 'Draft tests not yet scheduled' },
+      attention: {
+        countPath: '/staff/draft-test-count',
+        label: 'Draft tests not yet scheduled',
+        search: 'state=draft',
+      },
     },
   ],
   routes: [

@@ -59,7 +59,10 @@ function Monitor({ test, monitor, isStale }) {
             Updates every {MONITOR_REFRESH_INTERVAL_SEC} seconds
           </Text>
         </Group>
-        <Progress aria-label="Time elapsed" value={100 * Math.min(1, Math.max(0, elapsedShare))} />
+        <Progress
+          aria-label="Time elapsed"
+          value={test.state === 'cancelled' ? 0 : 100 * Math.min(1, Math.max(0, elapsedShare))}
+        />
       </Card>
       <SimpleGrid cols={{ base: 1, sm: 2, lg: 4 }}>
         <StatCard

@@ -205,6 +205,7 @@ export default function QuestionBankPage() {
       <DataTable
         query={questionsQuery}
         columns={COLUMNS}
+        minWidth={900}
         empty={
           <EmptyBank
             view={view}

@@ -11,7 +11,11 @@ export default {
       label: 'Question bank',
       icon: IoLibraryOutline,
       role: 'expert',
-      attention: { countPath: '/staff/question-bank/review-count', label: 'Questions to review' },
+      attention: {
+        countPath: '/staff/question-bank/review-count',
+        label: 'Questions to review',
+        search: 'view=review',
+      },
     },
   ],
   routes: [

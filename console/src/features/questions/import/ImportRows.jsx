@@ -30,6 +30,11 @@ function IssueTable({ issues }) {
   );
 }
 
+function describeDraft({ subject, topic, source }) {
+  const hasFigure = JSON.stringify(source).includes('](upload:');
+  return [subject, topic, hasFigure && 'Has a figure'].filter(Boolean).join(' · ');
+}
+
 function renderRowStatus({ errors, warnings }) {
   if (errors.length > 0) return <StatusTag tone="danger">Error</StatusTag>;
   return warnings.length > 0 ? (
@@ -69,7 +74,7 @@ export default function ImportRows({ questionImport, children }) {
           </Anchor>
         )}
         <Text size="xs" c={rowErrors.length > 0 ? 'var(--danger)' : 'dimmed'}>
-          {rowErrors[0]?.message ?? [draft.subject, draft.topic].filter(Boolean).join(' · ')}
+          {rowErrors[0]?.message ?? describeDraft(draft)}
         </Text>
         {rowWarnings.length > 0 && (
           <Text size="xs" c="var(--warning)">
