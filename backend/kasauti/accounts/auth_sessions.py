@@ -1,4 +1,4 @@
-"""Creates, authenticates and revokes auth sessions and their signed tokens."""
+"""Creates, authenticates, extends and revokes auth sessions and their signed tokens."""
 
 from datetime import datetime, timedelta
 from functools import lru_cache
@@ -6,7 +6,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, Text, cast, delete, func, select
+from sqlalchemy import ColumnElement, Text, cast, delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -16,6 +16,7 @@ from kasauti.core.settings import Settings, derive_key
 
 STUDENT_SESSION_LIFETIME = timedelta(days=90)
 STAFF_SESSION_LIFETIME = timedelta(hours=12)
+MAX_SESSION_EXTENSION = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 TOKEN_CACHE_SIZE = 65_536
 # The NOTIFY payload is the id of the revoked auth session. Processes close its open sockets.
@@ -61,6 +62,17 @@ async def authenticate_token(
     if auth_session is None:
         raise UnauthenticatedError("auth session is expired or revoked")
     return auth_session
+
+
+async def extend_auth_session(session: AsyncSession, auth_session: AuthSession, expires_at: datetime) -> None:
+    """Postpone a student's expiry to `expires_at`, by at most `MAX_SESSION_EXTENSION` in total."""
+    expires_at = min(expires_at, auth_session.created_at + STUDENT_SESSION_LIFETIME + MAX_SESSION_EXTENSION)
+    if auth_session.expires_at < expires_at and not auth_session.user.roles:
+        await session.execute(
+            update(AuthSession)
+            .where(AuthSession.id == auth_session.id, AuthSession.expires_at < expires_at)
+            .values(expires_at=expires_at)
+        )
 
 
 async def revoke_auth_sessions(session: AsyncSession, condition: ColumnElement[bool]) -> None:

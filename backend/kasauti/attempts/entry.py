@@ -1,13 +1,14 @@
 """Admits a registered student to a test: the paper download, the first start and later resumptions."""
 
 import base64
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import exists, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kasauti.accounts.auth_sessions import authenticate_token, read_auth_session_id
+from kasauti.accounts.auth_sessions import authenticate_token, extend_auth_session, read_auth_session_id
+from kasauti.accounts.models import AuthSession
 from kasauti.attempts.answers import fetch_answers
 from kasauti.attempts.batching import StatementBatcher
 from kasauti.attempts.encrypted_papers import derive_paper_key
@@ -28,16 +29,18 @@ from kasauti.registrations.models import Registration, RegistrationStatus
 
 # More changes than a device can make in one test.
 SEQUENCE_RANGE_PER_DEVICE = 1_000_000_000
+# Entering a test keeps the auth session valid until this long after `end_at`, which covers the grace period.
+SESSION_MARGIN = timedelta(hours=1)
 
 # Returns a row only for an attempt that it created. Inserting in key order prevents deadlocks.
 START_STATEMENT = text("""
 WITH admitted AS MATERIALIZED (
-    SELECT request.*, gen_random_uuid() AS attempt_id, auth_session.user_id, paper.*
+    SELECT request.*, gen_random_uuid() AS attempt_id, auth_session.*, paper.*
     FROM ROWS FROM (jsonb_to_recordset(CAST(:requests AS jsonb)) AS (
         auth_session_id uuid, test_id uuid, device_id text, now timestamptz
     )) WITH ORDINALITY request,
     LATERAL (
-        SELECT user_id FROM auth_sessions
+        SELECT user_id, expires_at AS session_expires_at FROM auth_sessions
         WHERE id = request.auth_session_id AND expires_at > request.now LIMIT 1
     ) auth_session,
     LATERAL (
@@ -57,7 +60,8 @@ WITH admitted AS MATERIALIZED (
     ON CONFLICT (user_id, exam_paper_id) DO NOTHING
     RETURNING id
 )
-SELECT ordinality, attempt_id, end_at, results_at FROM admitted WHERE attempt_id IN (SELECT id FROM created)
+SELECT ordinality, attempt_id, end_at, results_at, session_expires_at
+FROM admitted WHERE attempt_id IN (SELECT id FROM created)
 """)
 
 
@@ -79,15 +83,16 @@ async def get_registered_paper(session: AsyncSession, user_id: UUID, paper_id: U
     return paper
 
 
-async def get_downloadable_paper(
-    session: AsyncSession, user_id: UUID, paper_id: UUID, now: datetime
+async def enter_waiting_room(
+    session: AsyncSession, auth_session: AuthSession, paper_id: UUID, now: datetime
 ) -> ExamPaper:
-    paper = await get_registered_paper(session, user_id, paper_id)
+    paper = await get_registered_paper(session, auth_session.user_id, paper_id)
     opens_at = paper.waiting_room_opens_at
     if now < opens_at:
         raise WaitingRoomClosedError(
             f"the paper of test id={paper_id} is available from {opens_at.isoformat()}", opens_at=opens_at
         )
+    await extend_auth_session(session, auth_session, paper.end_at + SESSION_MARGIN)
     return paper
 
 
@@ -101,10 +106,15 @@ async def start_or_resume_attempt(
     if created is None:
         async with runtime.session_factory.begin() as session:
             auth_session = await authenticate_token(session, runtime.settings, token, now)
-            return await resume_attempt(session, runtime.settings, auth_session.user_id, body, now)
+            return await resume_attempt(session, runtime.settings, auth_session, body, now)
+    if created.session_expires_at < created.end_at + SESSION_MARGIN:
+        async with runtime.session_factory.begin() as session:
+            auth_session = await authenticate_token(session, runtime.settings, token, now)
+            await extend_auth_session(session, auth_session, created.end_at + SESSION_MARGIN)
     return StartedAttempt(
         id=created.attempt_id,
         state=AttemptState.IN_PROGRESS,
+        device_id=body.device_id,
         answers={},
         decryption_key=encode_paper_key(runtime.settings, body.test_id),
         next_sequence_number=1,
@@ -117,13 +127,19 @@ async def start_or_resume_attempt(
 
 
 async def resume_attempt(
-    session: AsyncSession, settings: Settings, user_id: UUID, body: AttemptStartRequest, now: datetime
+    session: AsyncSession,
+    settings: Settings,
+    auth_session: AuthSession,
+    body: AttemptStartRequest,
+    now: datetime,
 ) -> StartedAttempt:
+    user_id = auth_session.user_id
     paper = await get_registered_paper(session, user_id, body.test_id)
     if now < paper.start_at:
         raise PaperNotStartedError(
             f"test id={paper.id} starts at {paper.start_at.isoformat()}", start_at=paper.start_at
         )
+    await extend_auth_session(session, auth_session, paper.end_at + SESSION_MARGIN)
     attempt = await session.scalar(
         select(Attempt).filter_by(user_id=user_id, exam_paper_id=paper.id).with_for_update(key_share=True)
     )
@@ -141,6 +157,7 @@ async def resume_attempt(
     return StartedAttempt(
         id=attempt.id,
         state=state,
+        device_id=attempt.device_id,
         answers=answers,
         decryption_key=encode_paper_key(settings, paper.id),
         next_sequence_number=last_sequence_number + 1,

@@ -7,10 +7,10 @@ from fastapi import APIRouter, Request
 from fastapi.security import HTTPBearer
 
 from kasauti.accounts.auth_sessions import read_auth_session_id
-from kasauti.accounts.dependencies import CurrentUser
+from kasauti.accounts.dependencies import CurrentAuthSession
 from kasauti.accounts.errors import UnauthenticatedError
 from kasauti.attempts.answer_sync import save_answers
-from kasauti.attempts.entry import get_downloadable_paper, start_or_resume_attempt
+from kasauti.attempts.entry import enter_waiting_room, start_or_resume_attempt
 from kasauti.attempts.paper_download import EncryptedPaperResponse, build_paper_response
 from kasauti.attempts.resources import get_resources, open_resources
 from kasauti.attempts.schemas import (
@@ -69,13 +69,13 @@ async def start_attempt(body: AttemptStartRequest, request: Request) -> StartedA
 
 @router.get("/tests/{test_id}/paper", response_class=EncryptedPaperResponse)
 async def download_paper(
-    test_id: UUID, request: Request, user: CurrentUser, session: DatabaseSession, now: Now
+    test_id: UUID, request: Request, auth_session: CurrentAuthSession, session: DatabaseSession, now: Now
 ) -> EncryptedPaperResponse:
     """A 12-byte nonce, the paper's ZIP archive encrypted with AES-256-GCM, and a 16-byte tag.
 
     With `Range: bytes=first-last`, and optionally `If-Range`, the response is that range with status 206.
     """
-    paper = await get_downloadable_paper(session, user.id, test_id, now)
+    paper = await enter_waiting_room(session, auth_session, test_id, now)
     # The build needs a connection, so the requests that wait for it must not hold the whole pool.
     await session.commit()
     file = await get_resources(request).get_paper_file(paper.id)

@@ -97,6 +97,7 @@ class AttemptStartRequest(ApiModel):
 class StartedAttempt(ApiModel):
     id: UUID
     state: AttemptState
+    device_id: str | None = Field(description="The active device. A start without `deviceId` keeps it.")
     answers: dict[UUID, SavedAnswer]
     decryption_key: str = Field(description="The paper's AES-256-GCM key, in base64.")
     next_sequence_number: int

@@ -121,6 +121,12 @@ async def test_repeated_start_resumes_with_the_saved_answers(student, paper, par
     assert resumed["answers"] == {participant.question_ids[0]: build_answer(2, 7)}
 
 
+async def test_start_without_a_device_reports_the_active_one(student, paper, participant):
+    await start_attempt(student, paper, deviceId="phone-b")
+
+    assert (await start_attempt(student, paper))["deviceId"] == "phone-b"
+
+
 async def test_start_and_resumption_return_the_schedule(backend, student, paper):
     backend.clock.time = paper.start_at
 
