@@ -8,9 +8,10 @@ import {
   applySyncResponse,
   AttemptStatus,
   buildSyncBody,
+  isRecoveryPending,
   isSyncRequired,
-  mergeServerAnswers,
   mergeStartedAttempt,
+  recoverRecord,
 } from '../stores/attemptRecord';
 import {
   getAttemptRecord,
@@ -103,18 +104,18 @@ export function useAttemptStart(test, isEnabled) {
 
 /** A record that was loaded from storage lacks the answers whose write failed, but which the server received. */
 export function useAnswerRecovery(testId) {
-  const isRestored = useAttemptStore(({ restoredTestIds }) => restoredTestIds.includes(testId));
   const attemptId = useAttemptRecord(testId, (record) => record.attemptId);
-  const isActive = useAttemptRecord(testId, ({ status }) => status === AttemptStatus.ACTIVE);
+  const isPending = useAttemptRecord(testId, isRecoveryPending);
   useQuery({
     queryKey: liveTestKeys.recovery(attemptId),
     async queryFn() {
-      /** @type {Schemas['AttemptDetail']} */
-      const { answers } = await apiClient.get(`/attempts/${attemptId}`);
-      updateOwnAttempt(testId, attemptId, mergeServerAnswers, answers);
-      return attemptId;
+      // Without `deviceId`, the request does not take the attempt from another device.
+      /** @type {Schemas['StartedAttempt']} */
+      const attempt = await apiClient.post('/attempts', { testId });
+      updateOwnAttempt(testId, attempt.id, recoverRecord, attempt, await getDeviceId());
+      return attempt.id;
     },
-    enabled: isRestored && isActive === true,
+    enabled: isPending === true,
     ...ENTRY_OPTIONS,
   });
 }

@@ -27,6 +27,8 @@ const STATUS_BY_SERVER_STATE = {
   evaluated: AttemptStatus.AUTO_SUBMITTED,
 };
 const MAX_DURATION_SEC = 86_400;
+// Keeps a wrong `savedAt` from reaching the sequence range of the next device, which starts 10^9 higher.
+const MAX_SKIPPED_COUNT = MAX_DURATION_SEC * 1000;
 
 /** Sequence number 0 marks a visit without a change, so it never overrides another device's answer. */
 const BLANK_ANSWER = { choice: null, numericValue: null, marked: false, timeSpentSec: 0, sequenceNumber: 0 };
@@ -58,13 +60,24 @@ export function hasUnsyncedChanges(record) {
   return record.acknowledgedSequenceNumber < record.nextSequenceNumber - 1;
 }
 
-/** Merges the response of POST /attempts into `previous`, the record that this device had, if any. */
-export function mergeStartedAttempt(previous, { userId, test, attempt }) {
-  const localAnswers = previous?.answers ?? {};
+/** Returns the queue's fields after a merge with `attempt`, a response of POST /attempts. */
+function mergeAnswerQueue(record, attempt) {
+  const localAnswers = record?.answers ?? {};
   const unsyncedIds = Object.keys(localAnswers).filter((id) =>
     isNewer(localAnswers[id], attempt.answers[id]),
   );
-  const nextSequenceNumber = Math.max(attempt.nextSequenceNumber, previous?.nextSequenceNumber ?? 1);
+  const nextSequenceNumber = Math.max(attempt.nextSequenceNumber, record?.nextSequenceNumber ?? 1);
+  return {
+    answers: { ...attempt.answers, ...pickAnswers(localAnswers, unsyncedIds) },
+    unsyncedIds,
+    nextSequenceNumber,
+    acknowledgedSequenceNumber: unsyncedIds.length > 0 ? 0 : nextSequenceNumber - 1,
+    restoredSequenceNumber: null,
+  };
+}
+
+/** Merges the response of POST /attempts into `previous`, the record that this device had, if any. */
+export function mergeStartedAttempt(previous, { userId, test, attempt }) {
   const { id, title, titleHi, marking, questionCount } = test;
   const { endAt, resultsAt } = attempt;
   return {
@@ -79,10 +92,7 @@ export function mergeStartedAttempt(previous, { userId, test, attempt }) {
     test: { id, title, titleHi, endAt, resultsAt, marking, questionCount },
     decryptionKey: attempt.decryptionKey,
     status: STATUS_BY_SERVER_STATE[attempt.state],
-    answers: { ...attempt.answers, ...pickAnswers(localAnswers, unsyncedIds) },
-    unsyncedIds,
-    nextSequenceNumber,
-    acknowledgedSequenceNumber: unsyncedIds.length > 0 ? 0 : nextSequenceNumber - 1,
+    ...mergeAnswerQueue(previous, attempt),
     backgroundCount: Math.max(attempt.backgroundCount, previous?.backgroundCount ?? 0),
     backgroundSec: Math.max(attempt.backgroundSec, previous?.backgroundSec ?? 0),
     backgroundedAt: null,
@@ -93,19 +103,39 @@ export function mergeStartedAttempt(previous, { userId, test, attempt }) {
  * Prepares a record that was read from storage. Changes after `savedAt` may have reached the server but not the
  * storage, so their sequence numbers must not be reused: one number is skipped for each millisecond since then.
  */
-export function restoreRecord({ savedAt, ...record }, now) {
-  if (savedAt === undefined || record.status !== AttemptStatus.ACTIVE) return record;
-  const skippedCount = Math.max(0, Math.ceil(Math.min(now, Date.parse(record.test.endAt)) - savedAt));
+export function restoreRecord({ savedAt = Infinity, ...record }, now) {
+  if (record.status !== AttemptStatus.ACTIVE) return { ...record, restoredSequenceNumber: null };
+  const elapsedMs = Math.ceil(Math.min(now, Date.parse(record.test.endAt)) - savedAt);
+  const skippedCount = Math.min(Math.max(0, elapsedMs), MAX_SKIPPED_COUNT);
+  const nextSequenceNumber = record.nextSequenceNumber + skippedCount;
   return {
     ...record,
-    nextSequenceNumber: record.nextSequenceNumber + skippedCount,
+    nextSequenceNumber,
     acknowledgedSequenceNumber: record.acknowledgedSequenceNumber + skippedCount,
+    restoredSequenceNumber: nextSequenceNumber,
   };
 }
 
-export function mergeServerAnswers(record, serverAnswers) {
-  const newerIds = Object.keys(serverAnswers).filter((id) => isNewer(serverAnswers[id], record.answers[id]));
-  return { ...record, answers: { ...record.answers, ...pickAnswers(serverAnswers, newerIds) } };
+export function isRecoveryPending(record) {
+  return record.restoredSequenceNumber !== null;
+}
+
+/**
+ * Merges the server's `attempt` into a restored record. The changes made since the restore are this device's latest,
+ * so they get sequence numbers above the server's, in case `restoreRecord` skipped too few.
+ */
+export function recoverRecord(record, attempt, deviceId) {
+  if (!isRecoveryPending(record)) return record;
+  if (attempt.deviceId !== deviceId) {
+    const isInProgress = attempt.state === 'in_progress';
+    return isInProgress ? leaveActiveStatus(record, AttemptStatus.SUPERSEDED) : record;
+  }
+  let recovered = { ...record, ...mergeAnswerQueue(record, attempt) };
+  for (const [questionId, answer] of Object.entries(record.answers)) {
+    if (answer.sequenceNumber >= record.restoredSequenceNumber)
+      recovered = queueChange(recovered, questionId, answer);
+  }
+  return recovered;
 }
 
 function pickAnswers(answers, questionIds) {
@@ -121,14 +151,17 @@ function queueAnswer(record, questionId, fields) {
   };
 }
 
-/** `fields` holds any of `choice`, `numericValue` and `marked`. */
-export function changeAnswer(record, questionId, fields) {
-  if (record.status !== AttemptStatus.ACTIVE) return record;
+function queueChange(record, questionId, fields) {
   const sequenceNumber = record.nextSequenceNumber;
   return {
     ...queueAnswer(record, questionId, { ...fields, sequenceNumber }),
     nextSequenceNumber: sequenceNumber + 1,
   };
+}
+
+/** `fields` holds any of `choice`, `numericValue` and `marked`. */
+export function changeAnswer(record, questionId, fields) {
+  return record.status === AttemptStatus.ACTIVE ? queueChange(record, questionId, fields) : record;
 }
 
 /** Also marks the question as visited, so `elapsedSec` may be 0. */

@@ -8,11 +8,10 @@ import { useAuthStore } from './authStore';
 const KEY_PREFIX = 'attempt:';
 const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** `records` maps a test id to the attempt record of the account `userId`. `restoredTestIds` came from storage. */
+/** `records` maps a test id to the attempt record of the account `userId`. */
 export const useAttemptStore = create(() => ({
   userId: null,
   records: {},
-  restoredTestIds: [],
   hasSyncFailed: false,
   hasSaveFailed: false,
 }));
@@ -51,7 +50,6 @@ export async function loadAttempts(userId) {
   useAttemptStore.setState({
     userId,
     records: Object.fromEntries(ownRecords.map((record) => [record.test.id, record])),
-    restoredTestIds: ownRecords.map((record) => record.test.id),
     hasSyncFailed: false,
   });
 }

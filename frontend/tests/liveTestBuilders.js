@@ -2,6 +2,7 @@ import { createCipheriv, randomBytes } from 'node:crypto';
 
 import { strToU8, zipSync } from 'fflate';
 
+import { getDeviceId } from '../services/deviceId';
 import { anchorServerClock } from '../services/serverClock';
 import { mergeStartedAttempt } from '../stores/attemptRecord';
 import { useAttemptStore } from '../stores/attemptStore';
@@ -112,6 +113,10 @@ export function mergeAnswers(storedAnswers, answers) {
   }
 }
 
+export function getHighestSequenceNumber(answers) {
+  return Math.max(0, ...Object.values(answers).map(({ sequenceNumber }) => sequenceNumber));
+}
+
 /** Forgets what the app holds in memory, as killing it does. */
 export function clearAttemptMemory() {
   useAttemptStore.setState(useAttemptStore.getInitialState());
@@ -121,6 +126,7 @@ export function clearAttemptMemory() {
 /**
  * Serves one test from the time `now`. While `isReachable` is false, answers get a network error.
  * `errorReply` is a `[status, body]` reply to answers, and `response` overrides fields of a successful one.
+ * `deviceId` is the active device, when that is another one.
  */
 export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } = {}) {
   const server = {
@@ -141,6 +147,18 @@ export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } =
     return [200, buildSyncResponse({ state: server.state, now: getNow(), ...server.response })];
   }
 
+  async function handleStart() {
+    if (!server.isReachable) throw new Error('Network Error');
+    const attempt = buildStartedAttempt({
+      deviceId: server.deviceId ?? (await getDeviceId()),
+      answers: { ...server.answers },
+      nextSequenceNumber: getHighestSequenceNumber(server.answers) + 1,
+      endAt: server.test.endAt,
+      now: getNow(),
+    });
+    return [200, attempt];
+  }
+
   server.setTime = (time, offsetSec = 0) => {
     clockOffsetMs = Date.parse(time) + offsetSec * 1000 - performance.now();
     anchorServerClock(getNow(), 0);
@@ -152,10 +170,7 @@ export function createFakeLiveTestServer({ now = START_AT, questionCount = 4 } =
   mockApi.onGet('/tests').reply(() => [200, buildPage([server.test])]);
   mockApi.onGet('/tests/test-1').reply(() => [200, server.test]);
   mockApi.onGet('/tests/test-1/paper').reply(() => [200, encryptPaper(buildPaper(questionCount))]);
-  mockApi
-    .onPost('/attempts')
-    .reply(() => [200, buildStartedAttempt({ now: getNow(), endAt: server.test.endAt })]);
-  mockApi.onGet('/attempts/attempt-1').reply(() => [200, { answers: server.answers }]);
+  mockApi.onPost('/attempts').reply(handleStart);
   mockApi.onAny(/^\/attempts\/attempt-1\/(answers|submit)$/).reply(async (config) => handleAnswers(config));
   return server;
 }

@@ -13,6 +13,7 @@ import {
   clearAttemptMemory,
   createFakeLiveTestServer,
   END_AT,
+  START_AT,
 } from '../../tests/liveTestBuilders';
 import { mockApi } from '../../tests/mockApi';
 import {
@@ -235,6 +236,48 @@ describe('after a restart with full storage', () => {
     expect(server.listChoices()).toEqual([3]);
     expect(getAttemptRecord('test-1').answers.q1.choice).toBe(3);
   });
+});
+
+describe.each([
+  ['a record without savedAt', {}, 5],
+  ['a launch with the clock set forward', { savedAt: Date.parse(START_AT) }, 1_800_000],
+  ['a change of device and back', { savedAt: Date.parse(START_AT) }, 2_000_000_001],
+])('with an answer that only the server has, after %s', (_name, storedFields, sequenceNumber) => {
+  beforeEach(async () => {
+    killApp();
+    server.answers.q1 = { choice: 0, numericValue: null, marked: false, timeSpentSec: 0, sequenceNumber };
+    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...buildAttemptRecord(), ...storedFields }));
+  });
+
+  it('saves a change that follows the recovery', async () => {
+    await launchApp();
+    await waitFor(() => expect(getAttemptRecord('test-1').answers.q1?.choice).toBe(0));
+
+    chooseOption('q1', 3);
+    await advanceTime(MAX_SYNC_INTERVAL_MS);
+
+    expect(server.listChoices()).toEqual([3]);
+  });
+
+  it('saves a change that precedes the recovery', async () => {
+    await setOnline(false);
+    await launchApp();
+
+    chooseOption('q1', 3);
+    await setOnline(true);
+    await advanceTime(2 * MAX_SYNC_INTERVAL_MS);
+
+    expect([server.listChoices(), getAttemptRecord('test-1').answers.q1.choice]).toEqual([[3], 3]);
+  });
+});
+
+it('stops taking answers at launch when another device has the attempt', async () => {
+  killApp();
+  server.deviceId = 'other-device';
+
+  await launchApp();
+
+  expect(getStatus()).toBe('superseded');
 });
 
 it('opens a version 1 record without savedAt', async () => {
