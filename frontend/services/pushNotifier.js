@@ -12,6 +12,7 @@ import i18n from '../locales/i18n';
  * @property {(listener: (message: { path?: string }) => void) => () => void} onMessage Reports a tapped message.
  * @property {(message: PushMessage) => Promise<void>} show
  * @property {(message: PushMessage, delayMs: number) => Promise<void>} schedule Replaces one with the same id.
+ * @property {(id: string) => Promise<void>} dismiss Removes a delivered message.
  * @property {() => Promise<void>} cancelScheduled
  * @property {() => Promise<void>} cancelAll Also removes the delivered messages.
  */
@@ -67,6 +68,7 @@ export function createPushNotifier() {
         type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
         seconds: Math.max(1, Math.round(delayMs / 1000)),
       }),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
     async cancelAll() {
       await Notifications.cancelAllScheduledNotificationsAsync();
