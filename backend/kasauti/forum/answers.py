@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, func, select, update
+from sqlalchemy import ColumnElement, Row, Select, Uuid, all_, any_, func, literal, select, update
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.accounts.models import StaffRole, User
@@ -85,6 +86,24 @@ async def fetch_viewer_summaries(
         conditions = (ForumAnswer.question_id == question_id, ForumAnswer.author_id.not_in(blocked_ids))
         summaries[question_id] = (await session.execute(select_answer_summary(*conditions))).one()
     return summaries
+
+
+async def fetch_question_ids_with_only_blocked_answers(session: AsyncSession, viewer_id: UUID) -> list[UUID]:
+    """Reads only the questions that a user across a block has answered."""
+    blocked_ids = list(await session.scalars(select_blocked_user_ids(viewer_id)))
+    if not blocked_ids:
+        return []
+    blocked_id_array = literal(blocked_ids, ARRAY(Uuid))
+    answered_ids = select(ForumAnswer.question_id).where(ForumAnswer.author_id == any_(blocked_id_array))
+    candidates = answered_ids.distinct().subquery()
+    # A scalar subquery stays one index lookup per question, where NOT EXISTS could become a hash join.
+    visible_answer_id = select(ForumAnswer.id).where(
+        ForumAnswer.question_id == candidates.c.question_id,
+        ForumAnswer.is_listed(),
+        ForumAnswer.author_id != all_(blocked_id_array),
+    )
+    statement = select(candidates.c.question_id).where(visible_answer_id.limit(1).scalar_subquery().is_(None))
+    return list(await session.scalars(statement))
 
 
 async def store_answer(

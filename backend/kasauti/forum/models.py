@@ -56,6 +56,7 @@ class ForumAnswer(Contribution):
     __tablename__ = "forum_answers"
     __table_args__ = (
         Index(None, "question_id"),
+        Index(None, "author_id", "question_id"),
         Index("uq_forum_answers_accepted", "question_id", unique=True, postgresql_where=text("is_accepted")),
         build_image_index(),
     )

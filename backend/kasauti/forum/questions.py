@@ -2,7 +2,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, literal_column, select
+from sqlalchemy import ColumnElement, Uuid, any_, exists, literal, literal_column, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kasauti.connections.conditions import is_unblocked
@@ -18,7 +19,7 @@ from kasauti.contributions.writing import (
 )
 from kasauti.core.pagination import Page, PageRequest, fetch_page
 from kasauti.core.rate_limits import RateLimit
-from kasauti.forum.answers import fetch_viewer_summaries
+from kasauti.forum.answers import fetch_question_ids_with_only_blocked_answers, fetch_viewer_summaries
 from kasauti.forum.errors import QuestionAnsweredError
 from kasauti.forum.models import ForumAnswer, ForumQuestion
 from kasauti.forum.schemas import DiscussionRequest, ForumQuestionRequest, ForumQuestionResponse, ForumSort
@@ -49,6 +50,17 @@ async def build_question_responses(
     return list(map(build_response, questions))
 
 
+async def build_unanswered_condition(session: AsyncSession, viewer_id: UUID) -> ColumnElement[bool]:
+    """Match the questions without an answer that the viewer can see."""
+    # A literal, because a prepared statement cannot match a parameter to the partial index.
+    has_no_answer = ForumQuestion.answer_count == literal_column("0")
+    # Fetched first: a subquery under OR could use neither the partial index nor the primary key.
+    question_ids = await fetch_question_ids_with_only_blocked_answers(session, viewer_id)
+    if not question_ids:
+        return has_no_answer
+    return or_(has_no_answer, ForumQuestion.id == any_(literal(question_ids, ARRAY(Uuid))))
+
+
 async def fetch_question_page(
     session: AsyncSession,
     viewer_id: UUID,
@@ -58,8 +70,7 @@ async def fetch_question_page(
 ) -> Page[ForumQuestionResponse]:
     statement = select_visible(ForumQuestion, viewer_id).where(*conditions)
     if sort == ForumSort.UNANSWERED:
-        # A literal, because a prepared statement cannot match a parameter to the partial index.
-        statement = statement.where(ForumQuestion.answer_count == literal_column("0"))
+        statement = statement.where(await build_unanswered_condition(session, viewer_id))
     leading_columns = [ForumQuestion.vote_count] if sort == ForumSort.TOP else []
     rows, next_cursor = await fetch_page(session, statement, page, [*leading_columns, ForumQuestion.number])
     return Page(items=await build_question_responses(session, viewer_id, rows), next_cursor=next_cursor)

@@ -150,3 +150,19 @@ async def test_question_is_deletable_until_another_user_answers(student, answere
 
     assert read_error(response) == (409, "question_already_answered")
     assert await list_ids(student, "/forum/questions") == [question["id"]]
+
+
+async def test_unanswered_sort_ignores_answers_across_a_block(backend, student, question):
+    blocked, blocker, other = [await backend.create_student() for _ in range(3)]
+    answered_by_blocker, answered_by_both, unanswered = [await ask_question(student) for _ in range(3)]
+    await create_answer(blocked, question)
+    await create_answer(blocker, answered_by_blocker)
+    for author in (blocked, other):
+        await create_answer(author, answered_by_both)
+
+    await student.post("/blocks", json={"userId": str(blocked.id)})
+    await blocker.post("/blocks", json={"userId": str(student.id)})
+
+    expected_ids = collect_ids([unanswered, answered_by_blocker, question])
+    assert await list_paged_ids(student, "/forum/questions", sort="unanswered") == expected_ids
+    assert await list_ids(other, "/forum/questions", sort="unanswered") == [unanswered["id"]]
