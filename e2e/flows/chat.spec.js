@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createStudent } from '../support/api.js';
-import { createChat, sendMessage, storeMessages } from '../support/chat.js';
+import { createChat, deleteMessage, openMessageMenu, sendMessage, storeMessages } from '../support/chat.js';
 import { chooseSampleImage, SAMPLE_IMAGE_WIDTH } from '../support/images.js';
 import { clickButton, getVisibleText, openApp } from '../support/pages.js';
 
@@ -97,6 +97,25 @@ test('a photo is delivered, and a block then closes the open chat', async ({ pag
   await arjunPage.close();
 });
 
+test('a deleted message disappears live, and after a reconnect', async ({ page, browser }) => {
+  const { riya, arjun, path } = await createChat();
+  await openApp(page, riya, path);
+  const arjunPage = await openSecondApp(browser, arjun, path);
+  for (const text of ['Line 1', 'Line 2', 'Line 3']) await sendMessage(page, text);
+  await expect(page.getByLabel(/Line 3.*Read$/)).toBeVisible();
+
+  await deleteMessage(page, 'Line 1');
+  await expect(getVisibleText(arjunPage, 'This message was removed')).toHaveCount(1);
+  await arjunPage.context().setOffline(true);
+  await deleteMessage(page, 'Line 2');
+  await arjunPage.context().setOffline(false);
+
+  for (const eachPage of [page, arjunPage]) {
+    await expect.poll(() => listTextsByPosition(eachPage, /^Line [0-9]$/)).toEqual(['Line 3']);
+  }
+  await arjunPage.close();
+});
+
 test('a received message and a profile can be reported', async ({ page }) => {
   const { riya, arjun, chatId, path } = await createChat();
   await openApp(page, riya, path);
@@ -113,7 +132,7 @@ test('a received message and a profile can be reported', async ({ page }) => {
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
 
-  await getVisibleText(page, 'Buy my answer key').last().click({ delay: 1000 });
+  await openMessageMenu(page, 'Buy my answer key');
   await submitReport('Report message');
   await clickButton(page, 'More options');
   await submitReport('Report profile');

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { test } from '@playwright/test';
 
-import { createStudent, signIn } from '../support/api.js';
-import { createChat, sendMessage } from '../support/chat.js';
+import { createStaff, createStudent, signIn } from '../support/api.js';
+import { createChat, deleteMessage, openMessageMenu, sendMessage, storeMessages } from '../support/chat.js';
+import { createScheduledTest } from '../support/examPapers.js';
 import { getVisibleText, openApp } from '../support/pages.js';
+import { advancePastGracePeriod, sitTest } from '../support/results.js';
 import { captureQueryStates, captureScreenshot, captureVariants } from '../support/screenshots.js';
 
 const DEMO_EMAIL = 'student@kasauti.example';
@@ -52,6 +54,19 @@ test('thread states', async ({ page }) => {
   await captureScreenshot(page, 'chat/thread.failed');
 });
 
+test('message deletion', async ({ page }) => {
+  const { riya, arjun, chatId, path } = await createChat();
+  await openApp(page, riya, path);
+  await storeMessages(page, arjun, chatId, ['What did you get for the pulley question?']);
+  await storeMessages(page, riya, chatId, ['Option B', 'Sorry, it is option C']);
+  await deleteMessage(page, 'Option B');
+  await captureVariants(page, 'chat/thread.deleted');
+  await openMessageMenu(page, 'Sorry, it is');
+  await captureVariants(page, 'chat/message-menu.own');
+  await getVisibleText(page, 'Delete for everyone').click();
+  await captureVariants(page, 'chat/message-delete');
+});
+
 test('people', async ({ page }) => {
   const student = await signIn(DEMO_EMAIL);
   await openAndWait(page, student, 'people', 'Also preparing');
@@ -79,6 +94,47 @@ test('notifications', async ({ page }) => {
   await captureVariants(page, 'notifications/inbox');
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await captureVariants(page, 'notifications/settings');
+});
+
+test('notifications of hidden content', async ({ page }) => {
+  const author = await createStudent({ displayName: 'Key Seller' });
+  const reporter = await createStudent();
+  const editor = await createStaff('editor');
+  const text =
+    'Selling the answer key of Sunday’s full test. Message me for the price, only ten copies are left.';
+  const post = await author.post('/posts', { text });
+  for (const [targetType, targetId] of [
+    ['profile', author.userId],
+    ['post', post.id],
+  ]) {
+    await reporter.post('/abuse-reports', { targetType, targetId, reason: 'cheating' });
+    const { items } = await editor.get(`/staff/moderation-cases?targetType=${targetType}`);
+    await editor.post(
+      `/staff/moderation-cases/${items.find((item) => item.author.id === author.userId).id}/hide`,
+    );
+  }
+  await openAndWait(page, author, 'notifications', 'Your post was hidden');
+  await captureVariants(page, 'notifications/inbox.hidden');
+  await getVisibleText(page, 'Your post was hidden').click();
+  await getVisibleText(page, 'Be kind').waitFor();
+  await captureScreenshot(page, 'notifications/community-rules');
+});
+
+test('notification of a key correction', async ({ page }) => {
+  const scheduledTest = await createScheduledTest();
+  const [student] = await sitTest(scheduledTest, { 'Riya S.': [1, 2, 0, '6'] });
+  await advancePastGracePeriod(scheduledTest);
+  await openAndWait(page, student, 'notifications', 'No notifications yet');
+  const editor = await createStaff('editor');
+  await editor.post(`/staff/tests/${scheduledTest.id}/key-corrections`, {
+    questionId: scheduledTest.questions[0].id,
+    isVoided: true,
+    reason: 'The question is ambiguous.',
+  });
+  await getVisibleText(page, 'Answer key corrected').waitFor();
+  await captureVariants(page, 'notifications/inbox.key-corrected');
+  await getVisibleText(page, 'Answer key corrected').click();
+  await getVisibleText(page, /Provisional score/i).waitFor();
 });
 
 test('empty states', async ({ page }) => {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createStudent } from './api.js';
 import { API_URL } from './environment.js';
-import { clickButton } from './pages.js';
+import { clickButton, getVisibleText } from './pages.js';
 
 export async function connectStudents(student, other) {
   const connection = await student.post('/connections', { toId: other.userId });
@@ -21,6 +21,17 @@ export async function createChat() {
 export async function sendMessage(page, text) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await clickButton(page, 'Send');
+}
+
+export async function openMessageMenu(page, text) {
+  await getVisibleText(page, text).last().click({ delay: 1000 });
+}
+
+export async function deleteMessage(page, text) {
+  await openMessageMenu(page, text);
+  await getVisibleText(page, 'Delete for everyone').click();
+  await clickButton(page.getByRole('alertdialog'), 'Delete');
+  await page.getByRole('alertdialog').waitFor({ state: 'detached' });
 }
 
 /** Sends `texts` as `user` over a socket of their own, which the browser of `page` provides. */

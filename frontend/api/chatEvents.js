@@ -1,7 +1,7 @@
 import { useAuthStore } from '../stores/authStore';
 import { removeOutboxEntry } from '../stores/outboxStore';
 import { clearTyping, markTyping } from '../stores/typingStore';
-import { cacheMessage } from './chatMessages';
+import { cacheMessage, updateCachedMessage } from './chatMessages';
 import { chatKeys } from './chats';
 import { notificationKeys } from './notifications';
 import { mapPagedItems } from './pagination';
@@ -72,10 +72,7 @@ const EVENT_HANDLERS = {
   'message.new': handleStoredMessage,
   'message.ack': handleStoredMessage,
   'message.read': handleRead,
-  'message.updated': (queryClient, { message }) => {
-    cacheMessage(queryClient, message);
-    queryClient.invalidateQueries({ queryKey: chatKeys.list });
-  },
+  'message.updated': (queryClient, { message }) => updateCachedMessage(queryClient, message),
   typing: (_queryClient, { chatId }) => markTyping(chatId),
   presence: (queryClient, { userId, isOnline }) =>
     updateChats(

@@ -27,10 +27,9 @@ function fetchMessagePage(chatId, params) {
   return apiClient.get(`/chats/${chatId}/messages`, { params });
 }
 
-/** Also fetches the most recent cached messages again, since a moderator may have hidden one. */
+/** Also fetches the cached messages again, since any of them may have been deleted or hidden. */
 async function fetchMissedMessages(chatId, cached) {
-  const [oldestRecentMessage] = cached.slice(-HISTORY_PAGE_SIZE);
-  let after = Math.min(oldestRecentMessage.previousId, findMessageBeforeGap(cached)?.id ?? Infinity);
+  let after = cached[0].previousId;
   const messages = [];
   while (after !== null) {
     const { items, nextCursor } = await fetchMessagePage(chatId, { after, limit: CATCH_UP_PAGE_SIZE });
@@ -46,6 +45,18 @@ export function cacheMessage(queryClient, message) {
   if (!queryClient.getQueryState(queryKey)) return;
   const messages = queryClient.setQueryData(queryKey, (cached) => mergeMessages(cached, [message]));
   if (findMessageBeforeGap(messages)) queryClient.invalidateQueries({ queryKey });
+}
+
+/** Replaces a message that was deleted, hidden or restored. One older than the loaded history is not added. */
+export function updateCachedMessage(queryClient, message) {
+  const queryKey = chatKeys.messages(message.chatId);
+  queryClient.setQueryData(queryKey, (cached) =>
+    cached?.map((other) => (other.id === message.id ? message : other)),
+  );
+  // A response that is on its way may be older than this change.
+  queryClient.invalidateQueries({ queryKey, fetchStatus: 'fetching' });
+  queryClient.invalidateQueries({ queryKey: chatKeys.list });
+  queryClient.invalidateQueries({ queryKey: chatKeys.detail(message.chatId) });
 }
 
 /** `data` is the loaded messages, oldest first. A refetch catches up. */
@@ -80,5 +91,23 @@ export function useLoadOlderMessages(chatId) {
     mutationFn: (before) => fetchMessagePage(chatId, { before, limit: HISTORY_PAGE_SIZE }),
     onSuccess: ({ items }) =>
       queryClient.setQueryData(chatKeys.messages(chatId), (cached) => mergeMessages(cached, items)),
+  });
+}
+
+/** Deletes one of the user's own messages for both members. */
+export function useDeleteMessage() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (/** @type {Message} */ { chatId, id }) =>
+      apiClient.delete(`/chats/${chatId}/messages/${id}`),
+    // The socket, which reports the same change, may be reconnecting.
+    onSuccess: (_data, message) =>
+      updateCachedMessage(queryClient, {
+        ...message,
+        isHidden: true,
+        text: null,
+        imageUrl: null,
+        postId: null,
+      }),
   });
 }

@@ -7,6 +7,7 @@ import { usePagedQuery } from './pagination';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const forumKeys = {
+  all: ['forum'],
   list: (params) => ['forum', 'list', params],
   detail: (questionId) => ['forum', 'detail', questionId],
   answers: (questionId) => ['forum', 'answers', questionId],

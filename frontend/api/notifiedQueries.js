@@ -13,6 +13,7 @@ const QUERY_KEYS_BY_KIND = {
   withdrawal_updated: () => [walletKeys.all, DELETION_CHECK_KEY],
   scholarship_decided: () => [scholarshipKeys.all],
   challenge_resolved: () => [resultKeys.all],
+  key_corrected: () => [resultKeys.all],
   result_published: () => [resultKeys.all, testKeys.all],
   prize_credited: () => [walletKeys.all],
   payment_refunded: () => [walletKeys.all, paymentKeys.all, testKeys.all],
@@ -21,6 +22,7 @@ const QUERY_KEYS_BY_KIND = {
   post_commented: ({ postId }) => [postKeys.detail(postId), postKeys.comments(postId)],
   question_answered: ({ questionId }) => [forumKeys.detail(questionId), forumKeys.answers(questionId)],
   answer_accepted: ({ questionId }) => [forumKeys.detail(questionId), forumKeys.answers(questionId)],
+  content_hidden: () => [postKeys.all, forumKeys.all],
 };
 
 /**
@@ -28,6 +30,7 @@ const QUERY_KEYS_BY_KIND = {
  * only a student on one of those screens refetches, after a random delay. Other screens refetch on focus.
  */
 const ROUTE_NAMES_BY_BROADCAST_KIND = {
+  key_corrected: ['Results', 'ResultDetail', 'ResponseSheet', 'Solutions'],
   result_published: ['Results'],
   prize_credited: ['Wallet', 'Profile'],
   payment_refunded: ['Wallet', 'PaymentHistory', 'PaymentReceipt'],

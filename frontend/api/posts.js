@@ -7,6 +7,7 @@ import { usePagedQuery } from './pagination';
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export const postKeys = {
+  all: ['posts'],
   list: (params) => ['posts', 'list', params],
   detail: (postId) => ['posts', 'detail', postId],
   comments: (postId) => ['posts', 'comments', postId],

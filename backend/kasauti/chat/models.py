@@ -55,8 +55,12 @@ class ChatMessage(Base):
     # No foreign key: each reader fetches the post, which may since have been deleted or hidden.
     post_id: Mapped[UUID | None]
     created_at: Mapped[datetime]
-    # Set by moderation and by the deletion of the sender's account.
+    # Set by moderation, which keeps the content, and by deletion, which erases it.
     hidden_at: Mapped[datetime | None]
+
+    @property
+    def is_erased(self) -> bool:
+        return self.text is None and self.image_id is None and self.post_id is None
 
 
 class UserPresence(Base):

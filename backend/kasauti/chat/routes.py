@@ -22,6 +22,8 @@ from kasauti.core.pagination import Page, Pagination, fetch_page
 router = APIRouter(tags=["chat"])
 router.include_router(socket_routes.router)
 
+MessageId = Annotated[int, Path(ge=1, le=MAX_MESSAGE_ID)]
+
 
 @router.post("/chats")
 async def open_chat(
@@ -79,10 +81,19 @@ async def list_messages(
     return Page(items=list(map(MessageResponse.from_message, messages)), next_cursor=next_cursor)
 
 
+@router.delete("/chats/{chat_id}/messages/{message_id}", status_code=204)
+async def delete_message(
+    chat_id: UUID, message_id: MessageId, user: CurrentUser, session: DatabaseSession, now: Now
+) -> None:
+    """Erase one of the user's own messages for both members. A moderation case keeps its copy."""
+    member = await service.get_membership(session, user.id, chat_id)
+    await service.erase_own_message(session, member, message_id, now)
+
+
 @router.get("/chats/{chat_id}/messages/{message_id}/image", response_class=Response)
 async def get_message_image(
     chat_id: UUID,
-    message_id: Annotated[int, Path(ge=1, le=MAX_MESSAGE_ID)],
+    message_id: MessageId,
     user: CurrentUser,
     session: DatabaseSession,
     runtime: AppRuntime,

@@ -147,15 +147,19 @@ async def get_received_message(session: AsyncSession, user_id: UUID, message_id:
     return message
 
 
+async def publish_message_update(session: AsyncSession, message: ChatMessage) -> None:
+    chat = await session.get_one(Chat, message.chat_id)
+    if await session.scalar(select(is_unblocked(chat.first_user_id, chat.second_user_id))):
+        event = MessageUpdatedEvent(message=MessageResponse.from_message(message))
+        await publish_event(session, [chat.first_user_id, chat.second_user_id], event)
+
+
 async def set_message_hidden_at(
     session: AsyncSession, message: ChatMessage, hidden_at: datetime | None
 ) -> None:
     """For moderation: hide a message, or restore it with `hidden_at=None`, on open sockets too."""
     message.hidden_at = hidden_at
-    chat = await session.get_one(Chat, message.chat_id)
-    if await session.scalar(select(is_unblocked(chat.first_user_id, chat.second_user_id))):
-        event = MessageUpdatedEvent(message=MessageResponse.from_message(message))
-        await publish_event(session, [chat.first_user_id, chat.second_user_id], event)
+    await publish_message_update(session, message)
 
 
 async def erase_messages(session: AsyncSession, condition: ColumnElement[bool], now: datetime) -> None:
@@ -163,6 +167,19 @@ async def erase_messages(session: AsyncSession, condition: ColumnElement[bool], 
     await session.execute(
         update(ChatMessage).where(condition).values(text=None, image_id=None, post_id=None, hidden_at=now)
     )
+
+
+async def erase_own_message(
+    session: AsyncSession, member: ChatMember, message_id: int, now: datetime
+) -> None:
+    """Erase a message that `member` sent, for both members. Idempotent."""
+    statement = select(ChatMessage).filter_by(id=message_id, chat_id=member.chat_id, sender_id=member.user_id)
+    message = await session.scalar(statement.with_for_update())
+    if message is None:
+        raise NotFoundError("message", message_id)
+    if not message.is_erased:
+        await erase_messages(session, ChatMessage.id == message_id, now)
+        await publish_message_update(session, message)
 
 
 async def erase_user_messages(session: AsyncSession, user_id: UUID, now: datetime) -> None:

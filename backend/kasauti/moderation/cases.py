@@ -14,7 +14,7 @@ from kasauti.contributions.errors import OwnContributionError
 from kasauti.core.errors import NotFoundError
 from kasauti.core.rate_limits import RateLimit, enforce_rate_limit
 from kasauti.moderation.errors import InvalidCaseStatusError
-from kasauti.moderation.models import AbuseReport, CaseStatus, ModerationCase
+from kasauti.moderation.models import AbuseReport, CaseStatus, ModerationCase, TargetType
 from kasauti.moderation.schemas import AbuseReportRequest, CaseDetail, CaseSummary
 from kasauti.moderation.snapshots import capture_edited_version, capture_target, has_text_changed
 
@@ -54,7 +54,9 @@ async def file_report(
     await session.merge(report)
 
     is_edited = case.image_id != target.image_id or has_text_changed(case, target.snapshot)
-    if case.status != CaseStatus.OPEN and (is_new_reporter or is_edited or case.status == CaseStatus.HIDDEN):
+    # Only a profile stays reportable while hidden. Any other target was hidden after `capture_target`.
+    is_hidden_profile = case.status == CaseStatus.HIDDEN and case.target_type == TargetType.PROFILE
+    if is_hidden_profile or (case.status == CaseStatus.DISMISSED and (is_new_reporter or is_edited)):
         for name, value in opening.items():
             setattr(case, name, value)
 

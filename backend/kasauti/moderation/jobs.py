@@ -8,7 +8,7 @@ from kasauti.accounts.models import User
 from kasauti.core.jobs import Job
 from kasauti.core.runtime import Runtime
 from kasauti.moderation.cases import SELECT_CASES
-from kasauti.moderation.hiding import erase_hidden_target
+from kasauti.moderation.hiding import erase_hidden_target, retract_author_notification
 from kasauti.moderation.models import AbuseReport, CaseStatus, ModerationCase
 
 CASE_RETENTION = timedelta(days=180)
@@ -34,6 +34,8 @@ async def delete_expired_cases(runtime: Runtime) -> int:
         for case in cases:
             if case.status == CaseStatus.HIDDEN:
                 await erase_hidden_target(session, case, now)
+            # The notification quotes the hidden text.
+            await retract_author_notification(session, case)
         case_ids = [case.id for case in cases]
         await session.execute(delete(AbuseReport).where(AbuseReport.case_id.in_(case_ids)))
         await session.execute(delete(ModerationCase).where(ModerationCase.id.in_(case_ids)))

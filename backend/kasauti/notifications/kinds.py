@@ -27,6 +27,7 @@ class NotificationKind(StrEnum):
     TEST_RESCHEDULED = "test_rescheduled"
     RESULT_PUBLISHED = "result_published"
     CHALLENGE_RESOLVED = "challenge_resolved"
+    KEY_CORRECTED = "key_corrected"
     PRIZE_CREDITED = "prize_credited"
     PAYMENT_REFUNDED = "payment_refunded"
     WITHDRAWAL_UPDATED = "withdrawal_updated"
@@ -36,6 +37,7 @@ class NotificationKind(StrEnum):
     POST_COMMENTED = "post_commented"
     QUESTION_ANSWERED = "question_answered"
     ANSWER_ACCEPTED = "answer_accepted"
+    CONTENT_HIDDEN = "content_hidden"
 
 
 class NotificationParameters(ApiModel):
@@ -58,11 +60,16 @@ class NotificationParameters(ApiModel):
     institution: str | None = None
     post_id: UUID | None = None
     question_id: UUID | None = None
+    # The hidden content, identified as in an abuse report, and the start of its text, which can be empty.
+    target_type: str | None = None
+    target_id: str | None = None
+    excerpt: str | None = None
 
 
 @dataclass(frozen=True)
 class KindDefinition:
-    category: NotificationCategory
+    # None for a kind that cannot be muted.
+    category: NotificationCategory | None
     parameter_names: tuple[str, ...] = ()
 
 
@@ -77,6 +84,9 @@ KIND_DEFINITIONS = {
     ),
     NotificationKind.CHALLENGE_RESOLVED: KindDefinition(
         NotificationCategory.RESULTS, ("attempt_id", "test_title", "is_accepted")
+    ),
+    NotificationKind.KEY_CORRECTED: KindDefinition(
+        NotificationCategory.RESULTS, ("attempt_id", "test_title")
     ),
     NotificationKind.PRIZE_CREDITED: KindDefinition(
         NotificationCategory.WALLET, ("test_title", "amount_inr")
@@ -95,6 +105,7 @@ KIND_DEFINITIONS = {
     NotificationKind.POST_COMMENTED: KindDefinition(NotificationCategory.REPLIES, ("post_id",)),
     NotificationKind.QUESTION_ANSWERED: KindDefinition(NotificationCategory.REPLIES, ("question_id",)),
     NotificationKind.ANSWER_ACCEPTED: KindDefinition(NotificationCategory.REPLIES, ("question_id",)),
+    NotificationKind.CONTENT_HIDDEN: KindDefinition(None, ("target_type", "target_id", "excerpt")),
 }
 
 

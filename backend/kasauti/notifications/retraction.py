@@ -12,6 +12,10 @@ from kasauti.notifications.models import Notification
 async def retract_notifications(
     session: AsyncSession, kind: NotificationKind, parameters: Mapping[str, object], **columns: object
 ) -> None:
-    """`columns` are values of `Notification`, and must include the indexed `user_id` or `actor_id`."""
+    """Delete the notifications of `kind` whose parameters include `parameters`.
+
+    `columns` are values of `Notification`, and must include the indexed `user_id` or `actor_id`.
+    """
     values = NotificationParameters.model_validate(parameters).model_dump(mode="json", exclude_unset=True)
-    await session.execute(delete(Notification).filter_by(kind=kind, parameters=values, **columns))
+    statement = delete(Notification).filter_by(kind=kind, **columns)
+    await session.execute(statement.where(Notification.parameters.contains(values)))

@@ -54,10 +54,10 @@ async def insert_notifications(
 ) -> None:
     """Insert one row per user who matches `is_recipient`, is not deleted and has not muted `kind`."""
     rows = select(User.id, literal(actor_id, Uuid), literal(kind.value), parameters, literal(now)).where(
-        is_recipient,
-        User.deleted_at.is_(None),
-        ~User.muted_notification_categories.contains([KIND_DEFINITIONS[kind].category.value]),
+        is_recipient, User.deleted_at.is_(None)
     )
+    if category := KIND_DEFINITIONS[kind].category:
+        rows = rows.where(~User.muted_notification_categories.contains([category.value]))
     inserted = (
         insert(Notification)
         .from_select(["user_id", "actor_id", "kind", "parameters", "created_at"], rows)

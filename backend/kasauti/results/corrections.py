@@ -14,6 +14,7 @@ from kasauti.questions.models import QuestionType
 from kasauti.questions.review import return_corrected_question
 from kasauti.results.bulk_queries import raise_work_memory
 from kasauti.results.challenges import resolve_challenges
+from kasauti.results.correction_notifications import notify_key_correction
 from kasauti.results.errors import KeyTypeMismatchError, KeyUnchangedError
 from kasauti.results.evaluation import evaluate_paper
 from kasauti.results.lookups import get_frozen_question
@@ -109,7 +110,7 @@ async def preview_correction(
 async def correct_key(
     session: AsyncSession, paper_id: UUID, request: KeyCorrectionRequest, editor_id: UUID, now: datetime
 ) -> KeyCorrection:
-    """Change one key, evaluate the paper again, and accept the open challenges to that question."""
+    """Change one key, evaluate again, accept the question's open challenges, and notify the participants."""
     # Waiting for statistics while holding the paper's lock would block every challenge for that time.
     await lock_evaluation(session, paper_id)
     paper = await lock_paper(session, paper_id)
@@ -135,4 +136,5 @@ async def correct_key(
     await resolve_challenges(
         session, paper, question.question_id, ChallengeStatus.ACCEPTED, request.reason, now
     )
+    await notify_key_correction(session, paper, correction, now)
     return correction

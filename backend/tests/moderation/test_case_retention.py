@@ -5,11 +5,13 @@ from sqlalchemy import select
 
 from kasauti.chat.models import ChatMessage
 from kasauti.feed.models import Post
+from kasauti.moderation.cases import get_case
 from kasauti.moderation.jobs import CASE_RETENTION
 from kasauti.moderation.models import AbuseReport, ModerationCase
+from kasauti.moderation.snapshots import capture_target
 from kasauti.uploads.models import Upload
 from tests.support.chat import create_chat, store_message
-from tests.support.community import create_post, open_case
+from tests.support.community import create_post, open_case, post_report
 from tests.support.uploads import upload_image
 
 
@@ -89,3 +91,63 @@ async def test_expiry_erases_only_the_hidden_message(backend, student, editor, o
     await advance_by(backend, CASE_RETENTION)
 
     assert await backend.fetch_all(select(ChatMessage.text).order_by(ChatMessage.id)) == ["Hello", None]
+
+
+async def test_expiry_keeps_a_restored_message(backend, student, editor, offender):
+    message = await store_message(backend, offender, await create_chat(backend, student, offender), "Hello")
+    case_path = await open_case(student, editor, "message", message.id)
+    await editor.post(f"{case_path}/hide")
+    await editor.post(f"{case_path}/restore")
+
+    await advance_by(backend, CASE_RETENTION)
+
+    assert await backend.fetch_all(select(ChatMessage.text)) == ["Hello"]
+
+
+async def test_hiding_again_restarts_the_retention(backend, editor, case_path):
+    await editor.post(f"{case_path}/hide")
+    await editor.post(f"{case_path}/restore")
+    await advance_by(backend, timedelta(hours=1))
+    await editor.post(f"{case_path}/hide")
+
+    await advance_by(backend, CASE_RETENTION - timedelta(seconds=1))
+
+    assert await backend.fetch_all(select(Post.text)) == ["Rude text"]
+
+
+async def test_expiry_keeps_an_image_that_a_visible_post_also_uses(backend, editor, offender, case_path):
+    [image_id] = await backend.fetch_all(select(Upload.id))
+    await create_post(offender, "Polite text", imageId=str(image_id))
+    await editor.post(f"{case_path}/hide")
+
+    await advance_by(backend, CASE_RETENTION)
+
+    assert await backend.fetch_all(select(Post.text).order_by(Post.number)) == ["", "Polite text"]
+    assert await backend.fetch_all(select(Upload.id)) == [image_id]
+
+
+async def test_expiry_skips_a_case_that_an_editor_is_restoring(backend, editor, case_path):
+    await editor.post(f"{case_path}/hide")
+    [case_id] = await backend.fetch_all(select(ModerationCase.id))
+
+    async with backend.begin_transaction() as session:
+        await get_case(session, case_id, is_locked=True)
+        await advance_by(backend, CASE_RETENTION)
+
+    assert await backend.fetch_all(select(Post.text)) == ["Rude text"]
+
+
+async def test_report_that_races_with_hiding_leaves_the_case_hidden(backend, editor, case_path, monkeypatch):
+    """An open case could be dismissed, and its hidden target would then be neither restored nor erased."""
+
+    async def capture_then_hide(*arguments):
+        target = await capture_target(*arguments)
+        await editor.post(f"{case_path}/hide")
+        return target
+
+    monkeypatch.setattr("kasauti.moderation.cases.capture_target", capture_then_hide)
+    [post_id] = await backend.fetch_all(select(Post.id))
+
+    assert (await post_report(await backend.create_student(), "post", post_id)).is_success
+
+    assert await backend.fetch_all(select(ModerationCase.status)) == ["hidden"]

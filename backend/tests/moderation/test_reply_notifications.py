@@ -33,6 +33,10 @@ async def replier(backend):
     return await backend.create_student()
 
 
+async def list_reply_notifications(user):
+    return [item for item in await list_notifications(user) if item["kind"] != "content_hidden"]
+
+
 async def create_accepted_answer(asker, replier, question):
     answer = await create_answer(replier, question)
     assert (await asker.put(f"/forum/answers/{answer['id']}/acceptance")).is_success
@@ -47,7 +51,9 @@ async def test_removed_comment_retracts_only_its_own_notification(backend, stude
 
     await remove_content(replier, "comment", removed_comment)
 
-    assert [item["createdAt"] for item in await list_notifications(student)] == [kept_comment["createdAt"]]
+    assert [item["createdAt"] for item in await list_reply_notifications(student)] == [
+        kept_comment["createdAt"]
+    ]
 
 
 async def test_removed_post_retracts_the_notifications_of_its_comments(student, replier, remove_content):
@@ -57,7 +63,9 @@ async def test_removed_post_retracts_the_notifications_of_its_comments(student, 
 
     await remove_content(student, "post", removed_post)
 
-    assert [item["parameters"]["postId"] for item in await list_notifications(student)] == [kept_post["id"]]
+    assert [item["parameters"]["postId"] for item in await list_reply_notifications(student)] == [
+        kept_post["id"]
+    ]
 
 
 async def test_removed_answer_retracts_the_notifications_of_both_users(student, replier, remove_content):
@@ -65,7 +73,7 @@ async def test_removed_answer_retracts_the_notifications_of_both_users(student, 
 
     await remove_content(replier, "answer", answer)
 
-    assert await list_notifications(student) == await list_notifications(replier) == []
+    assert await list_reply_notifications(student) == await list_reply_notifications(replier) == []
 
 
 async def test_hidden_question_retracts_the_notifications_of_both_users(student, replier, hide_content):
@@ -74,7 +82,7 @@ async def test_hidden_question_retracts_the_notifications_of_both_users(student,
 
     await hide_content(student, "question", question)
 
-    assert await list_notifications(student) == await list_notifications(replier) == []
+    assert await list_reply_notifications(student) == await list_reply_notifications(replier) == []
 
 
 async def test_accepting_another_answer_retracts_the_first_acceptance(backend, student, replier):

@@ -25,7 +25,7 @@ export default function ChatRow({ chat, onPress }) {
     entries.filter((entry) => entry.chatId === chat.id).at(-1),
   );
   const message = unsentEntry ?? chat.lastMessage;
-  const status = getDeliveryStatus(message, chat);
+  const status = message.isHidden ? null : getDeliveryStatus(message, chat);
   const name = getUserName(chat.user);
   const summary = summarizeMessage(message);
   const time = formatActivityTime(message.createdAt);

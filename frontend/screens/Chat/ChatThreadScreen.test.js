@@ -52,6 +52,16 @@ function sendText(socket, text) {
   return socket.getFrames('message.send').at(-1).clientId;
 }
 
+function buildRemovedMessage(id) {
+  return buildMessage(id, { isHidden: true, text: null });
+}
+
+function confirmDeletion(text) {
+  fireEvent(screen.getByText(text), 'longPress');
+  fireEvent.press(screen.getByText('Delete for everyone'));
+  fireEvent.press(screen.getByLabelText('Delete'));
+}
+
 function buildMessages(count) {
   return Array.from({ length: count }, (_, index) => buildMessage(index + 1));
 }
@@ -237,4 +247,63 @@ it('hides the thread when a block arrives', async () => {
   socket.emitEvent({ type: 'presence', userId: 'user-3', isOnline: true });
   expect(queryClient.getQueryState(['chats', 'detail', 'chat-1']).status).toBe('error');
   expect(screen.queryByText('Line 1')).toBeNull();
+});
+
+describe('deleting a message', () => {
+  it('replaces an own message after confirmation', async () => {
+    storedMessages = [buildMessage(1, { senderId: 'user-1' })];
+    mockApi.onDelete('/chats/chat-1/messages/1').reply(204);
+    await openThread();
+
+    confirmDeletion('Line 1');
+
+    expect(await screen.findByText('This message was removed')).toBeTruthy();
+    await waitFor(() => expect(screen.queryByText('Delete this message?')).toBeNull());
+    expect(screen.queryByText('Line 1')).toBeNull();
+  });
+
+  it('keeps the message and shows the error when the request fails', async () => {
+    storedMessages = [buildMessage(1, { senderId: 'user-1' })];
+    mockApi.onDelete('/chats/chat-1/messages/1').reply(404, buildErrorBody('not_found'));
+    await openThread();
+
+    confirmDeletion('Line 1');
+
+    expect(await screen.findByText('This is no longer available.')).toBeTruthy();
+    expect(screen.getByText('Line 1', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  it('is not offered for a received message', async () => {
+    await openThread();
+
+    fireEvent(screen.getByText('Line 1'), 'longPress');
+
+    expect(screen.getByText('Report message')).toBeTruthy();
+    expect(screen.queryByText('Delete for everyone')).toBeNull();
+  });
+
+  it('does not load history for a deletion that is older than the loaded messages', async () => {
+    storedMessages = buildMessages(40);
+    const { socket, listCachedIds, queryClient } = await openThread();
+    const loadedIds = listCachedIds();
+
+    socket.emitEvent({ type: 'message.updated', message: buildRemovedMessage(1) });
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(listCachedIds()).toEqual(loadedIds);
+  });
+
+  it('catches up on the deletion of any loaded message', async () => {
+    const { socket, queryClient, listCachedIds } = await openThread();
+    storedMessages = buildMessages(40);
+    socket.emitEvent({ type: 'sync' });
+    await waitFor(() => expect(listCachedIds()).toHaveLength(40));
+    storedMessages[0] = buildRemovedMessage(1);
+
+    socket.emitEvent({ type: 'sync' });
+
+    await waitFor(() =>
+      expect(queryClient.getQueryData(['chats', 'messages', 'chat-1'])[0]).toEqual(buildRemovedMessage(1)),
+    );
+  });
 });

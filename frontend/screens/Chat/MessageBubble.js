@@ -96,7 +96,7 @@ export default function MessageBubble({ message, status, onOpenImage, onOpenMenu
           <AppText variant="small" weight={400} color={detailColor}>
             {time}
           </AppText>
-          {status && <DeliveryIcon status={status} color={detailColor} />}
+          {status && !isHidden && <DeliveryIcon status={status} color={detailColor} />}
         </Row>
       </Pressable>
       {status === 'failed' && <SendFailure entry={message} onOpenMenu={openMenu} />}

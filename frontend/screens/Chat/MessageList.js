@@ -51,6 +51,7 @@ export default function MessageList({ chat, messages }) {
   const [viewedImage, setViewedImage] = useState(null);
   const [menuMessage, setMenuMessage] = useState(null);
   const rows = useMemo(() => buildRows(chat, messages, outboxEntries), [chat, messages, outboxEntries]);
+  const isViewedImageRemoved = messages.some(({ id, isHidden }) => isHidden && id === viewedImage?.messageId);
   const hasOlderMessages = messages[0]?.previousId > 0;
   const lastOwnKey = rows.at(-1)?.status ? rows.at(-1).key : null;
 
@@ -81,7 +82,7 @@ export default function MessageList({ chat, messages }) {
         <MessageBubble
           message={message}
           status={status}
-          onOpenImage={setViewedImage}
+          onOpenImage={(source) => setViewedImage({ source, messageId: message.id })}
           onOpenMenu={setMenuMessage}
         />
       </View>
@@ -132,7 +133,9 @@ export default function MessageList({ chat, messages }) {
           style={styles.latestButton}
         />
       )}
-      {viewedImage && <ImageViewer source={viewedImage} onClose={() => setViewedImage(null)} />}
+      {viewedImage && !isViewedImageRemoved && (
+        <ImageViewer source={viewedImage.source} onClose={() => setViewedImage(null)} />
+      )}
       {menuMessage && (
         <MessageMenu
           message={menuMessage}

@@ -10,12 +10,13 @@ import { showErrorToast, showToast } from '../../stores/toastStore';
 import { formatDate } from '../../utils/dates';
 import MenuRow from '../Community/MenuRow';
 import ReportSheet from '../Community/ReportSheet';
+import DeleteMessageDialog from './DeleteMessageDialog';
 import summarizeMessage from './summarizeMessage';
 
 /** The actions on one message or outbox entry. */
 export default function MessageMenu({ message, status, onClose }) {
   const { t } = useTranslation('chat');
-  const [isReporting, setIsReporting] = useState(false);
+  const [panelName, setPanelName] = useState('menu');
 
   function copyText() {
     onClose();
@@ -27,7 +28,9 @@ export default function MessageMenu({ message, status, onClose }) {
     removeOutboxEntry(message.clientId);
   }
 
-  if (isReporting) return <ReportSheet target={{ type: 'message', id: message.id }} onClose={onClose} />;
+  if (panelName === 'delete') return <DeleteMessageDialog message={message} onClose={onClose} />;
+  if (panelName === 'report')
+    return <ReportSheet target={{ type: 'message', id: message.id }} onClose={onClose} />;
   return (
     <Sheet isOpen onClose={onClose}>
       <View>
@@ -43,7 +46,20 @@ export default function MessageMenu({ message, status, onClose }) {
       <View>
         {message.text ? <MenuRow icon="copy" title={t('menu.copy')} onPress={copyText} /> : null}
         {status === null && (
-          <MenuRow icon="flag" tone="warning" title={t('menu.report')} onPress={() => setIsReporting(true)} />
+          <MenuRow
+            icon="flag"
+            tone="warning"
+            title={t('menu.report')}
+            onPress={() => setPanelName('report')}
+          />
+        )}
+        {(status === 'sent' || status === 'read') && (
+          <MenuRow
+            icon="trash"
+            tone="danger"
+            title={t('menu.delete')}
+            onPress={() => setPanelName('delete')}
+          />
         )}
         {status === 'failed' && (
           <MenuRow icon="trash" tone="danger" title={t('menu.deleteUnsent')} onPress={deleteEntry} />

@@ -14,7 +14,7 @@ import describeNotification from './describeNotification';
 
 export default function NotificationCard({ notification, onOpen }) {
   const { t } = useTranslation('notifications');
-  const { title, body, icon, tone, path } = describeNotification(notification);
+  const { title, body, icon, tone, path, quotation } = describeNotification(notification);
   const isUnread = !notification.readAt;
   return (
     <ContentCard onPress={() => onOpen(notification, path)}>
@@ -24,6 +24,7 @@ export default function NotificationCard({ notification, onOpen }) {
           <AppText variant="strong" color={isUnread ? 'foreground' : 'foregroundSecondary'}>
             {title}
           </AppText>
+          {quotation ? <AppText variant="caption">{`“${quotation}”`}</AppText> : null}
           <AppText variant="caption" color="foregroundSecondary">
             {body}
           </AppText>

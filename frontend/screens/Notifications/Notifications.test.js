@@ -26,6 +26,7 @@ describe('describeNotification', () => {
       { ...TEST_PARAMETERS, isAccepted: false },
       'results/a/solutions?filter=challenged',
     ],
+    ['key_corrected', TEST_PARAMETERS, 'results/a/response-sheet'],
     ['prize_credited', { ...TEST_PARAMETERS, amountInr: 500 }, 'wallet'],
     ['payment_refunded', { ...TEST_PARAMETERS, amountInr: 49, method: 'card' }, 'payments'],
     ['withdrawal_updated', { withdrawalId: 'w', amountInr: 300, status: 'returned' }, 'withdrawals/w'],
@@ -39,6 +40,12 @@ describe('describeNotification', () => {
     ['post_commented', { postId: 'p' }, 'posts/p'],
     ['question_answered', { questionId: 'q' }, 'questions/q'],
     ['answer_accepted', { questionId: 'q' }, 'questions/q'],
+    ...['post', 'comment', 'question', 'answer', 'message'].map((targetType) => [
+      'content_hidden',
+      { targetType, excerpt: '' },
+      'rules?section=community',
+    ]),
+    ['content_hidden', { targetType: 'profile', excerpt: 'Rude Name' }, 'profile/edit'],
   ])('words %s completely and links its screen', (kind, parameters, expectedPath) => {
     const { title, body, path } = describeNotification({ kind, parameters, actor: buildOtherUser() });
 
@@ -68,6 +75,18 @@ describe('inbox', () => {
   });
 
   afterEach(() => chatSocket.stop());
+
+  it('quotes the text that an editor hid', async () => {
+    const parameters = { targetType: 'post', excerpt: 'Buy my answer key' };
+    mockApi
+      .onGet('/notifications')
+      .reply(200, buildPage([buildNotification({ kind: 'content_hidden', parameters })]));
+
+    renderScreen(NotificationsScreen);
+
+    expect(await screen.findByText('Your post was hidden')).toBeTruthy();
+    expect(screen.getByText('“Buy my answer key”')).toBeTruthy();
+  });
 
   it('marks all as read at once and rolls back on failure', async () => {
     let rejectRequest;

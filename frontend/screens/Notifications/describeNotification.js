@@ -16,6 +16,11 @@ const KIND_PRESENTERS = {
     path: `results/${attemptId}/solutions?filter=challenged`,
     variant: isAccepted ? 'accepted' : 'rejected',
   }),
+  key_corrected: ({ attemptId }) => ({
+    icon: 'key',
+    tone: 'warning',
+    path: `results/${attemptId}/response-sheet`,
+  }),
   prize_credited: () => ({ icon: 'trophy', tone: 'warning', path: 'wallet' }),
   payment_refunded: ({ method }) => ({
     icon: 'arrow-undo',
@@ -44,9 +49,19 @@ const KIND_PRESENTERS = {
     tone: 'success',
     path: `questions/${questionId}`,
   }),
+  content_hidden: ({ targetType, excerpt }) => ({
+    icon: 'eye-off',
+    tone: 'danger',
+    path: targetType === 'profile' ? 'profile/edit' : 'rules?section=community',
+    variant: targetType,
+    quotation: excerpt,
+  }),
 };
 
-/** Returns `{ title, body, icon, tone, path }` in the current language. A kind from a newer server has no `path`. */
+/**
+ * Returns `{ title, body, icon, tone, path }` in the current language, and the `quotation` of hidden text.
+ * A kind from a newer server has no `path`.
+ */
 export default function describeNotification({ kind, parameters, actor }) {
   const { variant, ...presentation } = KIND_PRESENTERS[kind]?.(parameters, actor) ?? {};
   const replace = {

@@ -138,6 +138,12 @@ describe('DeleteAccountScreen', () => {
 });
 
 describe('RulesScreen', () => {
+  it('lists the requested section first', () => {
+    renderScreen(RulesScreen, { params: { section: 'community' } });
+
+    expect(screen.getAllByText(/^(Community|Fees)/)[0]).toHaveTextContent('Community');
+  });
+
   it('explains the percentile', () => {
     renderScreen(RulesScreen);
 

@@ -17,12 +17,15 @@ const SECTIONS = [
   { key: 'community', icon: 'people', tone: 'primary' },
 ];
 
-export default function RulesScreen() {
+/** The section that the `section` parameter names is listed first. */
+export default function RulesScreen({ route }) {
   const { t } = useTranslation('profile');
+  const isRequested = ({ key }) => key === route.params?.section;
+  const sections = [...SECTIONS.filter(isRequested), ...SECTIONS.filter((section) => !isRequested(section))];
   return (
     <Screen title={t('rules.title')} offlineMessage={null}>
       <ScrollBody>
-        {SECTIONS.map(({ key, icon, tone }) => (
+        {sections.map(({ key, icon, tone }) => (
           <ContentCard key={key}>
             <Row gap={spacing.md}>
               <IconTile icon={icon} tone={tone} />
