@@ -26,6 +26,8 @@ test('a challenged key is corrected, and changes score, rank and prize', async (
     await createStaff('expert'),
     await createStudent(),
   ];
+  // The sample questions then count as reused, whichever specs ran before.
+  await createScheduledTest();
   const draft = await createDraftTest(editor, { title: 'Miskeyed Mock' });
   const dialog = consolePage.getByRole('dialog');
 
@@ -45,6 +47,7 @@ test('a challenged key is corrected, and changes score, rank and prize', async (
     await clickButton(dialog, 'Approve');
     await expect(consolePage.getByText('Ready', { exact: true })).toBeVisible();
     await clickButton(consolePage, 'Schedule');
+    await dialog.getByLabel('Keep 4 reused questions').check();
     await clickButton(dialog, 'Schedule test');
     await expect(consolePage.getByText('Scheduled', { exact: true })).toBeVisible();
   });

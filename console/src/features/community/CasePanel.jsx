@@ -137,7 +137,7 @@ function CaseDetail({ moderationCase }) {
               {author.roles.length > 0 && <StatusTag tone="primary">Staff</StatusTag>}
             </Group>
             <Text size="sm" c="dimmed">
-              {`Joined ${formatDate(author.createdAt)} · ${formatNounCount(authorHiddenCount, 'other item')} hidden`}
+              {`Joined ${formatDate(author.createdAt)} · ${formatNounCount(authorHiddenCount, 'other item')} hidden in the last 180 days`}
             </Text>
           </div>
           {author.roles.length === 0 && !author.isDeleted && <SuspensionButton user={author} />}
