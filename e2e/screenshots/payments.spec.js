@@ -71,6 +71,20 @@ test('card payment', async ({ page }) => {
   await captureWhenVisible(page, 'paid by card', 'sheet.registered', captureVariants);
 });
 
+test('a test that starts during the checkout', async ({ page }) => {
+  const [paper, student] = await Promise.all([createScheduledTest({ startsInMin: 9 }), createStudent()]);
+  await startCheckout(student, paper.id);
+  const pendingTest = await student.get(`/tests/${paper.id}`);
+  // The processor's report is delayed, so the app keeps seeing the pending payment.
+  await page.route(`**/tests/${paper.id}`, (route) =>
+    route.request().resourceType() === 'document' ? route.fallback() : route.fulfill({ json: pendingTest }),
+  );
+  await advanceClockTo(paper.startAt, -10);
+  await openApp(page, student, `tests/${paper.id}`);
+  await page.getByRole('button', { name: 'Finish payment' }).click();
+  await captureWhenVisible(page, 'We are checking', 'sheet.checking');
+});
+
 test('expiry, refunds, receipts and the finance console', async ({ page, browser }) => {
   const student = await createStudent();
   const latePaper = await createScheduledTest({ title: 'Mechanics Sprint', startsInMin: 30 });

@@ -49,6 +49,13 @@ function listRangeHeaders() {
 
 beforeEach(() => resetPaperDownload());
 
+it('downloads in one request without a range on a working network', async () => {
+  mockApi.onGet(PAPER_PATH).reply(200, PAPER.buffer);
+
+  expect(await startDownload()).toHaveLength(PAPER.length);
+  expect(listRangeHeaders()).toEqual([[undefined, undefined]]);
+});
+
 it('continues an interrupted download from the last complete range', async () => {
   await interruptAfterFirstRange();
   mockApi.onGet(PAPER_PATH).reply(replyWithRange);

@@ -55,6 +55,14 @@ function SheetContent({ test, onClose }) {
   const phase = useTestPhase(test);
   if (isRegistered(test)) return <Confirmation test={test} onClose={onClose} />;
   if (isRegistrationOpen(phase)) return <PaymentForm test={test} />;
+  if (phase === 'live' && test.registration?.payment?.status === 'pending') {
+    return (
+      <>
+        <Outcome icon="time" tone="warning" title={t('sheet.checking')} message={t('notices.checking')} />
+        <ActionButton variant="secondary" label={t('actions.close')} onPress={onClose} />
+      </>
+    );
+  }
   return (
     <>
       <Outcome

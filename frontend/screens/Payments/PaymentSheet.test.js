@@ -145,6 +145,24 @@ it('closes registration when the test starts before the payment', async () => {
   expect(await screen.findByRole('heading', { name: 'Registration is closed' })).toBeOnTheScreen();
 });
 
+it('promises no refund for an expired checkout whose charge can still register the student', async () => {
+  renderDetail({ startsInMin: -0.2, registration: buildRegistration('expired', { status: 'pending' }) });
+
+  expect(await screen.findByText(/checking your card payment/)).toBeOnTheScreen();
+  expect(screen.queryByText(/not registered/)).toBeNull();
+});
+
+it('asks the student to wait when the test starts during the checkout', async () => {
+  const { test, services } = renderDetail();
+  services.browser.openCheckout.mockImplementation(async () =>
+    Object.assign(test, buildCatalogTest({ startsInMin: -0.1, registration: OPEN_CHECKOUT })),
+  );
+
+  await submitPayment();
+
+  expect(await screen.findByRole('heading', { name: 'Checking your payment' })).toBeOnTheScreen();
+});
+
 it('offers reminders after registering', async () => {
   renderDetail({ balanceInr: 49, created: buildRegistration('registered', { method: 'wallet' }) });
 

@@ -20,6 +20,8 @@ export function getPaymentDisplay({ status, refund }) {
 /** Returns why an earlier attempt to pay has not registered the student, or null when there was none. */
 export function getUnpaidReason(registration) {
   if (!registration?.payment || registration.status === 'registered') return null;
+  // A charge that succeeded before the expiry still registers the student when its report arrives.
+  if (registration.status === 'expired' && registration.payment.status === 'pending') return 'checking';
   if (registration.status !== 'pending_payment') return registration.status;
   if (registration.payment.status === 'declined') return 'declined';
   if (registration.payment.status === 'cancelled') return 'expired';
