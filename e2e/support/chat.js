@@ -30,6 +30,7 @@ export async function openMessageMenu(page, text) {
 export async function deleteMessage(page, text) {
   await openMessageMenu(page, text);
   await getVisibleText(page, 'Delete for everyone').click();
+  await page.getByText('Delete for everyone').waitFor({ state: 'detached' });
   await clickButton(page.getByRole('alertdialog'), 'Delete');
   await page.getByRole('alertdialog').waitFor({ state: 'detached' });
 }

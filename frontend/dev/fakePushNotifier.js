@@ -29,6 +29,8 @@ export function createFakePushNotifier() {
       clearTimeout(timersById.get(message.id));
       timersById.set(message.id, setTimeout(show, delayMs, message));
     },
+    // A toast hides itself.
+    dismiss: async () => {},
     cancelScheduled,
     cancelAll: cancelScheduled,
     tapMessage: (message) => listeners.forEach((listener) => listener(message)),

@@ -23,7 +23,12 @@ export function createFakeServices() {
     fileStore: createMemoryFileStore(),
     imagePicker: { pickImage: createAsyncMock() },
     network: { subscribe: () => () => {} },
-    pushNotifier: { ...createFakePushNotifier(), show: createAsyncMock(), schedule: createAsyncMock() },
+    pushNotifier: {
+      ...createFakePushNotifier(),
+      show: createAsyncMock(),
+      schedule: createAsyncMock(),
+      dismiss: createAsyncMock(),
+    },
     screenProtection: { enable: createAsyncMock(), disable: createAsyncMock() },
     sharing: { shareText: createAsyncMock(), shareFile: createAsyncMock(), shareView: createAsyncMock() },
     tokenStorage: { load: createAsyncMock(), save: createAsyncMock(), clear: createAsyncMock() },

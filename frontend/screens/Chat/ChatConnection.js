@@ -14,16 +14,25 @@ import useLocalAlert from '../Notifications/useLocalAlert';
 import summarizeMessage from './summarizeMessage';
 import useIsForeground from './useIsForeground';
 
+function buildAlertId(chatId) {
+  return `chat-${chatId}`;
+}
+
+/** A chat has one alert, which quotes its latest message until that is deleted or hidden. */
 function useMessageAlerts() {
+  const { pushNotifier } = useServices();
   const queryClient = useQueryClient();
   const showAlert = useLocalAlert();
 
   useEffect(() => {
+    const quotedIdByChatId = new Map();
+
     async function buildAlert(message) {
       const { chatId } = message;
       const chat = await queryClient.ensureQueryData(buildChatQuery(chatId));
+      quotedIdByChatId.set(chatId, message.id);
       return {
-        id: `chat-${chatId}`,
+        id: buildAlertId(chatId),
         title: getUserName(chat.user),
         body: summarizeMessage(message),
         path: `chats/${chatId}`,
@@ -31,13 +40,17 @@ function useMessageAlerts() {
     }
 
     return chatSocket.subscribe(({ type, message }) => {
+      if (type === 'message.updated' && quotedIdByChatId.get(message.chatId) === message.id) {
+        // The student can still clear an alert that the system failed to remove.
+        pushNotifier.dismiss(buildAlertId(message.chatId)).catch(() => {});
+      }
       const { profile } = useAuthStore.getState();
       if (type !== 'message.new' || !profile || message.senderId === profile.id) return;
       if (profile.mutedNotificationCategories.includes('messages')) return;
       const isRedundant = ({ name, params }) => name === 'Chat' || params?.chatId === message.chatId;
       showAlert(() => buildAlert(message), isRedundant);
     });
-  }, [queryClient, showAlert]);
+  }, [pushNotifier, queryClient, showAlert]);
 }
 
 /** Keeps the socket open while the app is online and in the foreground, and sends the outbox through it. */

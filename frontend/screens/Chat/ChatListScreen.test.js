@@ -59,6 +59,24 @@ it('shows an alert when a message arrives', async () => {
   );
 });
 
+it.each([
+  [2, [['chat-chat-1']]],
+  [1, []],
+])(
+  'dismisses the alert of message 2 only if it is the deleted one (deleted id %i)',
+  async (id, expectedCalls) => {
+    const { pushNotifier } = await renderListAndReceiveMessage();
+    await waitFor(() => expect(pushNotifier.show).toHaveBeenCalled());
+    const message = buildMessage(id, { isHidden: true, text: null });
+    mockApi.onGet('/chats').reply(200, buildPage([buildChat({ lastMessage: message })]));
+
+    FakeWebSocket.getLatest().emitEvent({ type: 'message.updated', message });
+
+    expect(await screen.findByText('This message was removed')).toBeTruthy();
+    expect(pushNotifier.dismiss.mock.calls).toEqual(expectedCalls);
+  },
+);
+
 it('starts a chat with a connection from the empty state', async () => {
   mockApi.onGet('/chats').reply(200, buildPage([]));
   mockApi.onGet('/connections/counts').reply(200, { accepted: 1, incoming: 0, outgoing: 0 });
