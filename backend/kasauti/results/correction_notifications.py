@@ -36,6 +36,7 @@ async def notify_key_correction(
         Notification.kind == NotificationKind.KEY_CORRECTED,
         Notification.parameters["attempt_id"].astext == cast(AttemptResult.attempt_id, Text),
     )
+    # `evaluate_paper` disabled nested loops for this transaction, so stale statistics keep these hash joins.
     recipients = select(AttemptResult.user_id, AttemptResult.attempt_id, *build_title_columns(paper)).where(
         AttemptResult.exam_paper_id == paper.id, ~is_challenger, ~has_unread_notification
     )
