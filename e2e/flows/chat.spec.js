@@ -5,6 +5,8 @@ import { createChat, deleteMessage, openMessageMenu, sendMessage, storeMessages 
 import { chooseSampleImage, SAMPLE_IMAGE_WIDTH } from '../support/images.js';
 import { clickButton, getVisibleText, openApp } from '../support/pages.js';
 
+const SCROLL_ANIMATION_MS = 500;
+
 async function openSecondApp(browser, user, path) {
   const page = await browser.newPage();
   await openApp(page, user, path);
@@ -155,7 +157,12 @@ test('a long thread opens at its end, follows new messages and pages back to its
   await expect(getLine(71)).toBeInViewport({ ratio: 1 });
 
   await page.mouse.move(200, 400);
-  await page.mouse.wheel(0, -800);
+  // The animated scroll to a new message can still be running, and overrides the wheel.
+  await expect(async () => {
+    await page.mouse.wheel(0, -800);
+    await page.waitForTimeout(SCROLL_ANIMATION_MS);
+    await expect(getLine(71)).not.toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 20_000 });
   await clickButton(page, 'Go to the latest message');
   await expect(getLine(71)).toBeInViewport({ ratio: 1 });
 
