@@ -4,7 +4,7 @@ module.exports = {
   name: 'Kasauti',
   slug: 'kasauti',
   scheme: 'kasauti',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -47,7 +47,7 @@ def create_api() -> FastAPI:
     """Return the routes and error handlers alone, which is all that the OpenAPI file needs."""
     app = FastAPI(
         title="Kasauti API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=lifespan,
         openapi_url=None,
         # Metrics and logs come from `ObservationMiddleware`.

@@ -12,19 +12,21 @@ async function captureWhenVisible(page, text, name, capture = captureScreenshot)
 
 test('list, detail and expert profile', async ({ page, browser }) => {
   const student = await signIn('student@kasauti.example');
-  const { items } = await student.get('/tests');
-  const { id: testId } = items.findLast((item) => !item.registration && item.feeInr > 0);
+  // Other specs register the seeded student, so the detail screen needs a new one.
+  const newStudent = await createStudent();
+  const { items } = await newStudent.get('/tests');
+  const { id: testId } = items.findLast((item) => item.title.startsWith('Sample') && item.feeInr > 0);
   const { experts } = await student.get(`/tests/${testId}`);
   const screens = [
-    { name: 'list', path: 'tests', text: 'Starts in' },
-    { name: 'detail', path: `tests/${testId}`, text: 'Syllabus coverage' },
-    { name: 'expert', path: `experts/${experts[0].id}`, text: 'Latest tests' },
+    { name: 'list', user: student, path: 'tests', text: 'Starts in' },
+    { name: 'detail', user: newStudent, path: `tests/${testId}`, text: 'Syllabus coverage' },
+    { name: 'expert', user: student, path: `experts/${experts[0].id}`, text: 'Latest tests' },
   ];
 
-  for (const { name, path, text } of screens) {
-    await openApp(page, student, path);
+  for (const { name, user, path, text } of screens) {
+    await openApp(page, user, path);
     await captureWhenVisible(page, text, name, captureVariants);
-    await captureQueryStates(browser, student, path, `tests/${name}`);
+    await captureQueryStates(browser, user, path, `tests/${name}`);
   }
 });
 

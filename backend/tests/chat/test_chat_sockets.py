@@ -59,7 +59,7 @@ async def test_heartbeat_closes_the_socket_of_an_expired_auth_session(backend, s
     assert await client.wait_for_close_code() == CloseCode.UNAUTHENTICATED
 
 
-async def test_listener_reconnects_and_tells_clients_to_catch_up(
+async def test_listener_reconnects_and_sends_clients_a_sync_event(
     backend, student, friend, chat_id, open_socket
 ):
     sender, recipient = await open_socket(student), await open_socket(friend)

@@ -29,13 +29,13 @@ def disabled_serving(monkeypatch):
 
 
 @pytest.fixture
-def read_refusal(settings):
-    async def read(command, **variables):
+def run_failing_command(settings):
+    async def run(command, **variables):
         result = await run_command(settings, *command.split(), **variables)
         assert result.exit_code != 0
         return result.output
 
-    return read
+    return run
 
 
 @pytest.fixture
@@ -50,12 +50,12 @@ async def later_revision(backend):
 @pytest.mark.parametrize("command", ENTRIES)
 @pytest.mark.parametrize("name", ["SECRET_KEY", "DATA_ENCRYPTION_KEY"])
 @pytest.mark.parametrize("secret", [None, "short", "a" * 64])
-async def test_entry_refuses_a_missing_or_weak_secret(read_refusal, command, name, secret):
-    assert f"\n{name}:" in await read_refusal(command, **{name: secret})
+async def test_entry_refuses_a_missing_or_weak_secret(run_failing_command, command, name, secret):
+    assert f"\n{name}:" in await run_failing_command(command, **{name: secret})
 
 
-async def test_settings_error_prints_no_secret(read_refusal):
-    output = await read_refusal("api", SMTP_HOST=None)
+async def test_settings_error_prints_no_secret(run_failing_command):
+    output = await run_failing_command("api", SMTP_HOST=None)
 
     assert output == "Error: invalid environment variables\nSMTP_HOST: Field required\n"
 
@@ -72,66 +72,70 @@ async def test_settings_error_prints_no_secret(read_refusal):
         ("PAYMENT_GATEWAY", "kasauti.payments.gateway:MissingGateway"),
     ],
 )
-async def test_entry_names_an_invalid_setting(read_refusal, name, value):
-    assert name in (await read_refusal("api", **{name: value})).upper()
+async def test_entry_names_an_invalid_setting(run_failing_command, name, value):
+    assert name in (await run_failing_command("api", **{name: value})).upper()
 
 
 @pytest.mark.parametrize("command", ENTRIES)
-async def test_entry_refuses_a_wheel_without_the_typesetter(read_refusal, command, monkeypatch, tmp_path):
+async def test_entry_refuses_a_wheel_without_the_typesetter(
+    run_failing_command, command, monkeypatch, tmp_path
+):
     monkeypatch.setattr(cli, "TYPESETTER_BUNDLE", tmp_path / "typesetter.bundle.js")
 
-    assert "run `npm ci` before building the wheel" in await read_refusal(command)
+    assert "run `npm ci` before building the wheel" in await run_failing_command(command)
 
 
 @pytest.mark.parametrize("command", ENTRIES)
-async def test_entry_refuses_a_missing_upload_directory(read_refusal, command, tmp_path):
-    output = await read_refusal(command, UPLOAD_DIRECTORY=str(tmp_path / "unmounted"))
+async def test_entry_refuses_a_missing_upload_directory(run_failing_command, command, tmp_path):
+    output = await run_failing_command(command, UPLOAD_DIRECTORY=str(tmp_path / "unmounted"))
 
     assert "is not a writable directory" in output
 
 
 @pytest.mark.parametrize("proxy", ["localhost", "*"])
-async def test_api_refuses_a_trusted_proxy_that_is_not_a_network(read_refusal, proxy):
-    assert "Invalid value for '--trusted-proxy'" in await read_refusal(f"api --trusted-proxy={proxy}")
+async def test_api_refuses_a_trusted_proxy_that_is_not_a_network(run_failing_command, proxy):
+    assert "Invalid value for '--trusted-proxy'" in await run_failing_command(f"api --trusted-proxy={proxy}")
 
 
 @pytest.mark.usefixtures("backend")
-async def test_entry_refuses_a_metrics_port_that_is_in_use(read_refusal):
+async def test_entry_refuses_a_metrics_port_that_is_in_use(run_failing_command):
     with socket.create_server(("127.0.0.1", 0)) as server:
-        output = await read_refusal(f"worker --metrics-port={server.getsockname()[1]}")
+        output = await run_failing_command(f"worker --metrics-port={server.getsockname()[1]}")
 
     assert output.startswith("Error: cannot listen on --metrics-port=")
 
 
 @pytest.mark.parametrize("command", [*ENTRIES, "migrate", CREATE_ADMIN])
-async def test_command_reports_an_unreachable_database(read_refusal, command, tmp_path):
-    output = await read_refusal(command, DATABASE_URL=f"postgresql:///kasauti?host={tmp_path}")
+async def test_command_reports_an_unreachable_database(run_failing_command, command, tmp_path):
+    output = await run_failing_command(command, DATABASE_URL=f"postgresql:///kasauti?host={tmp_path}")
 
     assert output.startswith("Error: database is unavailable")
 
 
 @pytest.mark.usefixtures("later_revision")
 @pytest.mark.parametrize("command", [*ENTRIES, "migrate", CREATE_ADMIN])
-async def test_command_refuses_the_schema_of_a_later_release(read_refusal, command):
-    assert (await read_refusal(command)).startswith("Error: database has revision=9999")
+async def test_command_refuses_the_schema_of_a_later_release(run_failing_command, command):
+    assert (await run_failing_command(command)).startswith("Error: database has revision=9999")
 
 
 @pytest.mark.usefixtures("backend")
 @pytest.mark.parametrize("command", ENTRIES)
-async def test_entry_refuses_another_data_key_than_the_first_process_had(settings, read_refusal, command):
+async def test_entry_refuses_another_data_key_than_the_first_process_had(
+    settings, run_failing_command, command
+):
     assert (await run_command(settings, "api")).exit_code == 0
 
-    output = await read_refusal(command, DATA_ENCRYPTION_KEY=OTHER_KEY)
+    output = await run_failing_command(command, DATA_ENCRYPTION_KEY=OTHER_KEY)
 
     assert output.startswith("Error: DATA_ENCRYPTION_KEY has key_id=")
 
 
 async def test_first_process_registers_only_a_data_key_that_decrypts(
-    backend, student, settings, read_refusal
+    backend, student, settings, run_failing_command
 ):
     await create_pending_withdrawal(backend, student)
 
-    assert "does not decrypt the latest withdrawal" in await read_refusal(
+    assert "does not decrypt the latest withdrawal" in await run_failing_command(
         "api", DATA_ENCRYPTION_KEY=OTHER_KEY
     )
     assert (await run_command(settings, "api")).exit_code == 0

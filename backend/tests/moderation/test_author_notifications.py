@@ -48,7 +48,7 @@ async def list_excerpts(user):
 
 
 @pytest.mark.parametrize("target_type", ["post", "comment", "question", "answer", "message"])
-async def test_author_is_told_what_was_hidden_and_nothing_else(
+async def test_author_notification_holds_only_the_hidden_content(
     backend, student, offender, hide_target, target_type
 ):
     target_id = await create_target(backend, student, offender, target_type)
@@ -61,7 +61,7 @@ async def test_author_is_told_what_was_hidden_and_nothing_else(
     assert notification["actor"] is None
 
 
-async def test_user_is_told_that_their_name_was_replaced(offender, hide_target):
+async def test_user_is_notified_when_their_name_is_replaced(offender, hide_target):
     await hide_target("profile", offender.id)
 
     assert await list_excerpts(offender) == ["Rude Name"]

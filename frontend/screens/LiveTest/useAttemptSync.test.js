@@ -1,61 +1,33 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { trackAppState } from '../../services/serverClock';
-import { changeAnswer, queueSubmit } from '../../stores/attemptRecord';
-import { getAttemptRecord, updateAttemptRecord } from '../../stores/attemptStore';
+import { queueSubmit } from '../../stores/attemptRecord';
+import { updateAttemptRecord } from '../../stores/attemptStore';
 import { clearCredentials, useAuthStore } from '../../stores/authStore';
 import { useToastStore } from '../../stores/toastStore';
+import {
+  chooseOption,
+  getStatus,
+  killApp,
+  launchApp,
+  MAX_SYNC_INTERVAL_MS,
+  setOnline,
+} from '../../tests/attemptSyncSteps';
 import { buildErrorBody } from '../../tests/builders';
-import {
-  buildAttemptRecord,
-  clearAttemptMemory,
-  createFakeLiveTestServer,
-  END_AT,
-  START_AT,
-} from '../../tests/liveTestBuilders';
+import { clearAttemptMemory, createFakeLiveTestServer, END_AT } from '../../tests/liveTestBuilders';
 import { mockApi } from '../../tests/mockApi';
-import {
-  advanceTime,
-  mockAppState,
-  renderLiveTestScreen,
-  storeAttemptRecord,
-} from '../../tests/renderLiveTest';
+import { advanceTime, mockAppState, storeAttemptRecord } from '../../tests/renderLiveTest';
 import { renderWithProviders } from '../../tests/renderWithProviders';
 import LiveTestBackground from './LiveTestBackground';
 
 jest.mock('expo-crypto', () => require('../../tests/fakeExpoCrypto'));
 jest.useFakeTimers();
 
-const MAX_SYNC_INTERVAL_MS = 18_000;
 const DEADLINE_SPREAD_MS = 10_000;
-const STORAGE_KEY = 'attempt:user-1:test-1';
 
 let server;
 let emitAppState;
-
-function launchApp() {
-  return renderLiveTestScreen(() => null);
-}
-
-function killApp() {
-  screen.unmount();
-  clearAttemptMemory();
-}
-
-function chooseOption(questionId, choice) {
-  act(() => updateAttemptRecord('test-1', changeAnswer, questionId, { choice }));
-}
-
-function setOnline(isOnline) {
-  server.isReachable = isOnline;
-  return act(async () => onlineManager.setOnline(isOnline));
-}
-
-function getStatus() {
-  return getAttemptRecord('test-1').status;
-}
 
 beforeEach(async () => {
   clearAttemptMemory();
@@ -75,14 +47,14 @@ it('syncs every 12 to 18 seconds, on any screen', async () => {
 });
 
 it('sends answers given offline before a kill once the network returns, without a tap', async () => {
-  await setOnline(false);
+  await setOnline(server, false);
   ['q1', 'q2', 'q3'].forEach(chooseOption);
   await advanceTime(0);
   killApp();
   await launchApp();
   expect(server.listChoices()).toEqual([]);
 
-  await setOnline(true);
+  await setOnline(server, true);
   await advanceTime(0);
 
   expect(server.listChoices()).toEqual([0, 1, 2]);
@@ -107,7 +79,7 @@ it.each([
   jest.setSystemTime(Date.now() + 3_600_000);
   await emitAppState('active');
   stopTracking();
-  await setOnline(isOnline);
+  await setOnline(server, isOnline);
 
   renderWithProviders(<LiveTestBackground />);
   await advanceTime(0);
@@ -140,7 +112,7 @@ it('makes one transition when the deadline, a sync and a submit coincide', async
 
 it('locks at the deadline while offline and sends the last answers within the grace period', async () => {
   act(() => server.setTime(END_AT, -2));
-  await setOnline(false);
+  await setOnline(server, false);
   chooseOption('q1', 2);
   await advanceTime(3000);
   chooseOption('q2', 1);
@@ -210,89 +182,9 @@ describe('spreading', () => {
   });
 });
 
-describe('after a restart with full storage', () => {
-  beforeEach(async () => {
-    const storedRecord = await AsyncStorage.getItem(STORAGE_KEY);
-    [0, 1, 2].forEach((choice) => chooseOption('q1', choice));
-    await advanceTime(MAX_SYNC_INTERVAL_MS);
-    killApp();
-    await AsyncStorage.setItem(STORAGE_KEY, storedRecord);
-  });
-
-  it('recovers the answers that only the server has', async () => {
-    await launchApp();
-
-    await waitFor(() => expect(getAttemptRecord('test-1').answers.q1?.choice).toBe(2));
-  });
-
-  it('lets a new answer override one that only the server has', async () => {
-    await setOnline(false);
-    await launchApp();
-
-    chooseOption('q1', 3);
-    await setOnline(true);
-    await advanceTime(0);
-
-    expect(server.listChoices()).toEqual([3]);
-    expect(getAttemptRecord('test-1').answers.q1.choice).toBe(3);
-  });
-});
-
-describe.each([
-  ['a record without savedAt', {}, 5],
-  ['a launch with the clock set forward', { savedAt: Date.parse(START_AT) }, 1_800_000],
-  ['a change of device and back', { savedAt: Date.parse(START_AT) }, 2_000_000_001],
-])('with an answer that only the server has, after %s', (_name, storedFields, sequenceNumber) => {
-  beforeEach(async () => {
-    killApp();
-    server.answers.q1 = { choice: 0, numericValue: null, marked: false, timeSpentSec: 0, sequenceNumber };
-    await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...buildAttemptRecord(), ...storedFields }));
-  });
-
-  it('saves a change that follows the recovery', async () => {
-    await launchApp();
-    await waitFor(() => expect(getAttemptRecord('test-1').answers.q1?.choice).toBe(0));
-
-    chooseOption('q1', 3);
-    await advanceTime(MAX_SYNC_INTERVAL_MS);
-
-    expect(server.listChoices()).toEqual([3]);
-  });
-
-  it('saves a change that precedes the recovery', async () => {
-    await setOnline(false);
-    await launchApp();
-
-    chooseOption('q1', 3);
-    await setOnline(true);
-    await advanceTime(2 * MAX_SYNC_INTERVAL_MS);
-
-    expect([server.listChoices(), getAttemptRecord('test-1').answers.q1.choice]).toEqual([[3], 3]);
-  });
-});
-
-it('stops taking answers at launch when another device has the attempt', async () => {
-  killApp();
-  server.deviceId = 'other-device';
-
-  await launchApp();
-
-  expect(getStatus()).toBe('superseded');
-});
-
-it('opens a version 1 record without savedAt', async () => {
-  killApp();
-  const record = changeAnswer(buildAttemptRecord(), 'q1', { choice: 2 });
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(record));
-
-  await launchApp();
-
-  expect(server.answers.q1).toMatchObject({ choice: 2, sequenceNumber: 1 });
-});
-
 it('does not lock when the device clock is set past the end', async () => {
   const stopTracking = trackAppState();
-  await setOnline(false);
+  await setOnline(server, false);
   await emitAppState('background');
   jest.setSystemTime(Date.now() + 3_600_000);
   await emitAppState('active');
@@ -335,17 +227,3 @@ it.each([
     expect(mockApi.history.put.map(({ headers }) => headers.Authorization)).toEqual(['Bearer new-token']);
   },
 );
-
-it('loads the other records when one is damaged', async () => {
-  await AsyncStorage.setItem('attempt:user-1:test-2', '{');
-  killApp();
-  await launchApp();
-  expect(getStatus()).toBe('active');
-});
-
-it('deletes a record that is past retention', async () => {
-  killApp();
-  server.setTime(END_AT, 8 * 24 * 3600);
-  await launchApp();
-  expect(await AsyncStorage.getItem(STORAGE_KEY)).toBeNull();
-});
