@@ -68,11 +68,12 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(LoadSheddingMiddleware)
     app.add_middleware(ObservationMiddleware)
-    app.add_middleware(
-        CORSMiddleware,
-        allow_origins=settings.cors_origins,
-        allow_methods=["*"],
-        allow_headers=["*"],
-        expose_headers=["Content-Disposition", "Content-Range", "ETag", "Retry-After", "X-Request-Id"],
-    )
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Content-Disposition", "Content-Range", "ETag", "Retry-After", "X-Request-Id"],
+        )
     return app
