@@ -4,6 +4,8 @@ import { networkInterfaces } from 'node:os';
 
 import concurrently from 'concurrently';
 
+const ALL_INTERFACES = '0.0.0.0';
+const API_HOST = process.env.HOST ?? ALL_INTERFACES;
 const API_PORT = process.env.PORT ?? '8000';
 const APP_PORT = process.env.APP_PORT ?? '8081';
 const CONSOLE_PORT = process.env.CONSOLE_PORT ?? '5173';
@@ -39,9 +41,10 @@ const { commands, result } = concurrently(
       name: 'api',
       command: 'npm run --silent dev:server',
       env: {
-        HOST: process.env.HOST ?? '0.0.0.0',
+        HOST: API_HOST,
         PORT: API_PORT,
-        API_URL: `http://${lanAddress}:${API_PORT}`,
+        // The fake checkout page's links use this address, so the API must listen on it.
+        API_URL: `http://${API_HOST === ALL_INTERFACES ? lanAddress : API_HOST}:${API_PORT}`,
       },
     },
     {
