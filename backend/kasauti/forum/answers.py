@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, Uuid, all_, any_, func, literal, select, update
+from sqlalchemy import ColumnElement, Row, Select, Uuid, all_, any_, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -72,7 +72,7 @@ async def refresh_answer_summary(session: AsyncSession, question: ForumQuestion)
 
 async def fetch_viewer_summaries(
     session: AsyncSession, viewer_id: UUID, questions: Sequence[ForumQuestion]
-) -> dict[UUID, Row[int, bool, bool]]:
+) -> dict[UUID, Row[UUID, int, bool, bool]]:
     """Summarize again, without those answers, each question that has an answer across a block."""
     blocked_ids = select_blocked_user_ids(viewer_id)
     affected_ids = select(ForumAnswer.question_id).where(
@@ -81,11 +81,12 @@ async def fetch_viewer_summaries(
         ForumAnswer.question_id.in_([question.id for question in questions]),
         ForumAnswer.author_id.in_(blocked_ids),
     )
-    summaries = {}
-    for question_id in await session.scalars(affected_ids.distinct()):
-        conditions = (ForumAnswer.question_id == question_id, ForumAnswer.author_id.not_in(blocked_ids))
-        summaries[question_id] = (await session.execute(select_answer_summary(*conditions))).one()
-    return summaries
+    affected = affected_ids.distinct().subquery()
+    summary = select_answer_summary(
+        ForumAnswer.question_id == affected.c.question_id, ForumAnswer.author_id.not_in(blocked_ids)
+    ).lateral()
+    rows = await session.execute(select(affected, summary).join_from(affected, summary, true()))
+    return {row.question_id: row for row in rows}
 
 
 async def fetch_question_ids_with_only_blocked_answers(session: AsyncSession, viewer_id: UUID) -> list[UUID]:

@@ -3,6 +3,7 @@
 from operator import itemgetter
 
 import pytest
+from sqlalchemy import event
 
 from tests.support.backend import read_error, read_json
 from tests.support.community import (
@@ -150,6 +151,27 @@ async def test_answer_summary_omits_answers_across_a_block(backend, student):
     get_summary = itemgetter("answerCount", "hasExpertAnswer", "isSolved")
     assert list(map(get_summary, await list_items(student, "/forum/questions"))) == [(1, False, False)]
     assert list(map(get_summary, await list_items(asker, "/forum/questions"))) == [(2, True, True)]
+
+
+async def test_answers_across_a_block_add_no_statement_per_question(app, backend, student, author):
+    await insert_block(backend, student, author)
+    for _ in range(3):
+        await create_answer(author, await ask_question(await backend.create_student()))
+    engine = app.state.runtime.engine.sync_engine
+
+    async def count_summary_statements(limit):
+        statements = []
+
+        def record_statement(statement, **_):
+            statements.append(statement)
+
+        event.listen(engine, "before_cursor_execute", record_statement, named=True)
+        questions = await list_items(student, "/forum/questions", limit=limit)
+        event.remove(engine, "before_cursor_execute", record_statement)
+        assert [question["answerCount"] for question in questions] == [0] * limit
+        return sum("forum_answers" in statement for statement in statements)
+
+    assert await count_summary_statements(limit=3) == await count_summary_statements(limit=1)
 
 
 async def test_answer_across_a_block_does_not_prevent_deleting_the_question(backend, student, author):
